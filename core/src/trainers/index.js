@@ -1,0 +1,1 @@
+export { getTrainerInfo, TRAINER_CATALOGUE, TRAINER_IDS } from './catalogue.js';
