@@ -1,0 +1,40 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Time zones span 26 hours, so two local dates at one instant differ by at most two days. */
+const MAX_TIME_ZONE_DAY_DIFFERENCE = 2;
+
+/** Returns the calendar date of `date` in the device's time zone, as YYYY-MM-DD. */
+export function getLocalDate(date = new Date()) {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Adds `dayCount` calendar days to the YYYY-MM-DD date `localDate`. */
+export function addLocalDays(localDate, dayCount) {
+  return getLocalDate(addDays(parseISO(localDate), dayCount));
+}
+
+/**
+ * Returns the length of the live run of consecutive dates in `dailyDates`, or 0 if it has lapsed.
+ * A run is live when it reaches yesterday. It may end after `today`, following westward travel.
+ */
+export function getStreakDays(dailyDates, today) {
+  const completedDates = new Set(dailyDates);
+  let streakDays = 0;
+  for (let offset = -1; offset <= MAX_TIME_ZONE_DAY_DIFFERENCE; offset += 1) {
+    const isRunEnd =
+      offset === MAX_TIME_ZONE_DAY_DIFFERENCE ||
+      !completedDates.has(addLocalDays(today, offset + 1));
+    if (isRunEnd) {
+      streakDays = Math.max(streakDays, countRun(completedDates, addLocalDays(today, offset)));
+    }
+  }
+  return streakDays;
+}
+
+function countRun(completedDates, lastDate) {
+  let dayCount = 0;
+  while (completedDates.has(addLocalDays(lastDate, -dayCount))) dayCount += 1;
+  return dayCount;
+}
