@@ -1,5 +1,5 @@
 export const PLAN_IDS = ['weekly', 'monthly', 'yearly'];
-export const FREE_TRAINER_IDS = ['dotToDot', 'sameLine', 'circles'];
+export const FREE_TRAINER_IDS = ['dotToDot', 'circles', 'hatching'];
 export const FREE_SESSIONS_PER_DAY = 1;
 
 /** Returns whether `entitlement` is active at `now`. A null `expiresAt` never expires. */
@@ -30,8 +30,12 @@ export function canOpenLesson({
   );
 }
 
-export function canOpenTrainer({ trainerId, entitlement, now }) {
-  return FREE_TRAINER_IDS.includes(trainerId) || isPremium(entitlement, now);
+export function canOpenTrainer({ trainerId, entitlement, assignedTrainerIds = [], now }) {
+  return (
+    FREE_TRAINER_IDS.includes(trainerId) ||
+    isPremium(entitlement, now) ||
+    assignedTrainerIds.includes(trainerId)
+  );
 }
 
 /** `usedSessionCount` is the number of sessions that the user created or joined today. */
