@@ -1,0 +1,93 @@
+// A region is an area of the canvas, held as Clipper's integer rings. Holes wind in reverse.
+import ClipperLib from 'clipper-lib';
+
+const { Clipper, ClipperOffset, ClipType, EndType, JoinType, JS, PolyFillType, PolyType } =
+  ClipperLib;
+
+const SCALE = 100;
+const MITER_LIMIT = 2;
+
+function convertToIntPoint({ x, y }) {
+  return { X: Math.round(x * SCALE), Y: Math.round(y * SCALE) };
+}
+
+function executeClipper(clipType, subject, clip, fillType = PolyFillType.pftNonZero) {
+  const clipper = new Clipper();
+  const result = [];
+  clipper.AddPaths(subject, PolyType.ptSubject, true);
+  clipper.AddPaths(clip, PolyType.ptClip, true);
+  clipper.Execute(clipType, result, fillType, fillType);
+  return result;
+}
+
+function executeOffset(rings, distance, endType) {
+  const offset = new ClipperOffset(MITER_LIMIT);
+  const result = [];
+  offset.AddPaths(rings, JoinType.jtMiter, endType);
+  offset.Execute(result, distance * SCALE);
+  return result;
+}
+
+export function createRegion(polygons, fillRule = 'nonzero') {
+  const rings = polygons.map((polygon) => polygon.map(convertToIntPoint));
+  const fillType = fillRule === 'evenodd' ? PolyFillType.pftEvenOdd : PolyFillType.pftNonZero;
+  return executeClipper(ClipType.ctUnion, rings, [], fillType);
+}
+
+/** Returns the region within `distance` of `polylines`. */
+export function bufferPolylines(polylines, distance) {
+  const paths = polylines.map((polyline) => polyline.map(convertToIntPoint));
+  return executeOffset(paths, distance, EndType.etOpenSquare);
+}
+
+/** Dilates `region` by `distance`, or erodes it if `distance` is negative. */
+export function offsetRegion(region, distance) {
+  return executeOffset(region, distance, EndType.etClosedPolygon);
+}
+
+export function uniteRegions(regions) {
+  return executeClipper(ClipType.ctUnion, regions.flat(), []);
+}
+
+export function intersectRegions(first, second) {
+  return executeClipper(ClipType.ctIntersection, first, second);
+}
+
+export function subtractRegions(region, subtractedRegions) {
+  const bounds = JS.BoundsOfPaths(region);
+  const overlappingRings = subtractedRegions.flat().filter((ring) => {
+    const { left, right, top, bottom } = JS.BoundsOfPath(ring);
+    return left < bounds.right && right > bounds.left && top < bounds.bottom && bottom > bounds.top;
+  });
+  return executeClipper(ClipType.ctDifference, region, overlappingRings);
+}
+
+/** Splits `region` into its connected components, each with its holes closed. */
+export function splitIntoSolids(region) {
+  const outerRings = region.filter((ring) => Clipper.Orientation(ring));
+  return uniteRegions([outerRings])
+    .filter((ring) => Clipper.Orientation(ring))
+    .map((ring) => [ring]);
+}
+
+export function getArea(region) {
+  return JS.AreaOfPolygons(region, SCALE);
+}
+
+export function getPerimeter(region) {
+  return JS.PerimeterOfPaths(region, true, SCALE);
+}
+
+export function getPolygons(region) {
+  return region.map((ring) => ring.map(({ X, Y }) => ({ x: X / SCALE, y: Y / SCALE })));
+}
+
+/** Returns a predicate that tells whether a point is inside `region` or on its outer boundary. */
+export function createContainmentTest(region) {
+  const { left, right, top, bottom } = JS.BoundsOfPaths(region, SCALE);
+  return (point) => {
+    if (point.x < left || point.x > right || point.y < top || point.y > bottom) return false;
+    const intPoint = convertToIntPoint(point);
+    return region.filter((ring) => Clipper.PointInPolygon(intPoint, ring) !== 0).length % 2 === 1;
+  };
+}

@@ -1,0 +1,2 @@
+export { CATEGORIES, CATEGORY_IDS } from './categories.js';
+export { buildLessonPicture, buildStepShapes, formatPictureSvg } from './picture.js';
