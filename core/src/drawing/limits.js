@@ -1,5 +1,6 @@
-/** Width and height of the coordinate space shared by guides and strokes. */
-export const CANVAS_SIZE = 1000;
+import { CANVAS_SIZE } from '../geometry/index.js';
+
+export { CANVAS_SIZE };
 
 /** A pointer can leave the canvas mid-stroke, so coordinates may lie outside 0..CANVAS_SIZE. */
 export const MIN_COORDINATE = -CANVAS_SIZE;

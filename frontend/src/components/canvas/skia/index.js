@@ -1,0 +1,2 @@
+export { renderPng } from './renderPng';
+export { SkiaCanvas } from './SkiaCanvas';

@@ -1,0 +1,174 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../../styles';
+import { IconButton } from '../../ui';
+import { useCanvasLayout } from '../useCanvasLayout';
+import { BrushSizeIcon, BrushSizeSlider } from './BrushSize';
+import { ColorPicker, ColorSwatch } from './ColorPicker';
+import { EraserIcon } from './EraserIcon';
+import { ToolButton } from './ToolButton';
+import { ToolPopover } from './ToolPopover';
+
+const POPOVER_TITLES = { size: 'Brush size', color: 'Colours', layers: 'Layers' };
+
+function KindButtons({ tools, kind, size, onChange }) {
+  const getProps = (buttonKind) => ({
+    size,
+    selected: kind === buttonKind,
+    onPress: () => onChange(buttonKind),
+  });
+  return (
+    <>
+      {tools.includes('brush') && (
+        <IconButton
+          icon={kind === 'ink' ? 'brush' : 'brush-outline'}
+          label="Brush"
+          {...getProps('ink')}
+        />
+      )}
+      {tools.includes('lasso') && (
+        <IconButton
+          icon={kind === 'fill' ? 'color-fill' : 'color-fill-outline'}
+          label="Lasso fill"
+          {...getProps('fill')}
+        />
+      )}
+      {tools.includes('eraser') && (
+        <ToolButton label="Eraser" {...getProps('erase')}>
+          <EraserIcon
+            size={size === 'large' ? 32 : 26}
+            color={kind === 'erase' ? colors.primary : colors.text}
+          />
+        </ToolButton>
+      )}
+    </>
+  );
+}
+
+/**
+ * The drawing tools, for the `toolbar` slot of CanvasLayout.
+ *
+ * `tools` lists which of 'brush', 'lasso', 'eraser', 'color' and 'layers' to offer; 'layers' opens
+ * the node `layersPanel`. `onToolChange` receives the changed fields of `tool`. The redo and replay
+ * buttons appear when their handlers are set. `size` is 'medium' or 'large'.
+ */
+export function Toolbar({
+  tools = ['brush'],
+  tool,
+  palette,
+  layersPanel,
+  size = 'medium',
+  canUndo,
+  canRedo,
+  onToolChange,
+  onUndo,
+  onRedo,
+  onReplay,
+}) {
+  const { toolbarEdge, isLeftHanded, isCompact } = useCanvasLayout();
+  const [popover, setPopover] = useState(null);
+  const hasInlineSlider = toolbarEdge === 'bottom' && !isCompact && size === 'medium';
+
+  function selectColor(color) {
+    onToolChange({ color, kind: tool.kind === 'erase' ? 'ink' : tool.kind });
+  }
+
+  const slider = (
+    <BrushSizeSlider width={tool.width} size={size} onChange={(width) => onToolChange({ width })} />
+  );
+  const buttons = (
+    <>
+      <KindButtons
+        tools={tools}
+        kind={tool.kind}
+        size={size}
+        onChange={(kind) => onToolChange({ kind })}
+      />
+      {!hasInlineSlider && (
+        <ToolButton
+          label={`Brush size, ${tool.width}`}
+          size={size}
+          onPress={() => setPopover('size')}
+        >
+          <BrushSizeIcon width={tool.width} />
+        </ToolButton>
+      )}
+      {tools.includes('color') && (
+        <ToolButton label="Colours" size={size} onPress={() => setPopover('color')}>
+          <ColorSwatch color={tool.color} diameter={size === 'large' ? 38 : 30} />
+        </ToolButton>
+      )}
+      {tools.includes('layers') && (
+        <IconButton
+          icon="layers-outline"
+          label="Layers"
+          size={size}
+          onPress={() => setPopover('layers')}
+        />
+      )}
+      <IconButton
+        icon="arrow-undo-outline"
+        label="Undo"
+        size={size}
+        disabled={!canUndo}
+        onPress={onUndo}
+      />
+      {onRedo && (
+        <IconButton
+          icon="arrow-redo-outline"
+          label="Redo"
+          size={size}
+          disabled={!canRedo}
+          onPress={onRedo}
+        />
+      )}
+      {onReplay && (
+        <IconButton icon="play-circle-outline" label="Show me how" size={size} onPress={onReplay} />
+      )}
+    </>
+  );
+
+  return (
+    <View role="toolbar" aria-label="Drawing tools" style={[styles.toolbar, styles[toolbarEdge]]}>
+      {hasInlineSlider && slider}
+      {toolbarEdge === 'bottom' ? (
+        <View style={[styles.row, isLeftHanded && styles.mirrored]}>{buttons}</View>
+      ) : (
+        <ScrollView contentContainerStyle={styles.column}>{buttons}</ScrollView>
+      )}
+      {popover && (
+        <ToolPopover
+          title={POPOVER_TITLES[popover]}
+          edge={toolbarEdge}
+          size={size}
+          onClose={() => setPopover(null)}
+        >
+          {popover === 'size' && slider}
+          {popover === 'layers' && layersPanel}
+          {popover === 'color' && (
+            <ColorPicker
+              value={tool.color}
+              palette={palette}
+              size={size}
+              onChange={selectColor}
+              onSelect={(color) => {
+                selectColor(color);
+                setPopover(null);
+              }}
+            />
+          )}
+        </ToolPopover>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { backgroundColor: colors.surface, borderColor: colors.track },
+  bottom: { borderTopWidth: 1, padding: spacing.xs },
+  left: { borderRightWidth: 1 },
+  right: { borderLeftWidth: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  mirrored: { flexDirection: 'row-reverse' },
+  column: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
+});

@@ -1,0 +1,35 @@
+export const canvasColors = {
+  guide: '#7d8fa6',
+  guideLit: '#28a745',
+  drift: '#f9ac00',
+  ghost: '#007bff',
+};
+
+/** The colour picker's standard swatches. `name` is the spoken label. */
+export const swatches = [
+  { name: 'Ink', color: '#2b2d42' },
+  { name: 'Slate', color: '#5c677d' },
+  { name: 'Grey', color: '#adb5bd' },
+  { name: 'White', color: '#ffffff' },
+  { name: 'Cream', color: '#fff1d0' },
+  { name: 'Dark brown', color: '#5b3a29' },
+  { name: 'Brown', color: '#9c6644' },
+  { name: 'Tan', color: '#d9a066' },
+  { name: 'Peach', color: '#ffd1b0' },
+  { name: 'Pale pink', color: '#ffc2d1' },
+  { name: 'Crimson', color: '#a4243b' },
+  { name: 'Red', color: '#ef476f' },
+  { name: 'Orange', color: '#f58a3c' },
+  { name: 'Gold', color: '#ffb703' },
+  { name: 'Yellow', color: '#ffe066' },
+  { name: 'Forest green', color: '#1f6f4a' },
+  { name: 'Green', color: '#52b069' },
+  { name: 'Lime', color: '#b5e07a' },
+  { name: 'Teal', color: '#1b9aaa' },
+  { name: 'Mint', color: '#a8e6cf' },
+  { name: 'Navy', color: '#1d3b78' },
+  { name: 'Blue', color: '#2f80ed' },
+  { name: 'Sky blue', color: '#a2d2ff' },
+  { name: 'Purple', color: '#7b4fc9' },
+  { name: 'Lilac', color: '#cdb4f6' },
+];
