@@ -3,7 +3,8 @@ import { CONTENT_DIRECTORY } from '../apps/library/index.js';
 import { checkLibrary } from '../apps/library/tools/checkLibrary.js';
 
 async function checkContent(courseIds, { content: contentDirectory }) {
-  const { lessonCount, problems } = await checkLibrary(contentDirectory, courseIds);
+  const { courses, problems } = await checkLibrary(contentDirectory, courseIds);
+  const lessonCount = courses.flatMap((course) => course.lessons).length;
   for (const problem of problems) console.error(problem);
   console.log(`Lessons imported: ${lessonCount}. Problems: ${problems.length}.`);
   if (problems.length > 0) process.exitCode = 1;

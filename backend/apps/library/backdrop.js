@@ -1,28 +1,48 @@
+import {
+  flattenPath,
+  formatPolylinePath,
+  resamplePolyline,
+  simplifyPolyline,
+} from '@sureline/core/geometry';
 import { formatSubpath } from './geometry/curves.js';
 import { fitOutline } from './geometry/fitOutline.js';
 import { getPolygons } from './geometry/regions.js';
 import { buildLineGuides } from './lineGuides.js';
 
-function buildFillShape({ fill }) {
-  return {
-    path: getPolygons(fill.region).map(fitOutline).map(formatSubpath).join(''),
-    fill: fill.color,
-  };
+const DASH_TOLERANCE = 0.2;
+
+/** Returns `path` as one subpath for each dash, since a Shape has no dash pattern. */
+function splitIntoDashes(path, dashLengths) {
+  const unitPoints = resamplePolyline(flattenPath(path)[0], 1);
+  const dashes = [];
+  for (let start = 0, index = 0; start < unitPoints.length; index += 1) {
+    const end = start + Math.max(1, Math.round(dashLengths[index % dashLengths.length]));
+    if (index % 2 === 0) dashes.push(unitPoints.slice(start, end + 1));
+    start = end;
+  }
+  return dashes.map((dash) => formatPolylinePath(simplifyPolyline(dash, DASH_TOLERANCE))).join('');
 }
 
-function buildStrokeShape(element) {
-  const path = buildLineGuides([element])
-    .map((guide) => guide.path)
-    .join('');
-  return { path, stroke: element.stroke.color, width: element.stroke.width };
+function buildFillShape({ region, color }) {
+  return { path: getPolygons(region).map(fitOutline).map(formatSubpath).join(''), fill: color };
 }
 
-/** Converts backdrop `elements` to shapes, with their clip paths applied. */
+function buildStrokeShape({ color, width, dashLengths }, lines) {
+  const paths = lines.map(({ path }) =>
+    dashLengths.length > 0 ? splitIntoDashes(path, dashLengths) : path,
+  );
+  return { path: paths.join(''), stroke: color, width };
+}
+
+/** Returns shapes for the backdrop elements among `elements`, without the lines the rest hide. */
 export function buildBackdrop(elements) {
-  return elements
-    .flatMap((element) => [
-      element.fill && buildFillShape(element),
-      element.stroke && buildStrokeShape(element),
-    ])
+  const backdropElements = elements.filter((element) => element.isBackdrop);
+  const lines = buildLineGuides(elements, backdropElements);
+  return backdropElements
+    .flatMap((element) => {
+      const { fill, stroke } = element;
+      const ownLines = lines.filter((line) => line.element === element);
+      return [fill && buildFillShape(fill), stroke && buildStrokeShape(stroke, ownLines)];
+    })
     .filter((shape) => shape?.path);
 }

@@ -1,9 +1,13 @@
 // Turns fills into lasso outlines. An outline has no holes, so guides carry a depth that keeps each
 // fill behind the ones in front of it, whatever order the user colours them in.
 import { PAPER_COLOR } from '@sureline/core/drawing';
+import { flattenPath, getPolylineLength, resamplePolyline } from '@sureline/core/geometry';
 import { flattenSubpath, formatSubpath, isClosedSubpath } from './geometry/curves.js';
 import { fitOutline } from './geometry/fitOutline.js';
 import {
+  bufferPolylines,
+  containsRegion,
+  createContainmentTest,
   getArea,
   getPerimeter,
   getPolygons,
@@ -12,7 +16,6 @@ import {
   splitIntoSolids,
   subtractRegions,
 } from './geometry/regions.js';
-import { getPolylineLength } from '@sureline/core/geometry';
 
 /** How far a fill extends under its neighbours, so that no seam shows between them. */
 const BLEED_DISTANCE = 3;
@@ -22,6 +25,10 @@ const MAX_PIECE_COUNT = 2;
 const MIN_PIECE_AREA = 900;
 /** The visible outline may be this many times as long as the whole shape's outline. */
 const MAX_PERIMETER_RATIO = 1.25;
+/** An edge within this distance of a line is inked. */
+const INK_DISTANCE = BLEED_DISTANCE + 4;
+const MIN_INKED_SHARE = 0.6;
+const EDGE_SAMPLE_SPACING = 15;
 
 function isSliver(region) {
   const area = getArea(region);
@@ -63,23 +70,47 @@ function createLayers(elements) {
   });
 }
 
-/** Returns the solids to lasso for `layer`: its visible pieces, or its whole shape if simpler. */
-function chooseSolids(layer, layers) {
-  const visibleSolids = findSolids(layer.visibleRegion);
-  if (visibleSolids.length === 0) return [];
-  const paperRegions = layers
-    .filter((other) => other.depth > layer.depth && isPaperFill(other))
-    .map((other) => other.visibleRegion);
-  const paintableRegion = subtractRegions(layer.region, paperRegions);
-  const isShowing = (solid) => hasOverlap(solid, layer.visibleRegion);
-  const wholeSolids = findSolids(paintableRegion).filter(isShowing);
-  const bleedRegion = offsetRegion(visibleSolids.flat(), BLEED_DISTANCE);
-  const pieces = findSolids(intersectRegions(bleedRegion, paintableRegion)).filter(isShowing);
-  const isFragmented =
+/**
+ * Tells whether lines run along the edges where `pieces` were cut from `region`. Two hand-drawn
+ * fills that meet without a line leave gaps, which a fill that continues underneath avoids.
+ */
+function hasInkedCuts(pieces, region, isInked) {
+  const cutPoints = getPolygons(pieces.flat())
+    .flatMap((polygon) => resamplePolyline([...polygon, polygon[0]], EDGE_SAMPLE_SPACING))
+    .filter(createContainmentTest(offsetRegion(region, -BLEED_DISTANCE)));
+  return cutPoints.filter(isInked).length >= MIN_INKED_SHARE * cutPoints.length;
+}
+
+function isFragmented(pieces, wholeSolids) {
+  return (
     pieces.length > Math.max(MAX_PIECE_COUNT, wholeSolids.length) ||
     pieces.some((piece) => getArea(piece) < MIN_PIECE_AREA) ||
-    getPerimeter(pieces.flat()) > MAX_PERIMETER_RATIO * getPerimeter(wholeSolids.flat());
-  return isFragmented ? wholeSolids : pieces;
+    getPerimeter(pieces.flat()) > MAX_PERIMETER_RATIO * getPerimeter(wholeSolids.flat())
+  );
+}
+
+/**
+ * Returns the solids to lasso for `layer`: the pieces that overlapping shapes leave of it, or its
+ * whole shape if that is easier. Shapes within it, such as stripes and shadows, never cut it.
+ */
+function chooseSolids({ depth, region, frontRegions, visibleRegion }, { layers, isInked }) {
+  const findVisibleSolids = (candidate) =>
+    findSolids(candidate).filter((solid) => hasOverlap(solid, visibleRegion));
+  const paperRegions = layers
+    .filter((other) => other.depth > depth && isPaperFill(other))
+    .map((other) => other.visibleRegion);
+  const wholeSolids = findVisibleSolids(subtractRegions(region, paperRegions));
+  if (getArea(region) - getArea(visibleRegion) <= MAX_SLIVER_AREA) return wholeSolids;
+
+  const cuttingRegions = frontRegions.filter((front) => !containsRegion(region, front));
+  const bleedRegion = offsetRegion(
+    findSolids(subtractRegions(region, cuttingRegions)).flat(),
+    BLEED_DISTANCE,
+  );
+  const pieces = findVisibleSolids(intersectRegions(bleedRegion, wholeSolids.flat()));
+  return isFragmented(pieces, wholeSolids) || !hasInkedCuts(pieces, region, isInked)
+    ? wholeSolids
+    : pieces;
 }
 
 /** Returns the colour that shows through `hole` of `layer`. */
@@ -94,17 +125,18 @@ function findColorBehind(hole, layer, layers) {
 }
 
 /** Returns the guides of `layer`, then a guide that paints each of its open holes back in. */
-function buildLayerGuides(layer, layers) {
+function buildLayerGuides(layer, scene) {
   const { element, color, depth, region, frontRegions } = layer;
-  const solids = chooseSolids(layer, layers);
-  const holes = findSolids(
-    subtractRegions(subtractRegions(solids.flat(), [region]), frontRegions),
-  ).filter((hole) => !isSliver(subtractRegions(hole, [region, ...frontRegions])));
+  const solids = chooseSolids(layer, scene);
+  const openRegion = subtractRegions(solids.flat(), [region, ...frontRegions]);
+  const holes = findSolids(openRegion).filter(
+    (hole) => !isSliver(intersectRegions(hole, openRegion)),
+  );
   return [
     ...solids.map((solid) => ({ solid, color, depth })),
     ...holes.map((solid) => ({
       solid,
-      color: findColorBehind(solid, layer, layers),
+      color: findColorBehind(solid, layer, scene.layers),
       depth: depth + 1,
     })),
   ].map((guide) => ({ ...guide, element, path: formatSolid(guide.solid, element) }));
@@ -114,17 +146,24 @@ function buildLayerGuides(layer, layers) {
  * Returns {element, path, color, depth} for each lasso outline, where `element` decides the step.
  * A paper fill gets a guide only if another guide paints over it, and then joins that guide's step.
  */
-export function buildFillGuides(elements) {
+export function buildFillGuides(elements, lineGuides) {
   const layers = createLayers(elements);
+  const inkPolylines = lineGuides
+    .filter(({ element }) => !element.isConstruction)
+    .flatMap(({ path }) => flattenPath(path));
+  const scene = {
+    layers,
+    isInked: createContainmentTest(bufferPolylines(inkPolylines, INK_DISTANCE)),
+  };
   const colorGuides = layers
     .filter((layer) => !isPaperFill(layer))
-    .flatMap((layer) => buildLayerGuides(layer, layers));
+    .flatMap((layer) => buildLayerGuides(layer, scene));
   const paperGuides = layers.filter(isPaperFill).flatMap((layer) => {
     const backGuide = colorGuides.findLast(
       ({ depth, solid }) => depth < layer.depth && hasOverlap(solid, layer.visibleRegion),
     );
     if (!backGuide) return [];
-    return buildLayerGuides(layer, layers).map((guide) => ({
+    return buildLayerGuides(layer, scene).map((guide) => ({
       ...guide,
       element: backGuide.element,
     }));

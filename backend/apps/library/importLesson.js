@@ -34,11 +34,9 @@ export function importLesson({ id, courseId, order, version, filePath, source })
   return runWithLocation(filePath, () => {
     const { settings, elements } = readIllustration(source);
     const { title, focus, calm, free } = parseFields(lessonSettingsSchema, settings, '<svg>');
-    const backdrop = buildBackdrop(elements.filter((element) => element.isBackdrop));
-    const steps = buildSteps(
-      id,
-      elements.filter((element) => !element.isBackdrop),
-    );
+    const backdropElements = elements.filter((element) => element.isBackdrop);
+    const drawnElements = elements.filter((element) => !element.isBackdrop);
+    const steps = buildSteps(id, drawnElements);
     return {
       id,
       courseId,
@@ -50,8 +48,9 @@ export function importLesson({ id, courseId, order, version, filePath, source })
       isCalm: calm,
       isFree: free,
       palette: buildPalette(steps),
-      backdrop,
-      picture: buildLessonPicture({ backdrop, steps }),
+      backdrop: buildBackdrop(backdropElements),
+      // On the card, unlike on the canvas, the drawn shapes hide the backdrop lines behind them.
+      picture: buildLessonPicture({ backdrop: buildBackdrop(elements), steps }),
       steps,
     };
   });

@@ -1,3 +1,3 @@
 export { ContentError } from './ContentError.js';
 export { importLesson } from './importLesson.js';
-export { CONTENT_DIRECTORY, readLibrary } from './readLibrary.js';
+export { CONTENT_DIRECTORY, readLibrary, scanLibrary } from './readLibrary.js';

@@ -81,17 +81,22 @@ function findVisiblePieces(subpath, classifyPoint) {
     .map((run) => sliceRun(subpath, run));
 }
 
-/** Returns {element, path} for each visible piece of each line of `elements`, in paint order. */
-export function buildLineGuides(elements) {
+/**
+ * Returns {element, path} for each visible piece of the lines of `targets`, in paint order.
+ * `elements` holds `targets` and everything that may hide them, in paint order.
+ */
+export function buildLineGuides(elements, targets = elements) {
+  if (targets.length === 0) return [];
   const occluders = elements.map((element) =>
     element.fill?.isOpaque ? createOccluder(element) : null,
   );
-  return elements.flatMap((element, index) => {
-    if (!element.stroke) return [];
-    const frontOccluders = element.isConstruction ? [] : occluders.slice(index + 1).filter(Boolean);
-    const classifyPoint = createClassifier(element, frontOccluders);
-    return element.subpaths
-      .flatMap((subpath) => findVisiblePieces(subpath, classifyPoint))
-      .map((piece) => ({ element, path: formatSubpath(piece) }));
-  });
+  return targets
+    .filter(({ stroke }) => stroke)
+    .flatMap((element) => {
+      const frontOccluders = occluders.slice(elements.indexOf(element) + 1).filter(Boolean);
+      const classifyPoint = createClassifier(element, element.isConstruction ? [] : frontOccluders);
+      return element.subpaths
+        .flatMap((subpath) => findVisiblePieces(subpath, classifyPoint))
+        .map((piece) => ({ element, path: formatSubpath(piece) }));
+    });
 }

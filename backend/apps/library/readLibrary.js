@@ -52,11 +52,13 @@ async function readCourse(courseDirectory) {
   const { values: lessonFiles, problems } = await settleReads(
     lessonIds.map((lessonId, index) => readLessonFile(courseDirectory, lessonId, index)),
   );
-  return { course: { id, ...fields, coverLessonId: cover ?? lessonIds[0], lessonFiles }, problems };
+  return { id, ...fields, coverLessonId: cover ?? lessonIds[0], lessonFiles, problems };
 }
 
 async function listCourseIds(contentDirectory) {
-  const entries = await readdir(contentDirectory, { withFileTypes: true });
+  const entries = await readdir(contentDirectory, { withFileTypes: true }).catch((error) => {
+    throw new ContentError(error.message);
+  });
   return entries
     .filter((entry) => entry.isDirectory() && !entry.name.startsWith('.'))
     .map((entry) => entry.name)
@@ -75,16 +77,16 @@ export function findDuplicateIds(lessonFiles, libraryFiles = lessonFiles) {
   });
 }
 
-/** Returns the readable courses and lesson files, and the problems of the unreadable ones. */
+/**
+ * Returns the courses whose manifest is valid, and every problem found. A course's own `problems`
+ * lists its unreadable lesson files, which are missing from its `lessonFiles`.
+ */
 export async function scanLibrary(contentDirectory, { courseIds = [] } = {}) {
   const ids = courseIds.length > 0 ? courseIds : await listCourseIds(contentDirectory);
-  const { values, problems } = await settleReads(
+  const { values: courses, problems } = await settleReads(
     ids.map((id) => readCourse(path.join(contentDirectory, id))),
   );
-  return {
-    courses: values.map(({ course }) => course),
-    problems: [...problems, ...values.flatMap((value) => value.problems)],
-  };
+  return { courses, problems: [...problems, ...courses.flatMap((course) => course.problems)] };
 }
 
 /**

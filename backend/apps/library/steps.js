@@ -1,3 +1,4 @@
+import { MAX_BRUSH_WIDTH, MIN_BRUSH_WIDTH } from '@sureline/core/drawing';
 import { getMedian } from '@sureline/core/geometry';
 import { ContentError, mapCollectingProblems, parseFields } from './ContentError.js';
 import { buildFillGuides } from './fillGuides.js';
@@ -6,8 +7,6 @@ import { stepSettingsSchema } from './schemas.js';
 import { groupIntoSteps } from './stepGroups.js';
 
 const DEFAULT_BRUSH = { color: '#2b2d42', brushWidth: 10 };
-const MIN_BRUSH_WIDTH = 1;
-const MAX_BRUSH_WIDTH = 40;
 /** Scaled copies of a shape may differ from their step's width by this share. */
 const MAX_WIDTH_DEVIATION = 0.25;
 
@@ -16,7 +15,8 @@ export function removeAlpha(color) {
 }
 
 function findStrokeProblem({ stroke, isConstruction }, { color, brushWidth }) {
-  if (stroke.isDashed) return 'dashed lines are not supported; draw each dash as a line';
+  if (stroke.dashLengths.length > 0)
+    return 'dashed lines are not supported; draw each dash as a line';
   if (!stroke.isOpaque && !isConstruction) return 'lines must be opaque; use a lighter colour';
   if (stroke.width < MIN_BRUSH_WIDTH || stroke.width > MAX_BRUSH_WIDTH) {
     return `stroke width ${stroke.width} is outside ${MIN_BRUSH_WIDTH}-${MAX_BRUSH_WIDTH}`;
@@ -103,7 +103,8 @@ function buildFinalStep(scoredSteps) {
 export function buildSteps(lessonId, elements) {
   const groups = groupIntoSteps(elements);
   if (groups.length === 0) throw new ContentError('file has no steps');
-  const guidesByKind = { ink: buildLineGuides(elements), fill: buildFillGuides(elements) };
+  const lineGuides = buildLineGuides(elements);
+  const guidesByKind = { ink: lineGuides, fill: buildFillGuides(elements, lineGuides) };
   const scoredSteps = mapCollectingProblems(groups, (group) =>
     buildScoredStep(group, guidesByKind[group.kind]),
   );

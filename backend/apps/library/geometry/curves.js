@@ -1,8 +1,7 @@
 // A curve is an array of control points: two for a line, three or four for a Bézier curve.
 // A subpath is an array of consecutive curves.
-import { getDistance, getPolylineLength } from '@sureline/core/geometry';
+import { getDistance, getPolylineLength, simplifyPolyline } from '@sureline/core/geometry';
 import { Bezier } from 'bezier-js';
-import simplify from 'simplify-js';
 import svgpath from 'svgpath';
 import { ContentError } from '../ContentError.js';
 
@@ -73,7 +72,7 @@ export function sampleSubpath(subpath) {
 }
 
 export function flattenSubpath(subpath) {
-  return simplify(sampleSubpath(subpath), FLATTENING_TOLERANCE, true);
+  return simplifyPolyline(sampleSubpath(subpath), FLATTENING_TOLERANCE);
 }
 
 /** Returns the exact part of `subpath` between two sample positions. */

@@ -6,6 +6,7 @@ const { Clipper, ClipperOffset, ClipType, EndType, JoinType, JS, PolyFillType, P
 
 const SCALE = 100;
 const MITER_LIMIT = 2;
+const MIN_CONTAINED_SHARE = 0.97;
 
 function convertToIntPoint({ x, y }) {
   return { X: Math.round(x * SCALE), Y: Math.round(y * SCALE) };
@@ -49,17 +50,28 @@ export function uniteRegions(regions) {
   return executeClipper(ClipType.ctUnion, regions.flat(), []);
 }
 
+function hasOverlappingBounds(first, second) {
+  const a = JS.BoundsOfPaths(first);
+  const b = JS.BoundsOfPaths(second);
+  return a.left < b.right && a.right > b.left && a.top < b.bottom && a.bottom > b.top;
+}
+
 export function intersectRegions(first, second) {
-  return executeClipper(ClipType.ctIntersection, first, second);
+  return hasOverlappingBounds(first, second)
+    ? executeClipper(ClipType.ctIntersection, first, second)
+    : [];
 }
 
 export function subtractRegions(region, subtractedRegions) {
-  const bounds = JS.BoundsOfPaths(region);
-  const overlappingRings = subtractedRegions.flat().filter((ring) => {
-    const { left, right, top, bottom } = JS.BoundsOfPath(ring);
-    return left < bounds.right && right > bounds.left && top < bounds.bottom && bottom > bounds.top;
-  });
-  return executeClipper(ClipType.ctDifference, region, overlappingRings);
+  const overlappingRegions = subtractedRegions.filter((other) =>
+    hasOverlappingBounds(region, other),
+  );
+  return executeClipper(ClipType.ctDifference, region, overlappingRegions.flat());
+}
+
+/** Tells whether `inner` lies within `outer`, allowing for rounding along shared edges. */
+export function containsRegion(outer, inner) {
+  return getArea(intersectRegions(outer, inner)) >= MIN_CONTAINED_SHARE * getArea(inner);
 }
 
 /** Splits `region` into its connected components, each with its holes closed. */

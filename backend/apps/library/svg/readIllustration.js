@@ -1,12 +1,17 @@
 import { CANVAS_SIZE } from '@sureline/core/geometry';
 import { ContentError, mapCollectingProblems, runWithLocation } from '../ContentError.js';
 import { flattenSubpath, parseSubpaths } from '../geometry/curves.js';
-import { createRegion, intersectRegions, uniteRegions } from '../geometry/regions.js';
+import {
+  containsRegion,
+  createRegion,
+  intersectRegions,
+  uniteRegions,
+} from '../geometry/regions.js';
 import { getChildElements, listElements, parseDocument } from './parseDocument.js';
 import { collapseWhitespace, describeNode, readSettings } from './settings.js';
 import { PATH_FORMATTERS } from './shapePaths.js';
 import { appendTransform, getCanvasTransform, getTransformScale } from './transforms.js';
-import { readLength, readOpacity, readPaint } from './values.js';
+import { readDashLengths, readLength, readOpacity, readPaint } from './values.js';
 
 const MAX_ELEMENT_COUNT = 3000;
 const CONTAINER_ELEMENTS = ['g', 'a', 'switch'];
@@ -138,13 +143,10 @@ function readSubpaths(node, transform) {
 
 function readStroke({ style, opacity, transform }) {
   const paint = readPaint(style, 'stroke', opacity);
-  const width = readLength(style, 'stroke-width') * getTransformScale(transform);
+  const scale = getTransformScale(transform);
+  const width = Number((readLength(style, 'stroke-width') * scale).toFixed(1));
   if (!paint || width <= 0) return null;
-  return {
-    ...paint,
-    width: Number(width.toFixed(1)),
-    isDashed: /[1-9]/.test(style['stroke-dasharray']),
-  };
+  return { ...paint, width, dashLengths: readDashLengths(style).map((length) => length * scale) };
 }
 
 function readFill({ style, opacity, clipRegion }, subpaths) {
@@ -168,6 +170,14 @@ function readElement(context) {
     isBackdrop: settingsChain.some(({ role }) => role === 'backdrop'),
     isConstruction: settingsChain.some(({ layer }) => layer === 'construction'),
   };
+}
+
+/** Tells whether `element` is the page colour that Figma exports with a frame. */
+function isPageBackground({ fill, stroke, settingsChain }) {
+  const isAssigned = settingsChain.some(
+    (settings) => settings.step || settings.label || settings.role || settings['fill-step'],
+  );
+  return !isAssigned && !stroke && containsRegion(fill.region, CANVAS_REGION);
 }
 
 function readLessonSettings(root, elements) {
@@ -198,6 +208,8 @@ export function readIllustration(source) {
   }).filter(({ style }) => style.visibility === 'visible');
   const elements = mapCollectingProblems(contexts, (context) =>
     runWithLocation(context.location, () => readElement(context)),
-  ).filter(({ subpaths, stroke, fill }) => subpaths.length > 0 && (stroke || fill));
+  )
+    .filter(({ subpaths, stroke, fill }) => subpaths.length > 0 && (stroke || fill))
+    .filter((element) => !isPageBackground(element));
   return { settings: readLessonSettings(root, elements), elements };
 }

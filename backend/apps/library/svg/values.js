@@ -15,6 +15,14 @@ export function readLength(attributes, name, defaultValue = 0) {
   return Number(match[1]) * PIXELS_PER_UNIT[match[2] ?? 'px'];
 }
 
+/** Returns the alternating dash and gap lengths of `style`, or an empty array for a solid line. */
+export function readDashLengths(style) {
+  const name = 'stroke-dasharray';
+  if (style[name] === 'none') return [];
+  const lengths = style[name].split(/[\s,]+/).map((value) => readLength({ [name]: value }, name));
+  return lengths.some((length) => length > 0) ? lengths : [];
+}
+
 /** Returns the opacity attribute `name` as a number from 0 to 1. */
 export function readOpacity(attributes, name) {
   const value = attributes[name] ?? '1';

@@ -1,35 +1,34 @@
-import { prefixProblems } from '../ContentError.js';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { findDuplicateIds, scanLibrary } from '../readLibrary.js';
+import { checkLesson } from './checkLesson.js';
+import { findDuplicatePictures, findReusedInstructions } from './duplicates.js';
 import { importCourses } from './importCourses.js';
 
-const MIN_SCORED_STEP_COUNT = 4;
-const MIN_MINUTES = 2;
-const MAX_MINUTES = 8;
-
-function checkLength({ steps, minutes }) {
-  const problems = [];
-  const scoredStepCount = steps.filter((step) => step.scored).length;
-  if (scoredStepCount < MIN_SCORED_STEP_COUNT) {
-    problems.push(`has ${scoredStepCount} scored steps; the minimum is ${MIN_SCORED_STEP_COUNT}`);
-  }
-  if (minutes < MIN_MINUTES || minutes > MAX_MINUTES) {
-    problems.push(`takes about ${minutes} min; the range is ${MIN_MINUTES}-${MAX_MINUTES}`);
-  }
-  return problems;
+async function findUnlistedFiles(contentDirectory, course) {
+  const courseDirectory = path.join(contentDirectory, course.id);
+  const listedNames = course.lessonFiles.map(({ filePath }) => path.basename(filePath));
+  return (await readdir(courseDirectory))
+    .filter((name) => /^[^.].*\.svg$/i.test(name) && !listedNames.includes(name))
+    .map((name) => `${path.join(courseDirectory, name)}: is not listed in course.json`);
 }
 
-/** Checks `courseIds` (default: every course), and returns {lessonCount, problems}. */
+/**
+ * Imports and checks `courseIds` (default: every course), and returns {courses, problems}. Lesson
+ * ids are compared with the whole library; pictures and instructions only within `courseIds`.
+ */
 export async function checkLibrary(contentDirectory, courseIds) {
-  const { courses, problems } = await importCourses(contentDirectory, courseIds);
+  const { courses, problems: importProblems } = await importCourses(contentDirectory, courseIds);
   const lessons = courses.flatMap((course) => course.lessons);
   const library = await scanLibrary(contentDirectory);
-  problems.push(
-    ...findDuplicateIds(
-      lessons,
-      library.courses.flatMap((course) => course.lessonFiles),
-    ),
-  );
-  for (const lesson of lessons)
-    problems.push(...prefixProblems(lesson.filePath, checkLength(lesson)));
-  return { lessonCount: lessons.length, problems };
+  const libraryFiles = library.courses.flatMap((course) => course.lessonFiles);
+  const problemLists = await Promise.all([
+    importProblems,
+    ...courses.map((course) => findUnlistedFiles(contentDirectory, course)),
+    ...lessons.map(checkLesson),
+    findDuplicateIds(lessons, libraryFiles),
+    findDuplicatePictures(lessons),
+    findReusedInstructions(lessons),
+  ]);
+  return { courses, problems: problemLists.flat() };
 }
