@@ -1,0 +1,4 @@
+export * from './FormError';
+export * from './FormField';
+export * from './TextField';
+export * from './useSchemaForm';

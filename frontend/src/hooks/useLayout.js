@@ -1,0 +1,16 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes, spacing } from '../styles';
+
+export function useLayout() {
+  const { width, height } = useWindowDimensions();
+  const contentWidth = Math.min(width, sizes.contentMaxWidth) - 2 * spacing.lg;
+  return {
+    width,
+    height,
+    contentWidth,
+    isTablet: width >= sizes.tabletMinWidth,
+    isLandscape: width > height,
+    getColumnCount: (minItemWidth) =>
+      Math.max(1, Math.floor((contentWidth + spacing.md) / (minItemWidth + spacing.md))),
+  };
+}
