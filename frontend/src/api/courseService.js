@@ -1,0 +1,10 @@
+import { apiClient } from './client';
+
+export const fetchCourses = () => apiClient.get('/courses');
+
+export const fetchLesson = (lessonId) => apiClient.get(`/lessons/${encodeURIComponent(lessonId)}`);
+
+export const fetchLessonPicture = (lessonId) =>
+  apiClient.get(`/lessons/${encodeURIComponent(lessonId)}/picture`);
+
+export const fetchDaily = (date) => apiClient.get('/daily', { params: { date } });

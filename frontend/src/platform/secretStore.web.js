@@ -1,0 +1,13 @@
+// Browsers have no keychain. localStorage is readable by this origin only.
+
+export async function readSecret(key) {
+  return localStorage.getItem(key);
+}
+
+export async function writeSecret(key, value) {
+  localStorage.setItem(key, value);
+}
+
+export async function deleteSecret(key) {
+  localStorage.removeItem(key);
+}

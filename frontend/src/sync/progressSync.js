@@ -1,0 +1,41 @@
+import { mergeProgress } from '@sureline/core/progress';
+import { putProgress } from '../api/progressService';
+import { getSession, updateStoredUser } from '../stores/sessionStore';
+import { defineOutboxType } from './outbox';
+import { getQueryClient, updateCachedData } from './queryCache';
+
+export const PROGRESS_QUERY_KEY = ['progress'];
+
+/** Merges LessonProgress `records` into one for each lesson, keyed by lesson id. */
+export function indexProgress(records) {
+  const progressByLessonId = {};
+  for (const record of records) {
+    progressByLessonId[record.lessonId] = mergeProgress(
+      progressByLessonId[record.lessonId],
+      record,
+    );
+  }
+  return progressByLessonId;
+}
+
+async function sendProgress(userId, progress) {
+  const storedProgress = await putProgress(userId, progress);
+  await updateCachedData(userId, PROGRESS_QUERY_KEY, (records) =>
+    Object.values(indexProgress([...records, storedProgress])),
+  );
+  // A fetch that started before the write would bring back the older list.
+  const queryClient = getQueryClient(userId);
+  const filters = { queryKey: PROGRESS_QUERY_KEY };
+  if (queryClient.isFetching(filters)) {
+    await queryClient.cancelQueries(filters);
+    queryClient.invalidateQueries(filters);
+  }
+
+  const dailyDates = getSession(userId)?.user.dailyDates;
+  if (progress.dailyDate && dailyDates && !dailyDates.includes(progress.dailyDate)) {
+    await updateStoredUser(userId, { dailyDates: [...dailyDates, progress.dailyDate] });
+  }
+}
+
+/** `saveProgress(userId, progress)` queues a body for PUT /progress. */
+export const saveProgress = defineOutboxType('progress', sendProgress);
