@@ -1,11 +1,16 @@
-/** Returns the area of a simple polygon. The closing edge is implied. */
-export function getPolygonArea(polygon) {
+/** Returns the area of a simple polygon, positive when it runs clockwise on screen. */
+export function getSignedArea(polygon) {
   let doubleArea = 0;
   polygon.forEach((start, index) => {
     const end = polygon[(index + 1) % polygon.length];
     doubleArea += start.x * end.y - end.x * start.y;
   });
-  return Math.abs(doubleArea) / 2;
+  return doubleArea / 2;
+}
+
+/** Returns the area of a simple polygon. The closing edge is implied. */
+export function getPolygonArea(polygon) {
+  return Math.abs(getSignedArea(polygon));
 }
 
 /** Tests `point` against `polygon` with the non-zero winding rule. The closing edge is implied. */

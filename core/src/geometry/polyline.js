@@ -71,3 +71,16 @@ export function resamplePolyline(points, spacing, maxPointCount = 100000) {
 export function simplifyPolyline(points, tolerance) {
   return simplify(points, tolerance, true);
 }
+
+/** Keeps both ends of `points`, and each point at least `minDistance` from the last one kept. */
+export function decimatePolyline(points, minDistance) {
+  const kept = points.slice(0, 1);
+  let anchor = points[0];
+  for (let index = 1; index < points.length; index++) {
+    if (index === points.length - 1 || getDistance(anchor, points[index]) >= minDistance) {
+      anchor = points[index];
+      kept.push(anchor);
+    }
+  }
+  return kept;
+}

@@ -1,0 +1,89 @@
+/** Faults at the ends of a stroke: overshooting, stopping short and leaving a shape open. */
+import { clamp, getDistance, getMean, interpolatePoint } from '../geometry/index.js';
+import { MAX_SINGLE_STROKE_LENGTH } from '../scoring/lifts.js';
+import { findNearest, getDistancePastEnd, getEndpoints } from '../scoring/sampledCurve.js';
+import { isWholeSpan } from '../scoring/selectAttempts.js';
+import { getGuideCorners } from '../scoring/stepModel.js';
+
+const END_ERROR_RATIO = 0.6;
+const MIN_END_ERROR = 12;
+const MAX_END_ERROR = 22;
+const MAX_PIECE_SHARE = 0.7;
+
+function getEndThreshold(tolerance) {
+  return clamp(END_ERROR_RATIO * tolerance, MIN_END_ERROR, MAX_END_ERROR);
+}
+
+/** Returns the share (0-1) of the main guide drawn by this stroke and the pieces that it adds to. */
+export function getDrawnShare({ analysis, earlierAttempts, tolerance }) {
+  const [span] = analysis.spans;
+  const earlierSpans = earlierAttempts
+    .filter(({ meanDistance }) => meanDistance <= tolerance)
+    .flatMap(({ spans }) => spans)
+    .filter((other) => other.guide === span.guide && !(isWholeSpan(span) && isWholeSpan(other)));
+  const spans = [span, ...earlierSpans];
+  return getMean(
+    span.tracedFlags.map((_flag, index) => (spans.some((s) => s.tracedFlags[index]) ? 1 : 0)),
+  );
+}
+
+/** Returns true when the pen lifted at a corner, or part of the way along a long contour. */
+function isDeliberateLift({ guide, curve }, drawnShare, tolerance) {
+  if (guide.length >= MAX_SINGLE_STROKE_LENGTH && drawnShare < MAX_PIECE_SHARE) return true;
+  const [start, end] = getEndpoints(curve);
+  const radius = Math.min(tolerance, ((1 - drawnShare) * guide.length) / 2);
+  const isAtAny = (vertices, point) =>
+    vertices.some((vertex) => getDistance(vertex, point) <= radius);
+  const corners = getGuideCorners(guide);
+  return isAtAny(corners, end) || (isAtAny(corners, start) && isAtAny(getEndpoints(guide), end));
+}
+
+function measureOvershoots({ analysis, tolerance }, shift) {
+  const { curve, projections } = analysis;
+  return [curve.samples.length - 1, 0].flatMap((sampleIndex) => {
+    const { guide, index } = projections[sampleIndex];
+    if (guide.isClosed) return [];
+    const spot = curve.samples[sampleIndex];
+    const unshifted = findNearest(guide, { x: spot.x - shift.x, y: spot.y - shift.y }, index);
+    const distance = Math.min(
+      getDistancePastEnd(guide, projections[sampleIndex]),
+      getDistancePastEnd(guide, unshifted),
+    );
+    const variant = sampleIndex === 0 ? 'earlyStart' : undefined;
+    return [{ fault: 'overshoot', variant, severity: distance / getEndThreshold(tolerance), spot }];
+  });
+}
+
+function measureShortfall(context, shift) {
+  const { analysis, tolerance } = context;
+  const { guide, curve } = analysis;
+  const drawnShare = getDrawnShare(context);
+  if (drawnShare === 1 || isDeliberateLift(analysis, drawnShare, tolerance)) return [];
+
+  const missingLength = (1 - drawnShare) * guide.length;
+  const threshold = getEndThreshold(tolerance);
+  const [start, end] = getEndpoints(curve);
+  if (guide.isClosed) {
+    const isSmallGap = getDistance(start, end) <= tolerance;
+    const spot = isSmallGap ? interpolatePoint(start, end, 0.5) : end;
+    return [{ fault: 'unclosed', severity: missingLength / threshold, spot }];
+  }
+
+  const getGap = (point) => Math.min(...getEndpoints(guide).map((tip) => getDistance(tip, point)));
+  const isLateStart = isWholeSpan(analysis.spans[0])
+    ? getGap(start) > getGap(end)
+    : getGap(end) < threshold;
+  const spot = isLateStart ? start : end;
+  const gap = isWholeSpan(analysis.spans[0])
+    ? Math.min(missingLength, getGap(spot))
+    : missingLength;
+  const severity = (gap - Math.hypot(shift.x, shift.y)) / threshold;
+  return [
+    { fault: 'stoppedShort', variant: isLateStart ? 'lateStart' : undefined, severity, spot },
+  ];
+}
+
+/** Lists the findings at the stroke's ends. `shift`, the whole stroke's drift, is discounted. */
+export function measureEndFaults(context, shift) {
+  return [...measureOvershoots(context, shift), ...measureShortfall(context, shift)];
+}

@@ -1,0 +1,2 @@
+export * from './coaching/index.js';
+export * from './scoring/index.js';
