@@ -1,0 +1,2 @@
+export * from './courseSearch.js';
+export * from './courseStatus.js';

@@ -1,0 +1,3 @@
+import { startApp } from '@sureline/frontend/src/startApp';
+
+startApp();

@@ -1,0 +1,5 @@
+export * from './CourseCard';
+export * from './LessonPicture';
+export * from './LessonRow';
+export * from './LessonTile';
+export * from './LockBadge';

@@ -1,0 +1,79 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { ErrorScreen } from '../screens/ErrorScreen';
+import { useCurrentUser } from '../stores/sessionStore';
+import { colors } from '../styles';
+import { createLinking } from './linking';
+import { routes } from './routes';
+import { SessionEffects } from './SessionEffects';
+
+const Stack = createStackNavigator();
+
+const MAIN_STATE = { routes: [{ name: 'Main' }] };
+const DOCUMENT_TITLE = { formatter: () => 'Sureline' };
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.background,
+    border: colors.track,
+  },
+};
+
+function getRole(user) {
+  if (!user) return 'visitor';
+  return user.kind === 'child' ? 'child' : 'learner';
+}
+
+function renderScreenLayout({ children }) {
+  return <ErrorBoundary FallbackComponent={ErrorScreen}>{children}</ErrorBoundary>;
+}
+
+/** Mounts a fresh stack for each user, so that no screen state passes from one person to the next. */
+export function RootNavigator() {
+  const user = useCurrentUser();
+  const role = getRole(user);
+  const isMotionReduced = useReducedMotion();
+  // Only the first stack opens the launch URL. Later ones start at Main or at a deferred link.
+  const [nextInitialState, setNextInitialState] = useState(undefined);
+  const linking = useMemo(() => createLinking(role, setNextInitialState), [role]);
+
+  function handleReady() {
+    setNextInitialState((state) => (role === 'visitor' && state ? state : MAIN_STATE));
+  }
+
+  return (
+    <NavigationContainer
+      key={user?.id}
+      theme={THEME}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={nextInitialState}
+      onReady={handleReady}
+    >
+      <Stack.Navigator
+        initialRouteName="Main"
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          ...(isMotionReduced && { animation: 'none' }),
+        }}
+      >
+        {routes
+          .filter(({ roles }) => roles.includes(role))
+          .map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
+      </Stack.Navigator>
+      {user && <SessionEffects user={user} />}
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

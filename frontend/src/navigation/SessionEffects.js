@@ -1,0 +1,7 @@
+import { useProfileRefresh } from '../hooks/useProfileRefresh';
+
+/** Background work that runs for as long as `user` is the active user. */
+export function SessionEffects({ user }) {
+  useProfileRefresh(user.id);
+  return null;
+}

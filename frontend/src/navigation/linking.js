@@ -1,0 +1,40 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { getServices } from '../config/services';
+import { routes } from './routes';
+
+const TAB_PATHS = {
+  Home: 'home',
+  Courses: 'courses',
+  Train: 'train',
+  Gallery: 'gallery',
+  Profile: 'profile',
+  Games: 'games',
+  Stickers: 'stickers',
+};
+
+const LINKING_CONFIG = {
+  initialRouteName: 'Main',
+  screens: {
+    Main: { path: 'app', screens: TAB_PATHS },
+    ...Object.fromEntries(
+      routes.filter(({ path }) => path).map(({ name, path }) => [name, `app/${path}`]),
+    ),
+  },
+};
+
+/** `onDeferredLink(state)` receives a visitor's link to an `opensAfterSignIn` route. */
+export function createLinking(role, onDeferredLink) {
+  return {
+    prefixes: [createURL('/'), getServices().serverUrl],
+    config: LINKING_CONFIG,
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const matches = routes.filter(({ name }) => name === state?.routes.at(-1).name);
+      if (matches.some(({ roles }) => roles.includes(role))) return state;
+      if (role === 'visitor' && matches.some((route) => route.opensAfterSignIn))
+        onDeferredLink(state);
+      return undefined;
+    },
+  };
+}

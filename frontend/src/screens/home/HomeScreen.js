@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { pickCurrentCourse } from '@sureline/core/curriculum';
+import { StyleSheet, View } from 'react-native';
+import { QueryView, Screen, Tag } from '../../components/ui';
+import { useCourses } from '../../hooks/useCourses';
+import { useDaily } from '../../hooks/useDaily';
+import { useLayout } from '../../hooks/useLayout';
+import { useLessonAccess } from '../../hooks/useLessonAccess';
+import { useProgress } from '../../hooks/useProgress';
+import { useStreak } from '../../hooks/useStreak';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { spacing } from '../../styles';
+import { ContinueCard } from './ContinueCard';
+import { DailyCard } from './DailyCard';
+import { RelaxRow } from './RelaxRow';
+import { ShortcutCard } from './ShortcutCard';
+
+function StreakTag() {
+  const { streakDays } = useStreak();
+  return (
+    <Tag
+      accessible
+      role="img"
+      aria-label={`${streakDays}-day streak`}
+      label={String(streakDays)}
+      icon="flame"
+      tone={streakDays > 0 ? 'orange' : 'gray'}
+      style={styles.streak}
+    />
+  );
+}
+
+function HomeCards({ catalogue }) {
+  const navigation = useNavigation();
+  const { skillLevel } = useCurrentUser();
+  const progressByLessonId = useProgress();
+  const dailyLesson = catalogue.lessonsById.get(useDaily().lessonId);
+  const { isDailyDone } = useStreak();
+  const { isLessonLocked, openLesson } = useLessonAccess();
+  const { isTablet, isLandscape } = useLayout();
+  const hasColumns = isTablet && isLandscape;
+  const currentCourse = pickCurrentCourse({
+    courses: catalogue.courses,
+    progressByLessonId,
+    skillLevel,
+    isLessonLocked,
+  });
+
+  return (
+    <View style={[styles.cards, hasColumns && styles.row]}>
+      {dailyLesson && (
+        <DailyCard
+          lesson={dailyLesson}
+          isDone={isDailyDone}
+          onPress={() => openLesson(dailyLesson.id)}
+          style={hasColumns && styles.wideColumn}
+        />
+      )}
+      <View style={[styles.cards, hasColumns && styles.narrowColumn]}>
+        {currentCourse && (
+          <ContinueCard
+            {...currentCourse}
+            onPress={() => navigation.navigate('CourseMap', { courseId: currentCourse.course.id })}
+          />
+        )}
+        <View style={styles.row}>
+          <ShortcutCard
+            icon="stopwatch"
+            tone="green"
+            title="Warm-up"
+            caption="Ten minutes for your hand"
+            onPress={() => navigation.navigate('WarmUp', { minutes: 10 })}
+          />
+          <ShortcutCard
+            icon="people"
+            title="Multiplayer"
+            caption="Draw with a friend"
+            onPress={() => navigation.navigate('Multiplayer')}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function HomeScreen() {
+  const catalogueQuery = useCourses();
+  return (
+    <Screen title="Sureline" right={<StreakTag />}>
+      <QueryView query={catalogueQuery}>
+        {(catalogue) => (
+          <>
+            <HomeCards catalogue={catalogue} />
+            <RelaxRow lessons={catalogue.lessons} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  streak: { marginRight: spacing.sm },
+  cards: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md },
+  wideColumn: { flex: 3 },
+  narrowColumn: { flex: 2 },
+});

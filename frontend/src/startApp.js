@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { App } from './App';
+import { configureServices, getServices } from './config/services';
+import { watchConnectivity } from './platform/connectivity';
+import { getServerUrl } from './platform/serverUrl';
+
+/** Starts the app with an entry point's vendors: `{ billing?, adSlot? }`. */
+export function startApp(vendors = {}) {
+  SplashScreen.preventAutoHideAsync();
+  configureServices({ serverUrl: getServerUrl(), ...vendors });
+  watchConnectivity(getServices().serverUrl);
+  registerRootComponent(App);
+}
