@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -20,21 +21,22 @@ export function addLocalDays(localDate, dayCount) {
  * A run is live when it reaches yesterday. It may end after `today`, following westward travel.
  */
 export function getStreakDays(dailyDates, today) {
-  const completedDates = new Set(dailyDates);
+  const completedDays = new Set(dailyDates.map(getDayNumber));
+  const todayNumber = getDayNumber(today);
   let streakDays = 0;
   for (let offset = -1; offset <= MAX_TIME_ZONE_DAY_DIFFERENCE; offset += 1) {
-    const isRunEnd =
-      offset === MAX_TIME_ZONE_DAY_DIFFERENCE ||
-      !completedDates.has(addLocalDays(today, offset + 1));
-    if (isRunEnd) {
-      streakDays = Math.max(streakDays, countRun(completedDates, addLocalDays(today, offset)));
-    }
+    streakDays = Math.max(streakDays, countRun(completedDays, todayNumber + offset));
   }
   return streakDays;
 }
 
-function countRun(completedDates, lastDate) {
+/** A date without a time parses as UTC, so the result is an integer in every time zone. */
+function getDayNumber(localDate) {
+  return Date.parse(localDate) / millisecondsInDay;
+}
+
+function countRun(completedDays, lastDay) {
   let dayCount = 0;
-  while (completedDates.has(addLocalDays(lastDate, -dayCount))) dayCount += 1;
+  while (completedDays.has(lastDay - dayCount)) dayCount += 1;
   return dayCount;
 }

@@ -1,0 +1,87 @@
+import pg from 'pg';
+import { queryRow, queryRows } from '../../database/pool.js';
+
+export const ARTWORK_COLUMNS = `
+  artworks.id, artworks.user_id AS "userId", artworks.title, artworks.lesson_id AS "lessonId",
+  artworks.session_id AS "sessionId", artworks.layers, artworks.created_at AS "createdAt",
+  '/artworks/' || artworks.id || '/image' AS "imageUrl",
+  '/artworks/' || artworks.id || '/thumbnail' AS "thumbnailUrl",
+  '/artworks/' || artworks.id || '/drawing' AS "drawingUrl"`;
+
+export function findArtwork(database, artworkId) {
+  return queryRow(database, `SELECT ${ARTWORK_COLUMNS} FROM artworks WHERE id = $1`, [artworkId]);
+}
+
+/** Returns up to `limit` artworks older than `cursor` (`{createdAt, id}`), newest first. */
+export function listArtworks(database, userId, { cursor, limit }) {
+  return queryRows(database, {
+    name: 'listArtworks',
+    text: `SELECT ${ARTWORK_COLUMNS} FROM artworks
+           WHERE user_id = $1 AND (created_at, id) < ($2, $3)
+           ORDER BY created_at DESC, id DESC LIMIT $4`,
+    values: [userId, cursor?.createdAt ?? 'infinity', cursor?.id ?? '', limit],
+  });
+}
+
+export async function countArtworks(database, userId) {
+  const { count } = await queryRow(database, {
+    name: 'countArtworks',
+    text: 'SELECT count(*)::integer FROM artworks WHERE user_id = $1',
+    values: [userId],
+  });
+  return count;
+}
+
+/**
+ * Returns the `fileKind` column of artwork_files, or null unless `viewerId` is the artwork's
+ * author or the author's owner.
+ */
+export async function findArtworkFile(database, { artworkId, fileKind, viewerId }) {
+  const row = await queryRow(database, {
+    name: `findArtworkFile:${fileKind}`,
+    text: `SELECT artwork_files.${pg.escapeIdentifier(fileKind)} AS file
+           FROM artworks
+           JOIN users ON users.id = artworks.user_id
+           JOIN artwork_files ON artwork_files.artwork_id = artworks.id
+           WHERE artworks.id = $1 AND $2 IN (users.id, users.owner_id)`,
+    values: [artworkId, viewerId],
+  });
+  return row?.file ?? null;
+}
+
+export async function insertArtwork(client, userId, metadata, { image, thumbnail, drawing }) {
+  const { id, title, lessonId, sessionId, layers, createdAt } = metadata;
+  const artwork = await queryRow(
+    client,
+    `INSERT INTO artworks (id, user_id, title, lesson_id, session_id, layers, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, least($7, now())) RETURNING ${ARTWORK_COLUMNS}`,
+    [id, userId, title, lessonId, sessionId, JSON.stringify(layers), createdAt],
+  );
+  await client.query(
+    'INSERT INTO artwork_files (artwork_id, image, thumbnail, drawing) VALUES ($1, $2, $3, $4)',
+    [id, image, thumbnail, drawing],
+  );
+  return artwork;
+}
+
+export async function hasTombstone(database, userId, artworkId) {
+  const query = 'SELECT 1 FROM artwork_tombstones WHERE user_id = $1 AND artwork_id = $2';
+  return (await queryRow(database, query, [userId, artworkId])) !== null;
+}
+
+export async function replaceWithTombstone(database, userId, artworkId) {
+  await database.query(
+    `WITH deleted AS (DELETE FROM artworks WHERE user_id = $1 AND id = $2)
+     INSERT INTO artwork_tombstones (user_id, artwork_id) VALUES ($1, $2) ON CONFLICT DO NOTHING`,
+    [userId, artworkId],
+  );
+}
+
+export async function mergeGuestArtworks(client, { guestId, userId }) {
+  await client.query('UPDATE artworks SET user_id = $2 WHERE user_id = $1', [guestId, userId]);
+  await client.query(
+    `INSERT INTO artwork_tombstones (user_id, artwork_id)
+     SELECT $2, artwork_id FROM artwork_tombstones WHERE user_id = $1 ON CONFLICT DO NOTHING`,
+    [guestId, userId],
+  );
+}

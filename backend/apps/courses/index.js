@@ -1,0 +1,4 @@
+import { addCommands } from './commands.js';
+import { createRoutes } from './routes.js';
+
+export const coursesDomain = { createRoutes, addCommands };

@@ -1,0 +1,32 @@
+import { queryRow, queryRows } from '../../database/pool.js';
+
+/** Returns whether the lesson was ever imported. */
+export async function hasLesson(database, lessonId) {
+  return (await queryRow(database, 'SELECT 1 FROM lessons WHERE id = $1', [lessonId])) !== null;
+}
+
+/** Returns the complete Lesson record, even if it is unpublished or removed, or null. */
+export async function findLesson(database, lessonId) {
+  const query = 'SELECT summary || content AS lesson FROM lessons WHERE id = $1';
+  return (await queryRow(database, query, [lessonId]))?.lesson ?? null;
+}
+
+export async function getLibraryRevision(database) {
+  const query = { name: 'getLibraryRevision', text: 'SELECT revision FROM library_revision' };
+  return (await queryRow(database, query)).revision;
+}
+
+/** Returns the Course records published on or before `date`. */
+export async function listPublishedCourses(database, date) {
+  const rows = await queryRows(
+    database,
+    `SELECT courses.summary, courses.published_at AS "publishedAt",
+       jsonb_agg(lessons.summary ORDER BY lessons.summary -> 'order') AS lessons
+     FROM courses JOIN lessons ON lessons.course_id = courses.id AND NOT lessons.is_removed
+     WHERE NOT courses.is_removed AND courses.published_at <= $1
+     GROUP BY courses.id
+     ORDER BY courses.summary -> 'level', courses.summary -> 'order', courses.id`,
+    [date],
+  );
+  return rows.map(({ summary, ...fields }) => ({ ...summary, ...fields }));
+}

@@ -1,0 +1,38 @@
+import { progressSchema } from '@sureline/core/progress';
+import { addLocalDays } from '@sureline/core/streak';
+import { transaction } from '../../database/pool.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { getUtcDate } from '../../utcDate.js';
+import { hasLesson } from '../courses/queries.js';
+import { insertAttempt, insertDailyCompletion, listProgress, upsertProgress } from './queries.js';
+
+/** Accepts work on any lesson ever imported, including one since locked or removed. */
+async function saveProgress(client, userId, { attempt, dailyDate, ...progress }) {
+  if (!(await hasLesson(client, progress.lessonId))) throw createNotFoundError('lesson');
+  if (attempt) await insertAttempt(client, userId, progress.lessonId, attempt);
+
+  const latestLocalDate = addLocalDays(getUtcDate(), 1);
+  if (progress.status === 'completed' && dailyDate && dailyDate <= latestLocalDate) {
+    await insertDailyCompletion(client, userId, dailyDate);
+  }
+  return upsertProgress(client, userId, progress);
+}
+
+export function createRoutes({ pool }) {
+  return [
+    {
+      method: 'get',
+      path: '/progress',
+      access: 'anyUser',
+      handler: ({ user }) => listProgress(pool, user.id),
+    },
+    {
+      method: 'put',
+      path: '/progress',
+      access: 'anyUser',
+      body: progressSchema,
+      handler: ({ user, body }) =>
+        transaction(pool, (client) => saveProgress(client, user.id, body)),
+    },
+  ];
+}

@@ -1,0 +1,86 @@
+import compression from 'compression';
+import express from 'express';
+import { findSession, parseBearerToken } from '../apps/accounts/tokens.js';
+import { ApiError, createUnauthorizedError } from './errors.js';
+import { parseInput } from './validation.js';
+
+export const MAX_JSON_BODY_BYTES = 100 * 1024;
+export const DEFAULT_ACCESS = 'adultOrGuest';
+
+const USER_KINDS_BY_ACCESS = {
+  anyUser: ['guest', 'adult', 'child'],
+  adultOrGuest: ['guest', 'adult'],
+  adult: ['adult'],
+  child: ['child'],
+};
+
+/** Throws a 401 or 403 unless `user` meets the access level `access`. */
+export function assertAccess(user, access = DEFAULT_ACCESS) {
+  if (access === 'public') return;
+  if (!user) throw createUnauthorizedError();
+  if (USER_KINDS_BY_ACCESS[access].includes(user.kind)) return;
+  if (user.kind === 'child') throw new ApiError(403, 'adults_only', 'Ask a grown-up to do this.');
+  if (access === 'child')
+    throw new ApiError(403, 'children_only', 'This is for a child’s profile.');
+  throw new ApiError(403, 'account_required', 'Create an account to do this.');
+}
+
+/**
+ * @typedef {object} Route
+ * @property {'get'|'post'|'put'|'patch'|'delete'} method
+ * @property {string} path
+ * @property {'public'|'anyUser'|'adultOrGuest'|'adult'|'child'} [access] Default DEFAULT_ACCESS.
+ * @property {import('zod').ZodType} [params]
+ * @property {import('zod').ZodType} [query]
+ * @property {import('zod').ZodType} [body]
+ * @property {number} [maxBodyBytes] Default MAX_JSON_BODY_BYTES.
+ * @property {Function[]} [middleware] Runs after the access check and before validation.
+ * @property {Function} handler Receives `{user, session, params, query, body, request, response}`.
+ *   Its result is sent as JSON, or as a 204 if undefined, unless it has sent a response itself.
+ */
+
+/** @param {Route[]} routes */
+export function createApiRouter(routes, pool) {
+  const router = express.Router();
+  const compressResponse = compression();
+  for (const route of routes) {
+    router[route.method](
+      route.path,
+      compressResponse,
+      createAccessCheck(route, pool),
+      route.middleware ?? [],
+      route.body ? express.json({ limit: route.maxBodyBytes ?? MAX_JSON_BODY_BYTES }) : [],
+      createRequestHandler(route),
+    );
+  }
+  return router;
+}
+
+function createAccessCheck(route, pool) {
+  return async (request, response, next) => {
+    response.set('Cache-Control', 'private, no-cache').vary('Authorization');
+    request.session = await findSession(pool, parseBearerToken(request.headers.authorization));
+    assertAccess(request.session?.user, route.access);
+    next();
+  };
+}
+
+function createRequestHandler(route) {
+  return async (request, response) => {
+    const { session } = request;
+    // A part of the request reaches the handler only through the route's schema for it.
+    const parsePart = (part) => route[part] && parseInput(route[part], request[part] ?? {});
+    const result = await route.handler({
+      user: session?.user,
+      session,
+      params: parsePart('params'),
+      query: parsePart('query'),
+      body: parsePart('body'),
+      request,
+      response,
+    });
+    if (response.headersSent) return;
+    if (result === undefined) response.status(204).end();
+    else response.json(result);
+  };
+}
