@@ -1,0 +1,10 @@
+import { seedAccounts } from './accounts.js';
+
+/** A seed takes the server's context, is idempotent, and returns a line to print for each login. */
+const SEEDS = [seedAccounts];
+
+export async function seedTestLogins(context) {
+  const logins = [];
+  for (const seed of SEEDS) logins.push(...(await seed(context)));
+  return logins;
+}
