@@ -3,6 +3,8 @@ export const canvasColors = {
   guideLit: '#28a745',
   drift: '#f9ac00',
   ghost: '#007bff',
+  nextRegion: '#4da3ff',
+  defaultFill: '#ffe066',
 };
 
 /** The colour picker's standard swatches. `name` is the spoken label. */

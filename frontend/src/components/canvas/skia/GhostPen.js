@@ -1,5 +1,5 @@
 import { buildInkShape } from '@sureline/core/drawing';
-import { useCallback, useEffect, useImperativeHandle, useMemo } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -8,7 +8,6 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -24,34 +23,32 @@ const TRAIL_STYLE = { color: canvasColors.ghost, width: 10, hasPressure: false }
 
 /**
  * Demonstrates `paths` once whenever they change, unless the system asks for reduced motion.
- * `ref` offers `replay()` and `stop()`.
+ * `ref` offers `replay(replayedPaths = paths)` and `stop()`.
  */
 export function GhostPen({ ref, paths, scene, viewport, size }) {
   const { setMark } = scene;
-  const { polylines, keyframes, durationMs } = useMemo(() => buildGhostTimeline(paths), [paths]);
+  const [lastReplay, setLastReplay] = useState(null);
+  const replay = lastReplay?.paths === paths ? lastReplay : null;
+  const { polylines, keyframes, durationMs } = useMemo(
+    () => buildGhostTimeline(replay?.replayedPaths ?? paths),
+    [paths, replay],
+  );
   const progress = useSharedValue(1);
   const keyframe = useDerivedValue(
     () => keyframes[Math.floor(progress.get() * keyframes.length)] ?? null,
   );
 
-  const startAnimation = useCallback(
-    (reduceMotion) => {
-      const rewind = withTiming(0, { duration: 0 });
-      const play = withTiming(1, { duration: durationMs, easing: Easing.linear });
-      progress.set(withSequence(reduceMotion, rewind, play));
-    },
-    [durationMs, progress],
-  );
-
   useImperativeHandle(ref, () => ({
-    replay: () => startAnimation(ReduceMotion.Never),
+    replay: (replayedPaths) => setLastReplay({ paths, replayedPaths }),
     stop: () => progress.set(1),
   }));
 
   useEffect(() => {
-    startAnimation(ReduceMotion.System);
+    const reduceMotion = replay ? ReduceMotion.Never : ReduceMotion.System;
+    progress.set(0);
+    progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear, reduceMotion }));
     return () => scheduleOnUI(setMark, 'ghost', null);
-  }, [keyframes, setMark, startAnimation]);
+  }, [durationMs, keyframes, progress, replay, setMark]);
 
   useAnimatedReaction(
     () => keyframe.get(),

@@ -107,7 +107,7 @@ export function SkiaCanvas({
     setDrifting: cues.setDrifting,
     appendLiveInk,
     removeLiveInk,
-    replayGhost: () => ghostRef.current?.replay(),
+    replayGhost: ({ paths } = {}) => ghostRef.current?.replay(paths),
     resetZoom,
   }));
 

@@ -18,21 +18,27 @@ export function BrushSizeIcon({ width }) {
 
 export function BrushSizeSlider({ width, size, onChange }) {
   return (
+    <StepSlider
+      label="Brush size"
+      decreaseLabel="Smaller brush"
+      increaseLabel="Larger brush"
+      value={width}
+      min={MIN_BRUSH_WIDTH}
+      max={MAX_BRUSH_WIDTH}
+      size={size}
+      onChange={onChange}
+      style={styles.slider}
+    />
+  );
+}
+
+export function BrushSizePanel({ width, size, onChange }) {
+  return (
     <View style={styles.row}>
       <View style={styles.cell}>
         <BrushSizeIcon width={width} />
       </View>
-      <StepSlider
-        label="Brush size"
-        decreaseLabel="Smaller brush"
-        increaseLabel="Larger brush"
-        value={width}
-        min={MIN_BRUSH_WIDTH}
-        max={MAX_BRUSH_WIDTH}
-        size={size}
-        onChange={onChange}
-        style={styles.slider}
-      />
+      <BrushSizeSlider width={width} size={size} onChange={onChange} />
       <View style={styles.cell}>
         <AppText variant="label" muted aria-live="polite">
           {width}

@@ -1,11 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { pressedStyle, radii, sizes, tones } from '../../../styles';
 
-const DIAMETERS = { medium: sizes.target, large: sizes.childTarget };
+export const BUTTON_DIAMETERS = { medium: sizes.target, large: sizes.childTarget };
 
 /** A square button like IconButton, for content that is not an Ionicon. */
 export function ToolButton({ label, size = 'medium', selected, onPress, children }) {
-  const diameter = DIAMETERS[size];
+  const diameter = BUTTON_DIAMETERS[size];
   return (
     <Pressable
       role="button"

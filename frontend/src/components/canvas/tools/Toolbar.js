@@ -3,12 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../styles';
 import { IconButton } from '../../ui';
 import { useCanvasLayout } from '../useCanvasLayout';
-import { BrushSizeIcon, BrushSizeSlider } from './BrushSize';
+import { BrushSizeIcon, BrushSizePanel, BrushSizeSlider } from './BrushSize';
 import { ColorPicker, ColorSwatch } from './ColorPicker';
 import { EraserIcon } from './EraserIcon';
-import { ToolButton } from './ToolButton';
+import { BUTTON_DIAMETERS, ToolButton } from './ToolButton';
 import { ToolPopover } from './ToolPopover';
 
+const SLIDER_BUTTON_COUNT = 2;
+const MIN_TRACK_WIDTH = 80;
 const POPOVER_TITLES = { size: 'Brush size', color: 'Colours', layers: 'Layers' };
 
 function KindButtons({ tools, kind, size, onChange }) {
@@ -65,17 +67,17 @@ export function Toolbar({
   onRedo,
   onReplay,
 }) {
-  const { toolbarEdge, isLeftHanded, isCompact } = useCanvasLayout();
+  const { toolbarEdge, isLeftHanded, width: screenWidth } = useCanvasLayout();
   const [popover, setPopover] = useState(null);
-  const hasInlineSlider = toolbarEdge === 'bottom' && !isCompact && size === 'medium';
+  const buttonCount = tools.length + [onUndo, onRedo, onReplay].filter(Boolean).length;
+  const trackWidth = screenWidth - (buttonCount + SLIDER_BUTTON_COUNT) * BUTTON_DIAMETERS[size];
+  const hasInlineSlider = toolbarEdge === 'bottom' && trackWidth >= MIN_TRACK_WIDTH;
 
   function selectColor(color) {
     onToolChange({ color, kind: tool.kind === 'erase' ? 'ink' : tool.kind });
   }
 
-  const slider = (
-    <BrushSizeSlider width={tool.width} size={size} onChange={(width) => onToolChange({ width })} />
-  );
+  const sliderProps = { width: tool.width, size, onChange: (width) => onToolChange({ width }) };
   const buttons = (
     <>
       <KindButtons
@@ -84,7 +86,9 @@ export function Toolbar({
         size={size}
         onChange={(kind) => onToolChange({ kind })}
       />
-      {!hasInlineSlider && (
+      {hasInlineSlider ? (
+        <BrushSizeSlider {...sliderProps} />
+      ) : (
         <ToolButton
           label={`Brush size, ${tool.width}`}
           size={size}
@@ -130,7 +134,6 @@ export function Toolbar({
 
   return (
     <View role="toolbar" aria-label="Drawing tools" style={[styles.toolbar, styles[toolbarEdge]]}>
-      {hasInlineSlider && slider}
       {toolbarEdge === 'bottom' ? (
         <View style={[styles.row, isLeftHanded && styles.mirrored]}>{buttons}</View>
       ) : (
@@ -143,7 +146,7 @@ export function Toolbar({
           size={size}
           onClose={() => setPopover(null)}
         >
-          {popover === 'size' && slider}
+          {popover === 'size' && <BrushSizePanel {...sliderProps} />}
           {popover === 'layers' && layersPanel}
           {popover === 'color' && (
             <ColorPicker

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { colors, pressedStyle, radii, sizes, spacing } from '../../styles';
+import { AppButton, AppText, Dialog, Picture, Surface, confirmAction } from '../ui';
+
+const RESTART_CONFIRMATION = {
+  title: 'Start again?',
+  message: 'This clears what you have drawn in this lesson.',
+  confirmTitle: 'Start again',
+  cancelTitle: 'Keep drawing',
+  isDestructive: true,
+};
+
+/** The finished picture as an app bar thumbnail that enlarges. `onRestart` adds "Start again". */
+export function ReferenceButton({ lesson, onRestart }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function handleRestart() {
+    setIsOpen(false);
+    if (await confirmAction(RESTART_CONFIRMATION)) onRestart();
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="See the finished picture"
+        onPress={() => setIsOpen(true)}
+        style={({ pressed }) => [styles.button, pressed && pressedStyle]}
+      >
+        <Picture shapes={lesson.picture} style={styles.thumbnail} />
+      </Pressable>
+      {isOpen && (
+        <Dialog title="What you're drawing" onClose={() => setIsOpen(false)}>
+          <Picture shapes={lesson.picture} label={lesson.title} style={styles.picture} />
+          {onRestart && (
+            <AppButton title="Start this lesson again" variant="outline" onPress={handleRestart} />
+          )}
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+/** The finished picture at a size to draw from, for the `aside` of CanvasLayout. */
+export function ReferenceCard({ lesson }) {
+  return (
+    <Surface style={styles.card}>
+      <Picture
+        shapes={lesson.picture}
+        label={`The finished picture: ${lesson.title}`}
+        style={styles.picture}
+      />
+      <AppText variant="caption" muted centered>
+        What you're drawing
+      </AppText>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: sizes.childTarget, padding: spacing.xs },
+  thumbnail: { borderRadius: radii.control, overflow: 'hidden' },
+  picture: { borderRadius: radii.control, overflow: 'hidden', backgroundColor: colors.paper },
+  card: { width: '100%', maxWidth: 300, alignSelf: 'center', padding: spacing.sm },
+});
