@@ -1,0 +1,38 @@
+// Usage: npm test [-- suite ...]. Runs the named suites, or all of them, one after another.
+import { availableParallelism } from 'node:os';
+import { execa } from 'execa';
+import { glob } from 'tinyglobby';
+
+const runCommand = execa({ preferLocal: true, stdio: 'inherit', env: { EXPO_OFFLINE: '1' } });
+
+async function runNodeTests(patterns, concurrency) {
+  const files = await glob(patterns, { ignore: ['**/node_modules/**'] });
+  await runCommand`node --test --test-reporter=spec --test-concurrency=${concurrency} ${files}`;
+}
+
+const SUITES = {
+  node: () =>
+    runNodeTests(
+      ['{core,backend,dev,test}/**/*.test.js', '!test/{browser,native}/**'],
+      availableParallelism(),
+    ),
+  native: () => runCommand`npm test --workspace frontend`,
+  browser: async () => {
+    await runCommand`npm run build:web --workspace dev --workspace frontend`;
+    await runNodeTests(['test/browser/**/*.test.js'], 2);
+  },
+};
+
+const suiteNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const unknownName = suiteNames.find((name) => !(name in SUITES));
+if (unknownName) {
+  console.error(`Unknown suite "${unknownName}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
+  process.exit(2);
+}
+
+const failedNames = [];
+for (const name of suiteNames) await SUITES[name]().catch(() => failedNames.push(name));
+if (failedNames.length > 0) {
+  console.error(`Failed suites: ${failedNames.join(', ')}`);
+  process.exitCode = 1;
+}
