@@ -6,7 +6,7 @@ import { createLessonStore } from '../stores/lessonStore';
 import { getStepIndex, getStepStrokes } from '../stores/lessonWork';
 
 /** A guide counts as drawn from this coverage (0-100). */
-const DRAWN_COVERAGE = 85;
+const DRAWN_COVERAGE = 80;
 
 export const MAX_GHOST_PATHS = 4;
 
