@@ -24,7 +24,7 @@ const MAX_SLIVER_AREA = 40;
 const MAX_PIECE_COUNT = 2;
 const MIN_PIECE_AREA = 900;
 /** The visible outline may be this many times as long as the whole shape's outline. */
-const MAX_PERIMETER_RATIO = 1.25;
+const MAX_PERIMETER_RATIO = 1.1;
 /** An edge within this distance of a line is inked. */
 const INK_DISTANCE = BLEED_DISTANCE + 4;
 const MIN_INKED_SHARE = 0.6;

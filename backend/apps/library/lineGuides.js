@@ -1,5 +1,5 @@
 // Hidden-line removal: reduces each stroked element to the pieces that show in the picture.
-import { getPolylineLength } from '@sureline/core/geometry';
+import { getDistance, getPolylineLength } from '@sureline/core/geometry';
 import {
   flattenSubpath,
   formatSubpath,
@@ -64,7 +64,7 @@ function sliceRun(subpath, run) {
   return [...sliceSubpath(subpath, start, subpath.length), ...sliceSubpath(subpath, 0, end)];
 }
 
-function findVisiblePieces(subpath, classifyPoint) {
+function findVisiblePieces(subpath, classifyPoint, capRadius) {
   const isClosed = isClosedSubpath(subpath);
   const samples = sampleSubpath(subpath);
   for (const sample of samples) sample.state = classifyPoint(sample);
@@ -76,7 +76,13 @@ function findVisiblePieces(subpath, classifyPoint) {
   );
   if (hiddenRuns.length === 0) return [subpath];
   const hiddenSamples = new Set(hiddenRuns.flat());
+  // Where no outline absorbs a line's round cap, the line stops short so that the cap stays outside.
+  const bareCuts = hiddenRuns
+    .flatMap((run) => [run[0], run.at(-1)])
+    .filter(({ state }) => state === 'covered');
+  const isClearOfCuts = (sample) => bareCuts.every((cut) => getDistance(sample, cut) >= capRadius);
   return findRuns(samples, isClosed, (sample) => !hiddenSamples.has(sample))
+    .map((run) => run.filter(isClearOfCuts))
     .filter((run) => getPolylineLength(run) >= MIN_PIECE_LENGTH)
     .map((run) => sliceRun(subpath, run));
 }
@@ -96,7 +102,7 @@ export function buildLineGuides(elements, targets = elements) {
       const frontOccluders = occluders.slice(elements.indexOf(element) + 1).filter(Boolean);
       const classifyPoint = createClassifier(element, element.isConstruction ? [] : frontOccluders);
       return element.subpaths
-        .flatMap((subpath) => findVisiblePieces(subpath, classifyPoint))
+        .flatMap((subpath) => findVisiblePieces(subpath, classifyPoint, element.stroke.width / 2))
         .map((piece) => ({ element, path: formatSubpath(piece) }));
     });
 }

@@ -91,6 +91,14 @@ test('cuts a line to its clip path, in the coordinates of the clipped group', ()
   assert.deepEqual(steps[0].guidePaths.map(getRangeX), [[450, 650]]);
 });
 
+test('keeps the round ends of a thick line inside its clip path', () => {
+  const { steps } = importGroups(
+    `<clipPath id="box">${PAPER_BOX}</clipPath>`,
+    formatInkStep(1, LINE, 'clip-path="url(#box)" stroke-width="40"'),
+  );
+  assert.deepEqual(steps[0].guidePaths.map(getRangeX), [[420, 580]]);
+});
+
 test('no guide of a random curve enters a disc in front of it', () => {
   const coordinates = fc.array(fc.integer({ min: 0, max: 1000 }), { minLength: 6, maxLength: 6 });
   const disc = '<circle cx="500" cy="500" r="200" fill="#fffdf8"/>';

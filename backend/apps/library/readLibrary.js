@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
+import parseJson from 'parse-json';
 import { ContentError, getProblems, parseFields } from './ContentError.js';
 import { idSchema, manifestSchema } from './schemas.js';
 
@@ -21,7 +22,7 @@ async function readTextFile(filePath) {
 async function readJsonFile(filePath) {
   const text = await readTextFile(filePath);
   try {
-    return JSON.parse(text);
+    return parseJson(text);
   } catch (error) {
     throw new ContentError(`${filePath}: ${error.message}`);
   }

@@ -19,7 +19,7 @@ export const manifestSchema = z
     isCalm: z.boolean().default(false),
     audience: z.enum(['general', 'kids']).default('general'),
     startFor: z.enum(['new', 'some', 'experienced']).optional(),
-    publishedAt: z.iso.date().nullable().default(null),
+    publishedAt: z.iso.date('must be a date in the form YYYY-MM-DD').nullable().default(null),
     cover: idSchema.optional(),
     lessons: z.array(idSchema).min(1),
   })
