@@ -1,15 +1,8 @@
-import { cp } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { execa } from 'execa';
 import pWaitFor from 'p-wait-for';
 
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, '..');
-
-function copyCanvasKit() {
-  const source = createRequire(import.meta.url).resolve('canvaskit-wasm/bin/full/canvaskit.wasm');
-  return cp(source, path.join(DEV_DIRECTORY, 'public/canvaskit.wasm'));
-}
 
 function isResponding(port) {
   return fetch(`http://localhost:${port}/status`).then(
@@ -24,7 +17,7 @@ function isResponding(port) {
  */
 export async function startMetro({ port, publicUrl, signal }) {
   if (await isResponding(port)) throw new Error(`Port ${port} is in use. Pass --metro-port.`);
-  await copyCanvasKit();
+  await execa('setup-skia-web', ['public'], { cwd: DEV_DIRECTORY, preferLocal: true });
   const subprocess = execa('expo', ['start', '--localhost', '--port', String(port)], {
     cwd: DEV_DIRECTORY,
     preferLocal: true,
@@ -36,7 +29,7 @@ export async function startMetro({ port, publicUrl, signal }) {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PACKAGER_PROXY_URL: publicUrl,
-      EXPO_PUBLIC_API_URL: publicUrl,
+      EXPO_PUBLIC_SERVER_URL: publicUrl,
     },
   });
 

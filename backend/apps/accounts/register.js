@@ -4,6 +4,7 @@ import { assertMailEnabled, mailCode } from './codeMail.js';
 import { verifyPassword } from './credentials.js';
 import { hashSecret } from './secrets.js';
 import { createSession } from './signIn.js';
+import { renewToken } from './tokens.js';
 import { findUserProfile, insertUser, lockGuest, updateUser } from './users.js';
 
 const DEFAULT_DISPLAY_NAME = 'Artist';
@@ -39,6 +40,7 @@ async function saveAccount(pool, session, fields) {
       const isGuest = session !== null && (await lockGuest(client, session.user.id));
       if (!isGuest) return createSession(client, await insertUser(client, fields));
       await updateUser(client, session.user.id, fields);
+      await renewToken(client, session.tokenId);
       return resumeSession(client, session);
     });
   } catch (error) {

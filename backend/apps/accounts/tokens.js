@@ -24,7 +24,8 @@ export function parseBearerToken(authorizationHeader) {
 }
 
 /**
- * Returns a new token for `userId`. By default it expires after a year without use.
+ * Returns a new token for `userId`. By default it expires after a year without use. A guest's
+ * token never expires, because a guest has no other credential.
  *
  * @param {object} [options]
  * @param {number} [options.lifetimeSeconds] A fixed lifetime that use does not extend.
@@ -35,7 +36,8 @@ export async function issueToken(database, userId, { lifetimeSeconds, parentToke
   const isRenewable = lifetimeSeconds === undefined;
   await database.query(
     `INSERT INTO auth_tokens (token_hash, user_id, parent_token_id, is_renewable, expires_at)
-     VALUES ($1, $2, $3, $4, now() + make_interval(secs => $5))`,
+     VALUES ($1, $2, $3, $4, CASE (SELECT kind FROM users WHERE id = $2)
+       WHEN 'guest' THEN 'infinity' ELSE now() + make_interval(secs => $5) END)`,
     [
       hashToken(token),
       userId,
@@ -60,7 +62,7 @@ export async function findSession(database, token) {
   return { token, tokenId, user: parseUserRow(userRow) };
 }
 
-async function renewToken(database, tokenId) {
+export async function renewToken(database, tokenId) {
   await database.query(
     'UPDATE auth_tokens SET expires_at = now() + make_interval(secs => $2) WHERE id = $1',
     [tokenId, IDLE_LIFETIME_SECONDS],
