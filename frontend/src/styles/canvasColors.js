@@ -10,7 +10,6 @@ export const canvasColors = {
 /** The colour picker's standard swatches. `name` is the spoken label. */
 export const swatches = [
   { name: 'Ink', color: '#2b2d42' },
-  { name: 'Slate', color: '#5c677d' },
   { name: 'Grey', color: '#adb5bd' },
   { name: 'White', color: '#ffffff' },
   { name: 'Cream', color: '#fff1d0' },

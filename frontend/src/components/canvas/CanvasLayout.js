@@ -14,6 +14,7 @@ const MIN_PANEL_WIDTH = 250;
 export function CanvasLayout({ header, aside, footer, footerHeight = 96, toolbar, children }) {
   const { isLandscape, isCompact, toolbarEdge } = useCanvasLayout();
   const direction = { flexDirection: FLEX_DIRECTIONS[toolbarEdge] };
+  const footerStyle = [styles.footer, isCompact && styles.compactFooter];
   return (
     <View style={[styles.fill, direction]}>
       <View style={[styles.fill, isLandscape && direction]}>
@@ -21,7 +22,7 @@ export function CanvasLayout({ header, aside, footer, footerHeight = 96, toolbar
           <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
             {header}
             <View style={styles.aside}>{aside}</View>
-            <View style={styles.footer}>{footer}</View>
+            <View style={footerStyle}>{footer}</View>
           </ScrollView>
         ) : (
           header
@@ -32,7 +33,7 @@ export function CanvasLayout({ header, aside, footer, footerHeight = 96, toolbar
         {!isLandscape && (
           <ScrollView
             style={[styles.footerScroll, { flexBasis: footerHeight }]}
-            contentContainerStyle={[styles.footer, isCompact && styles.compactFooter]}
+            contentContainerStyle={footerStyle}
           >
             {footer}
           </ScrollView>

@@ -3,6 +3,7 @@ import { colors, spacing, tones } from '../../styles';
 import { useCanvasLayout } from '../canvas';
 import { AppButton, AppText, IconButton, Surface, TipCard } from '../ui';
 
+const STACKED_MIN_HEIGHT = 560;
 const HALO_ICONS = { green: 'checkmark-circle', amber: 'bulb', blue: 'refresh' };
 
 function getPrompt({ step, tool }) {
@@ -10,7 +11,7 @@ function getPrompt({ step, tool }) {
     return {
       icon: 'sparkles',
       tone: 'purple',
-      title: 'No scores here.',
+      title: 'That was the last guide.',
       message: 'Finish whenever you are happy with it.',
     };
   }
@@ -58,14 +59,15 @@ export function getCoachAdvice(session) {
 
 /** The coach's sentence with a retry offer and the button `action`, for the `footer` of CanvasLayout. */
 export function CoachCard({ session, action }) {
-  const { isCompact, isLandscape, isTablet } = useCanvasLayout();
+  const { isCompact, isLandscape, isTablet, height } = useCanvasLayout();
   const advice = getCoachAdvice(session);
-  const canRetry = Boolean(session.feedback) && session.feedback.halo !== 'green';
+  const { feedback } = session;
+  const canRetry = feedback !== null && (feedback.halo !== 'green' || feedback.fault !== null);
   const retryButton = canRetry && (
     <AppButton title="Try again" icon="refresh" variant="outline" onPress={session.undo} />
   );
 
-  if (isLandscape) {
+  if (isLandscape && height >= STACKED_MIN_HEIGHT) {
     return (
       <>
         <TipCard {...advice} />
@@ -74,7 +76,7 @@ export function CoachCard({ session, action }) {
       </>
     );
   }
-  if (isTablet) {
+  if (isTablet && !isCompact) {
     return (
       <TipCard
         {...advice}

@@ -14,10 +14,10 @@ export function LessonCanvas({ session, showsScore = !session.lesson.isCalm, dis
   const marks = useMemo(() => {
     if (!step.scored) return undefined;
     return [
-      ...createFeedbackMarks(attempts, { showsScore }),
+      ...createFeedbackMarks(attempts, { strokes: drawing.strokes, showsScore }),
       ...createStepMarks(step, remainingGuideIndexes),
     ];
-  }, [attempts, remainingGuideIndexes, showsScore, step]);
+  }, [attempts, drawing.strokes, remainingGuideIndexes, showsScore, step]);
 
   // The new step's guides may lie outside a zoomed view.
   useEffect(() => {

@@ -8,11 +8,12 @@ const METRICS = [
 ];
 
 /** Accuracy and confidence bars for `stepScores`, each `{stepIndex, label, accuracy, confidence}`. */
-export function StepScoreTable({ stepScores }) {
+export function StepScoreTable({ stepScores, size = 'medium' }) {
+  const isLarge = size === 'large';
   return (
-    <Surface>
+    <Surface style={isLarge && styles.largeCard}>
       <View style={styles.row} aria-hidden>
-        <View style={styles.label} />
+        <View style={styles[size]} />
         {METRICS.map(({ key, title }) => (
           <AppText key={key} variant="caption" muted style={styles.metric}>
             {title}
@@ -21,17 +22,23 @@ export function StepScoreTable({ stepScores }) {
       </View>
       {stepScores.map((stepScore) => (
         <View key={stepScore.stepIndex} style={styles.row}>
-          <AppText variant="label" style={styles.label}>
+          <AppText variant={isLarge ? 'strong' : 'label'} style={styles[size]}>
             {stepScore.label}
           </AppText>
           {METRICS.map(({ key, color }) => (
-            <ProgressBar
-              key={key}
-              label={`${stepScore.label} ${key}`}
-              value={stepScore[key] / 100}
-              color={color}
-              style={styles.metric}
-            />
+            <View key={key} style={[styles.metric, styles.row]}>
+              <ProgressBar
+                label={`${stepScore.label} ${key}`}
+                value={stepScore[key] / 100}
+                color={color}
+                style={styles.metric}
+              />
+              {isLarge && (
+                <AppText aria-hidden variant="label" muted style={styles.value}>
+                  {stepScore[key]}
+                </AppText>
+              )}
+            </View>
           ))}
         </View>
       ))}
@@ -41,6 +48,9 @@ export function StepScoreTable({ stepScores }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { width: 96 },
+  largeCard: { flexGrow: 1, justifyContent: 'space-around' },
+  medium: { width: 96 },
+  large: { width: 120 },
+  value: { minWidth: 32 },
   metric: { flex: 1 },
 });

@@ -8,31 +8,45 @@ import { useLayout } from '../../hooks/useLayout';
 import { useStreak } from '../../hooks/useStreak';
 import { cardShadow, colors, pressedStyle, radii, sizes, spacing } from '../../styles';
 
-const PHONE_PICTURE_SIZE = 200;
-const TABLET_PICTURE_SIZE = 440;
+const MAX_PICTURE_SIZE = 480;
+/** Space beside the picture, so that the replay button does not cover it. */
+const REPLAY_BUTTON_GUTTER = 60;
+
+function getPictureSize({ isTablet, isLandscape, height, contentWidth }) {
+  if (isTablet && isLandscape)
+    return Math.min(
+      MAX_PICTURE_SIZE,
+      height * 0.58,
+      contentWidth / 2 - 2 * (REPLAY_BUTTON_GUTTER + spacing.sm),
+    );
+  return Math.min(
+    MAX_PICTURE_SIZE,
+    height * (isTablet ? 0.38 : 0.26),
+    contentWidth - 2 * REPLAY_BUTTON_GUTTER,
+  );
+}
 
 function ResultHero({ result, category, style }) {
-  const { isTablet, height, contentWidth } = useLayout();
+  const layout = useLayout();
   const { streakDays } = useStreak();
-  const pictureSize = isTablet
-    ? Math.min(TABLET_PICTURE_SIZE, height * 0.55, contentWidth * 0.44)
-    : Math.min(PHONE_PICTURE_SIZE, contentWidth * 0.56);
   return (
-    <GradientView gradient={category} style={[styles.hero, !isTablet && styles.phoneHero, style]}>
+    <GradientView gradient={category} style={[styles.hero, style]}>
       <DrawingReplay
         drawing={result.drawing}
         label={`Your drawing: ${result.title}`}
-        size={pictureSize}
+        size={getPictureSize(layout) + 2 * REPLAY_BUTTON_GUTTER}
         autoPlay
+        style={styles.replay}
       />
-      <View style={[styles.score, !isTablet && styles.fill]}>
-        <Stars count={result.stars} size={isTablet ? 'large' : 'medium'} />
-        <AppText variant="display">{result.score}</AppText>
-        <AppText variant="caption">Lesson score</AppText>
-        {result.dailyDate && streakDays > 0 && (
-          <Tag icon="flame" tone="white" label={`${streakDays}-day streak`} style={styles.streak} />
-        )}
+      <View style={styles.score}>
+        <Stars count={result.stars} size="large" />
+        <View accessible role="img" aria-label={`Lesson score ${result.score}`}>
+          <AppText variant="display">{result.score}</AppText>
+        </View>
       </View>
+      {result.dailyDate && streakDays > 0 && (
+        <Tag icon="flame" tone="white" label={`${streakDays}-day streak`} />
+      )}
     </GradientView>
   );
 }
@@ -55,17 +69,16 @@ function ResultTip({ tip }) {
   );
 }
 
-/** The picture, score, step bars and tip of `result`, followed by `children`. */
-export function ResultSummary({ result, category = 'doodling', children }) {
+/** The picture, score, step bars and tip of `result`. */
+export function ResultSummary({ result, category = 'doodling' }) {
   const { isTablet, isLandscape } = useLayout();
   const hasColumns = isTablet && isLandscape;
   return (
     <View style={[styles.stack, hasColumns && styles.columns]}>
       <ResultHero result={result} category={category} style={hasColumns && styles.fill} />
       <View style={[styles.stack, hasColumns && styles.fill]}>
-        <StepScoreTable stepScores={result.stepScores} />
+        <StepScoreTable stepScores={result.stepScores} size={isTablet ? 'large' : 'medium'} />
         <ResultTip tip={result.tip} />
-        {children}
       </View>
     </View>
   );
@@ -79,13 +92,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.xl,
+    padding: spacing.lg,
     borderRadius: radii.card,
     ...cardShadow,
   },
-  phoneHero: { flexDirection: 'row', padding: spacing.md, gap: spacing.sm },
-  score: { alignItems: 'center' },
-  streak: { marginTop: spacing.md },
+  replay: { paddingHorizontal: REPLAY_BUTTON_GUTTER },
+  score: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tip: { paddingBottom: spacing.xs },
   link: { minHeight: sizes.target, justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCanvasLayout } from '../../components/canvas';
 import { AppButton, LoadingView, Screen, StatusView } from '../../components/ui';
 import { useLessonSummary } from '../../hooks/useCourses';
 import { useDeviceQuery } from '../../hooks/useDeviceQuery';
@@ -14,6 +15,7 @@ export function ResultsScreen({ navigation, route }) {
   const { lessonId } = route.params;
   const userId = useCurrentUser()?.id;
   const { data: result, isPending } = useDeviceQuery(() => readLessonResult(userId, lessonId));
+  const { isTablet, isCompact } = useCanvasLayout();
   const { isLessonLocked } = useLessonAccess();
   const summary = useLessonSummary(lessonId);
   const nextLesson = summary?.course.lessons.find(({ order }) => order > summary.order);
@@ -43,24 +45,38 @@ export function ResultsScreen({ navigation, route }) {
     );
   }
 
+  const hasButtonRow = isTablet || isCompact;
+  const buttonStyle = hasButtonRow && styles.wideButton;
+  const buttons = (
+    <View style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
+      {nextLesson ? (
+        <AppButton
+          title="Next lesson"
+          icon={isLessonLocked(nextLesson.id) ? 'lock-closed' : undefined}
+          style={buttonStyle}
+          onPress={openNextLesson}
+        />
+      ) : (
+        <AppButton title="More courses" style={buttonStyle} onPress={() => openTab('Courses')} />
+      )}
+      <AppButton
+        title="Home"
+        variant="outline"
+        style={buttonStyle}
+        onPress={() => openTab('Home')}
+      />
+    </View>
+  );
+
   return (
-    <Screen title={TITLES_BY_STARS[result.stars]}>
-      <ResultSummary result={result} category={summary?.course.category}>
-        <View style={styles.buttons}>
-          {nextLesson ? (
-            <AppButton
-              title="Next lesson"
-              icon={isLessonLocked(nextLesson.id) ? 'lock-closed' : undefined}
-              onPress={openNextLesson}
-            />
-          ) : (
-            <AppButton title="Choose your next course" onPress={() => openTab('Courses')} />
-          )}
-          <AppButton title="Home" variant="outline" onPress={() => openTab('Home')} />
-        </View>
-      </ResultSummary>
+    <Screen title={TITLES_BY_STARS[result.stars]} footer={buttons}>
+      <ResultSummary result={result} category={summary?.course.category} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { marginTop: 'auto', gap: spacing.md } });
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.md },
+  buttonRow: { flexDirection: 'row-reverse', gap: spacing.lg },
+  wideButton: { flex: 1 },
+});
