@@ -1,6 +1,5 @@
 /** A seeded model of a drawing hand and its digitiser, for tests and benchmarks. */
 import {
-  clamp,
   findCorners,
   flattenPath,
   getCumulativeLengths,
@@ -65,8 +64,10 @@ export function tracePolyline(polyline, options = {}) {
   const targets = [0];
   for (let length = 0; length < totalLength;) {
     const stopDistance = Math.min(...stops.map((stop) => Math.abs(stop - length)));
-    const easing = clamp(Math.sqrt(stopDistance / RAMP_LENGTH), MIN_SPEED_FACTOR, 1);
-    const factor = easing * (1 + getSpeedError(length)) * getSpeedFactor(length / totalLength);
+    const easing = Math.min(1, Math.sqrt(stopDistance / RAMP_LENGTH));
+    const factor =
+      (1 + getSpeedError(length)) *
+      Math.max(MIN_SPEED_FACTOR, easing * getSpeedFactor(length / totalLength));
     length = Math.min(totalLength, length + (speed * factor) / sampleRate);
     targets.push(length);
   }

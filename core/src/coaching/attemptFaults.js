@@ -2,10 +2,11 @@
 import { findMaxBy, getDistance, getMean } from '../geometry/index.js';
 import { countNeedlessLifts } from '../scoring/lifts.js';
 import { getAlignment, getEndpoints } from '../scoring/sampledCurve.js';
-import { isWholeSpan } from '../scoring/selectAttempts.js';
+import { isWholeSpan } from '../scoring/span.js';
 import { describeGuideDirection } from './directions.js';
 
-const MAX_SCRIBBLE_ECONOMY = 0.6;
+const MAX_SCRIBBLE_ECONOMY = 0.7;
+const MAX_DAB_EXTENT = 1 / 3;
 const MIN_SCRATCH_LIFT_COUNT = 2;
 const MIN_BACKTRACK_REVERSAL_COUNT = 2;
 const MIN_BACKTRACK_SHARE = 0.03;
@@ -38,8 +39,16 @@ function detectShortStrokes({ analysis, earlierAttempts, tolerance }) {
   return { fault: 'chickenScratch', spot: curve.samples[0] };
 }
 
-function detectDab({ analysis }) {
-  return analysis.isDab ? { fault: 'dab', spot: analysis.curve.samples[0] } : null;
+function detectDab({ analysis, earlierAttempts }) {
+  if (analysis.extentFactor > MAX_DAB_EXTENT) return null;
+  const isTouchUp = earlierAttempts.some(
+    ({ guide, spans }) => guide === analysis.guide && isWholeSpan(spans[0]),
+  );
+  return {
+    fault: 'dab',
+    variant: isTouchUp ? 'touchUp' : undefined,
+    spot: analysis.curve.samples[0],
+  };
 }
 
 /** Detects chicken scratch without lifts: the pen runs both ways along the guide. */

@@ -6,13 +6,13 @@ import { findMaxBy } from '../geometry/index.js';
 import { GREEN_SCORE } from '../scoring/formulas.js';
 import { findAttemptFault, findFarthestSample } from './attemptFaults.js';
 import { measureEndFaults } from './endFaults.js';
+import { measureFillFault } from './fillFaults.js';
 import { measureMotionFaults } from './motionFaults.js';
 import { buildOffsetProfile, fitShift } from './offsetProfile.js';
 import { measureShapeFaults } from './shapeFaults.js';
 
 const MIN_GREEN_SEVERITY = 1;
 const MIN_SEVERITY = 0.7;
-const FILL_ERROR_RATIO = 0.25;
 const MAX_SHORT_PIECE_DISTANCE_RATIO = 0.25;
 
 function isGreen({ scores }) {
@@ -42,7 +42,7 @@ export function diagnoseInk(context) {
   const findings = [
     ...measureEndFaults(context, shift),
     ...measureShapeFaults(context, profile, shift),
-    ...measureMotionFaults(analysis.motion),
+    ...measureMotionFaults(analysis),
   ];
   const isShortPiece =
     analysis.extentFactor < 1 && analysis.meanDistance < MAX_SHORT_PIECE_DISTANCE_RATIO * tolerance;
@@ -53,19 +53,14 @@ export function diagnoseInk(context) {
 }
 
 /** Returns the finding that matters most for a lasso fill, or null when it deserves praise. */
-export function diagnoseFill({ analysis, tolerance }) {
-  const { overlap, guide, curve, motion, isDab } = analysis;
-  const [start] = curve.samples;
-  if (isDab) return { fault: 'dab', variant: 'noLoop', spot: start };
-  if (overlap.shared.area === 0) return { fault: 'offGuide', variant: 'missedRegion', spot: start };
+export function diagnoseFill(context) {
+  const { overlap, curve, isDab } = context.analysis;
+  const [spot] = curve.samples;
+  if (isDab) return { fault: 'dab', variant: 'noLoop', spot };
+  if (overlap.shared === 0) return { fault: 'offGuide', variant: 'missedRegion', spot };
 
-  const thresholdArea = guide.length * tolerance * FILL_ERROR_RATIO;
-  const isSpill = overlap.spill.area > overlap.gap.area;
-  const { area, spot } = isSpill ? overlap.spill : overlap.gap;
-  const edgeFinding = {
-    fault: isSpill ? 'spill' : 'gaps',
-    severity: area / thresholdArea,
-    spot: spot ?? start,
-  };
-  return selectFinding(analysis, [edgeFinding, ...measureMotionFaults(motion)], edgeFinding);
+  const edgeFinding = measureFillFault(context);
+  // A fill shows no trace of its timing, so timing is named only when it cost the green halo.
+  const motionFindings = isGreen(context.analysis) ? [] : measureMotionFaults(context.analysis);
+  return selectFinding(context.analysis, [edgeFinding, ...motionFindings], edgeFinding);
 }

@@ -2,7 +2,7 @@
 import { clamp, getDistance, getMean, interpolatePoint } from '../geometry/index.js';
 import { MAX_SINGLE_STROKE_LENGTH } from '../scoring/lifts.js';
 import { findNearest, getDistancePastEnd, getEndpoints } from '../scoring/sampledCurve.js';
-import { isWholeSpan } from '../scoring/selectAttempts.js';
+import { isWholeSpan } from '../scoring/span.js';
 import { getGuideCorners } from '../scoring/stepModel.js';
 
 const END_ERROR_RATIO = 0.6;
@@ -70,17 +70,17 @@ function measureShortfall(context, shift) {
   }
 
   const getGap = (point) => Math.min(...getEndpoints(guide).map((tip) => getDistance(tip, point)));
-  const isLateStart = isWholeSpan(analysis.spans[0])
-    ? getGap(start) > getGap(end)
-    : getGap(end) < threshold;
+  const isWhole = isWholeSpan(analysis.spans[0]);
+  const isLateStart = getGap(end) < (isWhole ? getGap(start) : threshold);
   const spot = isLateStart ? start : end;
-  const gap = isWholeSpan(analysis.spans[0])
-    ? Math.min(missingLength, getGap(spot))
-    : missingLength;
-  const severity = (gap - Math.hypot(shift.x, shift.y)) / threshold;
-  return [
-    { fault: 'stoppedShort', variant: isLateStart ? 'lateStart' : undefined, severity, spot },
-  ];
+  const gap = isWhole ? Math.min(missingLength, getGap(spot)) : missingLength;
+  const finding = {
+    fault: 'stoppedShort',
+    severity: (gap - Math.hypot(shift.x, shift.y)) / threshold,
+    spot,
+  };
+  if (isLateStart) return [{ ...finding, variant: 'lateStart' }];
+  return [drawnShare < MAX_PIECE_SHARE ? { ...finding, variant: 'unfinished' } : finding];
 }
 
 /** Lists the findings at the stroke's ends. `shift`, the whole stroke's drift, is discounted. */

@@ -59,6 +59,13 @@ export const FAULTS = {
     trainerId: 'perspectiveBoxes',
     tip: 'Slow down into each corner, then set off in the new direction.',
   },
+  proportion: {
+    label: 'Proportion',
+    classSummary: 'draw shapes too wide or too tall',
+    metric: 'accuracy',
+    trainerId: 'ellipses',
+    tip: 'Circle above the guide twice in the air, then lower your pen.',
+  },
   offGuide: {
     label: 'Off the guide',
     classSummary: 'draw away from the guide',

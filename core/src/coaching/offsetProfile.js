@@ -2,14 +2,22 @@ import { getMean } from '../geometry/index.js';
 import { getDistancePastEnd, getTangent } from '../scoring/sampledCurve.js';
 
 const SMOOTHING_RADIUS = 5;
+const MAX_ADVANCE_RATIO = 3;
 /** Keeps the shift fit stable on a straight guide, where a shift along the line is unobservable. */
 const RIDGE_WEIGHT = 0.03;
+
+/** Returns true when the nearest point leaps to another part of the guide, as at a crossing. */
+function isProjectionJump(previous, nearest, strokeSpacing) {
+  const { guide, index } = nearest;
+  const maxAdvance = MAX_ADVANCE_RATIO * Math.max(strokeSpacing, guide.spacing);
+  return guide !== previous.guide || Math.abs(index - previous.index) * guide.spacing > maxAdvance;
+}
 
 /**
  * Lists the signed distance from the guide at each stroke sample that runs alongside it. The normal
  * points to the right of the pen's travel, so the sign also holds where a guide retraces itself.
  *
- * @returns {{point: object, normalX: number, normalY: number, offset: number}[]}
+ * @returns {{point: object, normalX: number, normalY: number, offset: number, isJump: boolean}[]}
  */
 export function buildOffsetProfile({ curve, projections }) {
   const profile = [];
@@ -21,7 +29,8 @@ export function buildOffsetProfile({ curve, projections }) {
     const normalX = -tangent.y * sign;
     const normalY = tangent.x * sign;
     const offset = nearest.offsetX * normalX + nearest.offsetY * normalY;
-    profile.push({ point: curve.samples[index], normalX, normalY, offset });
+    const isJump = isProjectionJump(projections[index - 1] ?? nearest, nearest, curve.spacing);
+    profile.push({ point: curve.samples[index], normalX, normalY, offset, isJump });
   });
   return profile;
 }

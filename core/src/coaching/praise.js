@@ -1,6 +1,6 @@
 import { getDistance } from '../geometry/index.js';
 import { getEndpoints } from '../scoring/sampledCurve.js';
-import { isWholeSpan } from '../scoring/selectAttempts.js';
+import { isWholeSpan } from '../scoring/span.js';
 import { getGuideCorners } from '../scoring/stepModel.js';
 import { getDrawnShare } from './endFaults.js';
 

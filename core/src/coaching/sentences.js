@@ -29,6 +29,10 @@ export const FAULT_SENTENCES = {
     'It tilts away here, so aim for the far end.',
     'The angle tilts a little, so look where the line ends.',
   ],
+  proportion: [
+    'The shape came out a little too {detail}.',
+    'It is slightly too {detail}, so rehearse it in the air first.',
+  ],
   overshoot: [
     'You ran past the end, so ease off a little sooner.',
     'It runs past the end here, so pick your stop first.',
@@ -38,16 +42,20 @@ export const FAULT_SENTENCES = {
     'It starts past the end of the guide, so aim before you land.',
   ],
   stoppedShort: [
-    'You stopped a little short, so carry on to the end.',
+    'You stopped a little short, so go right to the end next time.',
     'It stops short here, with just a bit more to go.',
+  ],
+  unfinished: [
+    'Good so far, but it stops short, so carry on to the end.',
+    'It stops short here, so pick it up and finish the line.',
   ],
   lateStart: [
     'It is a little short here, so begin at the very tip.',
     'You began late, which leaves the line short here.',
   ],
   unclosed: [
-    'The shape is still open here, so carry on to close it.',
-    'Go a little further to close this gap.',
+    'The shape is still open here, so close it next time round.',
+    'Next time, go a little further to close this gap.',
     'Meet your starting point to close the shape.',
   ],
   roundedCorner: [
@@ -106,10 +114,12 @@ export const FAULT_SENTENCES = {
     'That was just a dab, so keep going along the guide.',
     'Keep your pen down and follow the guide all the way.',
   ],
+  touchUp: ['A touch-up is fine, and next time one stroke will do it.'],
   spill: [
     'Some colour spilled out here, so hug the outline.',
     'It spills over the edge here, so loop a little tighter.',
   ],
+  patch: ['That patches a gap, and one loop round the edge is even neater.'],
   gaps: ['There is a gap here, so loop right round the edge.', 'A wider loop will fill this gap.'],
 };
 
@@ -117,7 +127,7 @@ export const FAULT_SENTENCES = {
 export const PRAISE_SENTENCES = {
   dot: ['Right on the dot.', 'That dot landed just where it belongs.'],
   fill: ['The colour fits the shape neatly.', 'Filled right up to the edge.'],
-  piece: ['A clean start, so carry on from here.', 'That part sits nicely, so keep going.'],
+  piece: ['Clean so far, so carry on from here.', 'That part sits nicely, so keep going.'],
   completed: ['That joins up neatly with the rest.', 'That finishes the line cleanly.'],
   improved: [
     'That is better than your last try.',

@@ -1,7 +1,7 @@
 /** Faults in the shape of a stroke, read from its signed distance to the guide. */
 import { findMaxBy, getDistance, getMean, getMedian, getSum } from '../geometry/index.js';
 import { findNearest, getEndpoints } from '../scoring/sampledCurve.js';
-import { getGuideCorners } from '../scoring/stepModel.js';
+import { getGuideCorners, getGuideTurns } from '../scoring/stepModel.js';
 import { describeVector, isClockwise } from './directions.js';
 import {
   findExtrema,
@@ -16,12 +16,15 @@ const DRIFT_RATIO = 0.25;
 const BOW_RATIO = 0.33;
 const TILT_RATIO = 0.6;
 const WOBBLE_RATIO = 0.22;
+const PROPORTION_RATIO = 1;
 const CORNER_RATIO = 0.25;
 const MIN_VISIBLE_ERROR = 6;
 
 const MIN_SWING_COUNT = 4;
-const MAX_SWING_LENGTH = 110;
-const MIN_WOBBLE_SHARE = 0.3;
+const MIN_SWING_SLOPE = 0.11;
+const MAX_SWING_LENGTH = 160;
+const TURN_RADIUS = 20;
+const MIN_WOBBLE_SHARE = 0.25;
 const MAX_BOW_END_SHARE = 0.5;
 
 function getThreshold(ratio, tolerance) {
@@ -42,14 +45,19 @@ function measureWobble({ analysis, tolerance }, profile, residuals) {
   const threshold = getThreshold(WOBBLE_RATIO, tolerance);
   const values = smoothValues(residuals, spacing);
   const extrema = findExtrema(values, 0.75 * threshold);
+  const turns = analysis.spans.flatMap(({ guide }) => getGuideTurns(guide));
+  const isAtTurn = ({ point }) => turns.some((turn) => getDistance(turn, point) <= TURN_RADIUS);
   const swings = extrema
     .slice(1)
-    .map((to, index) => ({
-      to,
-      size: Math.abs(values[to] - values[extrema[index]]),
-      sampleCount: to - extrema[index],
-    }))
-    .filter(({ sampleCount }) => sampleCount * spacing <= MAX_SWING_LENGTH);
+    .map((to, index) => {
+      const entries = profile.slice(extrema[index], to + 1);
+      const size = Math.abs(values[to] - values[extrema[index]]);
+      return { to, entries, size, sampleCount: entries.length - 1 };
+    })
+    .filter(({ sampleCount }) => sampleCount * spacing <= MAX_SWING_LENGTH)
+    .filter(({ size, sampleCount }) => size >= MIN_SWING_SLOPE * sampleCount * spacing)
+    // The offset leaps at the guide's turns and crossings, even under a steady hand.
+    .filter(({ entries }) => !entries.some((entry) => entry.isJump || isAtTurn(entry)));
   const share = getSum(swings.map(({ sampleCount }) => sampleCount)) / values.length;
   if (swings.length < MIN_SWING_COUNT || share < MIN_WOBBLE_SHARE) return [];
 
@@ -72,12 +80,13 @@ function measureShift({ tolerance }, profile, shift) {
 /** Names a smooth `trend` as a bow, a tilt or a drift along one side. */
 function measureTrend({ analysis, tolerance }, profile, { mean, rise, sag }) {
   const { guide, curve } = analysis;
+  const isSimpleLine = !guide.isClosed && getGuideTurns(guide).length === 0;
   const middle = profile[profile.length >> 1];
   const farthest = findFarthestEntry(profile);
   const endOffset = mean - (2 * sag) / 3;
   const isBowed =
     Math.abs(endOffset) <= MAX_BOW_END_SHARE * Math.max(Math.abs(endOffset + sag), Math.abs(sag));
-  if (!guide.isClosed && isBowed && Math.abs(sag) > Math.abs(rise) / 2) {
+  if (isSimpleLine && isBowed && Math.abs(sag) > Math.abs(rise) / 2) {
     const severity = Math.abs(sag) / getThreshold(BOW_RATIO, tolerance);
     return {
       fault: 'bow',
@@ -87,7 +96,7 @@ function measureTrend({ analysis, tolerance }, profile, { mean, rise, sag }) {
     };
   }
   // A line that crosses its guide is tilted; one that stays on one side has drifted.
-  if (!guide.isClosed && Math.abs(mean) < Math.abs(rise) / 4) {
+  if (isSimpleLine && Math.abs(mean) < Math.abs(rise) / 4) {
     const severity = Math.abs(rise) / getThreshold(TILT_RATIO, tolerance);
     return { fault: 'tilt', severity, spot: farthest.point };
   }
@@ -119,6 +128,18 @@ function measureCorners({ analysis, tolerance }, profile, shift) {
   });
 }
 
+/** Measures how much wider or taller than its guide a whole round shape came out. */
+function measureProportion({ analysis, tolerance }, profile) {
+  const { guide, curve, spans } = analysis;
+  const isRoundShape = guide.isClosed && getGuideCorners(guide).length === 0;
+  if (!isRoundShape || spans.length > 1 || spans[0].tracedShare < 1) return [];
+  const excessWidth =
+    curve.bounds.width - guide.bounds.width - (curve.bounds.height - guide.bounds.height);
+  const severity = Math.abs(excessWidth) / getThreshold(PROPORTION_RATIO, tolerance);
+  const detail = excessWidth > 0 ? 'wide' : 'tall';
+  return [{ fault: 'proportion', severity, detail, spot: findFarthestEntry(profile).point }];
+}
+
 /** Lists the shape findings of a stroke with the offset `profile` and fitted `shift`. */
 export function measureShapeFaults(context, profile, shift) {
   if (profile.length === 0) return [];
@@ -129,5 +150,6 @@ export function measureShapeFaults(context, profile, shift) {
     isShifted ? measureShift(context, profile, shift) : measureTrend(context, profile, trend),
     ...measureWobble(context, profile, isShifted ? shiftResiduals : trend.residuals),
     ...measureCorners(context, profile, shift),
+    ...measureProportion(context, profile),
   ];
 }

@@ -10,45 +10,28 @@ import {
 import { analyzeMotion, JITTER_DISTANCE } from './confidence.js';
 import { buildScores, getDistanceAccuracy } from './formulas.js';
 import { matchGuides } from './matchGuides.js';
-import {
-  createSampledCurve,
-  findNearestForEach,
-  getDistancePastEnd,
-  getEndpoints,
-} from './sampledCurve.js';
-import { getGuideCorners, getGuideTurns, getGuideWeight } from './stepModel.js';
+import { createSampledCurve, findNearest, getEndpoints, getSize } from './sampledCurve.js';
+import { measureSpan } from './span.js';
+import { getGuideTurns, getGuideWeight } from './stepModel.js';
 
-const TARGET_SAMPLE_COUNT = 120;
+const TARGET_SAMPLE_COUNT = 100;
 const MAX_SAMPLE_COUNT = 600;
 const MIN_SPACING = 2;
-const MAX_SPACING = 10;
+const MAX_SPACING = 12;
+const MAX_JUNCTION_GAP = 10;
 
-const MAX_DAB_SIZE = 30;
+const MAX_DAB_LENGTH = 25;
 const MAX_DAB_SHARE = 0.2;
 const FULL_CREDIT_SHARE = 0.25;
 const FULL_CREDIT_LENGTH = 150;
 const MAX_FREE_INK_RATIO = 1.4;
 const ZERO_CREDIT_INK_RATIO = 2.6;
 
-/**
- * Measures the part of `guide` that the stroke `curve` drew. `coveredFlags` marks each guide sample
- * within `tolerance` of the stroke. `tracedFlags` marks each one that the stroke ran alongside,
- * no farther away than `reach`; unlike coverage, it stops where the stroke stops.
- */
-export function measureSpan(curve, guide, tolerance, reach = tolerance) {
-  const nearestPoints = findNearestForEach(curve, guide.samples, reach);
-  const tracedFlags = nearestPoints.map((nearest) =>
-    nearest && (guide.isDot || getDistancePastEnd(curve, nearest) <= guide.spacing / 2) ? 1 : 0,
-  );
-  const coveredFlags = nearestPoints.map((nearest) => (nearest?.distance <= tolerance ? 1 : 0));
-  return { guide, coveredFlags, tracedFlags, tracedShare: getMean(tracedFlags) };
-}
-
-/** Returns true when the stroke joins two different corners or ends of `guide`. */
+/** Returns true when the stroke joins two different turns or ends of `guide`. */
 function isWholeSide(curve, guide, tolerance) {
   const [start, end] = getEndpoints(curve);
   const radius = Math.min(tolerance, getDistance(start, end) / 3);
-  const vertices = [...getGuideCorners(guide), ...getEndpoints(guide)];
+  const vertices = [...getGuideTurns(guide), ...getEndpoints(guide)];
   return [start, end].every((point) =>
     vertices.some((vertex) => getDistance(point, vertex) < radius),
   );
@@ -59,8 +42,13 @@ function getExtentFactor(curve, guide, inkLength, tolerance) {
   const fullCreditLength = Math.min(FULL_CREDIT_SHARE * guide.length, FULL_CREDIT_LENGTH);
   if (guide.isDot || inkLength >= fullCreditLength) return 1;
   if (isWholeSide(curve, guide, tolerance)) return 1;
-  const isDab = inkLength <= Math.min(MAX_DAB_SIZE, MAX_DAB_SHARE * guide.length);
+  const isDab = inkLength <= Math.min(MAX_DAB_LENGTH, MAX_DAB_SHARE * guide.length);
   return isDab ? 0 : inkLength / fullCreditLength;
+}
+
+/** Returns 1 when there is enough movement to show confidence, falling to 0 for a dab. */
+export function getMovementFactor(extentFactor) {
+  return Math.min(1, 2 * extentFactor);
 }
 
 /** Returns 1 for a stroke about as long as the guide that it traced, falling to 0 for a scribble. */
@@ -73,7 +61,11 @@ function getEconomyFactor(spans, inkLength, tolerance) {
 
 /** Lists where `guides` make the hand turn, including the junctions from one guide to the next. */
 function listTurns(guides) {
-  const junctions = guides.length > 1 ? guides.flatMap(getEndpoints) : [];
+  const junctions = guides.flatMap((guide) =>
+    getEndpoints(guide).filter((end) =>
+      guides.some((other) => other !== guide && findNearest(other, end, 0, MAX_JUNCTION_GAP)),
+    ),
+  );
   return [...guides.flatMap(getGuideTurns), ...junctions];
 }
 
@@ -92,7 +84,7 @@ export function analyzeInk(points, model) {
   const spans = guides.map((followed) => measureSpan(curve, followed, tolerance, reach));
 
   // Pressing or circling on a dot is not a movement to judge.
-  const isDotMark = guide.isDot && Math.max(curve.bounds.width, curve.bounds.height) <= tolerance;
+  const isDotMark = guide.isDot && getSize(curve) <= tolerance;
   const motion = analyzeMotion(isDotMark ? [] : points, listTurns(guides));
   const extentFactor = getExtentFactor(curve, guide, inkLength, tolerance);
   const economyFactor = getEconomyFactor(spans, inkLength, tolerance);
@@ -107,7 +99,7 @@ export function analyzeInk(points, model) {
     scores: buildScores({
       accuracy: lineAccuracy * extentFactor,
       coverage,
-      confidence: isDab ? 0 : motion.confidence,
+      confidence: motion.confidence * getMovementFactor(extentFactor),
     }),
     guide,
     curve,

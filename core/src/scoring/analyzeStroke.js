@@ -3,8 +3,9 @@ import { analyzeInk } from './analyzeInk.js';
 import { sanitizePoints } from './sanitizePoints.js';
 import { getStepModel } from './stepModel.js';
 
-/** Only the latest strokes of a step are scored, which bounds the cost of untrusted input. */
-export const MAX_SCORED_STROKES = 200;
+const BASE_SAMPLE_BUDGET = 6000;
+const SAMPLE_BUDGET_PER_GUIDE = 250;
+const MIN_STROKE_COST = 30;
 
 const cacheByPoints = new WeakMap();
 
@@ -32,16 +33,21 @@ export function analyzeStroke(stroke, step) {
   return analysis;
 }
 
-/** Analyses the `strokes` of the kind that `step` scores, and adds each one's `strokeIndex`. */
+/**
+ * Analyses the `strokes` of the kind that `step` scores, and adds each one's `strokeIndex`. To bound
+ * the cost of untrusted input, the oldest strokes are dropped once a budget of samples is spent.
+ */
 export function analyzeAttempts(strokes, step) {
   if (!Array.isArray(strokes)) return [];
   const kind = getScoredKind(step);
-  return strokes
-    .map((stroke, strokeIndex) => ({ stroke, strokeIndex }))
-    .filter(({ stroke }) => (stroke?.kind ?? kind) === kind)
-    .slice(-MAX_SCORED_STROKES)
-    .flatMap(({ stroke, strokeIndex }) => {
-      const analysis = analyzeStroke(stroke, step);
-      return analysis ? [{ ...analysis, strokeIndex }] : [];
-    });
+  const attempts = [];
+  let budget = BASE_SAMPLE_BUDGET + SAMPLE_BUDGET_PER_GUIDE * getStepModel(step).guides.length;
+  for (let strokeIndex = strokes.length - 1; strokeIndex >= 0 && budget > 0; strokeIndex--) {
+    const stroke = strokes[strokeIndex];
+    const analysis = (stroke?.kind ?? kind) === kind ? analyzeStroke(stroke, step) : null;
+    if (!analysis) continue;
+    attempts.push({ ...analysis, strokeIndex });
+    budget -= Math.max(MIN_STROKE_COST, analysis.curve.samples.length);
+  }
+  return attempts.reverse();
 }

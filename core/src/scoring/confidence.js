@@ -23,6 +23,7 @@ const MIN_WINDOW_MS = 60;
 const MIN_WINDOW_DISTANCE = 20;
 const WINDOW_HOP_COUNT = 4;
 const MAX_HOP_COUNT = 160;
+const MIN_MEASURED_SHARE = 0.2;
 const RAMP_SHARE = 0.12;
 const MAX_RAMP_LENGTH = 80;
 
@@ -33,11 +34,11 @@ const REST_DISTANCE = 4;
 const REVERSAL_COSINE = Math.cos((100 * Math.PI) / 180);
 const HOOK_LENGTH = 20;
 
-function isNearTurn(point, turns) {
+function isNearTurn(point, turns, radius = TURN_RADIUS) {
   for (let index = 0; index < turns.length; index++) {
     const dx = turns[index].x - point.x;
     const dy = turns[index].y - point.y;
-    if (dx * dx + dy * dy <= TURN_RADIUS * TURN_RADIUS) return true;
+    if (dx * dx + dy * dy <= radius * radius) return true;
   }
   return false;
 }
@@ -79,15 +80,15 @@ function measureSpeeds(frames, path, lengths, turns) {
   const hopsPerWindow = Math.max(1, Math.round(windowMs / hopMs));
   const times = frames.map((frame) => frame.t);
   const positions = samplePolyline(frames, times, divideRange(start.t, end.t, hopCount));
-  const isExcluded = positions.map((position) => isNearTurn(position, turns));
   const speeds = [];
   for (let from = 0, to = hopsPerWindow; to <= hopCount; from++, to++) {
-    const middle = (from + to) >> 1;
-    if (isExcluded[from] || isExcluded[middle] || isExcluded[to]) continue;
-    const speed = getDistance(positions[from], positions[to]) / (hopsPerWindow * hopMs);
-    speeds.push({ x: positions[middle].x, y: positions[middle].y, speed });
+    const middle = positions[(from + to) >> 1];
+    const distance = getDistance(positions[from], positions[to]);
+    if (isNearTurn(middle, turns, Math.max(TURN_RADIUS, distance / 2))) continue;
+    speeds.push({ x: middle.x, y: middle.y, speed: distance / (hopsPerWindow * hopMs) });
   }
-  return speeds;
+  // The scraps between many close turns say nothing about the hand's pace.
+  return speeds.length < MIN_MEASURED_SHARE * (hopCount - hopsPerWindow) ? [] : speeds;
 }
 
 /** Finds the periods over HESITATION_MS in which the pen rests or the device sends no point. */

@@ -23,43 +23,37 @@ function findCrossings(polygons, top, rowHeight) {
   return rows;
 }
 
+function isLassoWinding(winding, polygonIndex) {
+  return polygonIndex > 0 && winding !== 0;
+}
+
 /**
  * Compares the union of the polygons `lassos` with the polygon `region` on the canvas, by scanlines
  * and the non-zero winding rule.
  *
- * @returns the parts `shared`, `spill` (lassos only) and `gap` (region only), each with its `area`
- *   and a `spot` in the middle of its widest run
+ * @returns the areas `shared`, `spill` (lassos only) and `gap` (region only)
  */
 export function measureOverlap(region, lassos) {
-  const createPart = () => ({ area: 0, maxRunWidth: 0, spot: null });
-  const parts = { shared: createPart(), spill: createPart(), gap: createPart() };
+  const areas = { shared: 0, spill: 0, gap: 0 };
   const polygons = [region, ...lassos];
   const bounds = getBounds(polygons.flat());
   const top = Math.max(bounds.minY, 0);
   const rowHeight = (Math.min(bounds.maxY, CANVAS_SIZE) - top) / ROW_COUNT;
-  if (rowHeight <= 0) return parts;
+  if (rowHeight <= 0) return areas;
 
-  const selectPart = (windings) => {
-    const isInLasso = windings.some((winding, index) => index > 0 && winding !== 0);
-    if (windings[0] !== 0) return isInLasso ? parts.shared : parts.gap;
-    return isInLasso ? parts.spill : null;
-  };
-
-  findCrossings(polygons, top, rowHeight).forEach((crossings, row) => {
+  for (const crossings of findCrossings(polygons, top, rowHeight)) {
     crossings.sort((a, b) => a.x - b.x);
     const windings = polygons.map(() => 0);
     for (let index = 0; index < crossings.length - 1; index++) {
       const { x, winding, polygonIndex } = crossings[index];
       windings[polygonIndex] += winding;
-      const part = selectPart(windings);
-      if (!part) continue;
-      const runWidth = crossings[index + 1].x - x;
-      part.area += runWidth * rowHeight;
-      if (runWidth > part.maxRunWidth) {
-        part.maxRunWidth = runWidth;
-        part.spot = { x: x + runWidth / 2, y: top + (row + 0.5) * rowHeight };
-      }
+      const runArea = (crossings[index + 1].x - x) * rowHeight;
+      const isInRegion = windings[0] !== 0;
+      const isInLasso = windings.some(isLassoWinding);
+      if (isInRegion && isInLasso) areas.shared += runArea;
+      else if (isInRegion) areas.gap += runArea;
+      else if (isInLasso) areas.spill += runArea;
     }
-  });
-  return parts;
+  }
+  return areas;
 }

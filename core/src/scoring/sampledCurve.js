@@ -85,6 +85,7 @@ export function findNearest(curve, { x, y }, hintIndex = 0, maxDistance = Infini
       index += skipCount | 0;
     }
   }
+  if (bestDistance >= maxDistance + spacing) return null;
   const nearest = refineNearest(samples, bestIndex, x, y);
   return nearest.distance <= maxDistance ? nearest : null;
 }
@@ -108,6 +109,11 @@ export function findSamplesWithin({ samples, spacing }, point, radius) {
     else index += Math.floor((distance - radius) / spacing);
   }
   return indexes;
+}
+
+/** Returns the longer side of the curve's bounding box. */
+export function getSize({ bounds }) {
+  return Math.max(bounds.width, bounds.height);
 }
 
 export function getEndpoints({ samples }) {

@@ -1,5 +1,6 @@
-import { getMean, getWeightedMean } from '../geometry/index.js';
+import { getMean, getSum, getWeightedMean } from '../geometry/index.js';
 import { measureFill } from './analyzeFill.js';
+import { getMovementFactor } from './analyzeInk.js';
 import { analyzeAttempts, getScoredKind } from './analyzeStroke.js';
 import { buildScores, HESITATION_PENALTY, roundPercent } from './formulas.js';
 import { countNeedlessLifts } from './lifts.js';
@@ -8,6 +9,7 @@ import { selectInkAttempts } from './selectAttempts.js';
 import { getGuideWeight, getStepModel } from './stepModel.js';
 
 const MAX_LASSOS_PER_REGION = 6;
+const MIN_REDRAW_COVERAGE = 80;
 
 /**
  * Returns the share (0-100) of `guide` within `tolerance` of the attempts at it (`own`), and of
@@ -27,6 +29,22 @@ function measureGuideCoverage(guide, attempts, tolerance) {
   return { own, total: getCoverage() };
 }
 
+function getAttemptWeight({ inkLength }, tolerance) {
+  return Math.max(inkLength, tolerance);
+}
+
+/** Returns the confidence of the `attempts` at `guide`, taken together as one line. */
+function measureGuideConfidence(guide, attempts, tolerance) {
+  const pieces = attempts.filter((attempt) => attempt.guide === guide);
+  const confidence = getWeightedMean(
+    pieces.map(({ motion }) => motion.confidence),
+    pieces.map((piece) => getAttemptWeight(piece, tolerance)),
+  );
+  const liftPenalty = HESITATION_PENALTY * countNeedlessLifts(guide, pieces, tolerance);
+  const movementFactor = getMovementFactor(getSum(pieces.map((piece) => piece.extentFactor)));
+  return Math.max(0, confidence - liftPenalty) * movementFactor;
+}
+
 function measureInkStep(attempts, model) {
   const { guides, tolerance } = model;
   const counted = selectInkAttempts(attempts, model);
@@ -36,14 +54,12 @@ function measureInkStep(attempts, model) {
     guides.map((guide) => getGuideWeight(guide, tolerance)),
   );
 
-  const liftCounts = new Map(
-    guides.map((guide) => [guide, countNeedlessLifts(guide, counted, tolerance)]),
+  const confidenceByGuide = new Map(
+    guides.map((guide) => [guide, measureGuideConfidence(guide, counted, tolerance)]),
   );
-  const confidences = counted.map(({ guide, scores }) =>
-    Math.max(0, scores.confidence - HESITATION_PENALTY * liftCounts.get(guide)),
-  );
+  const confidences = counted.map(({ guide }) => confidenceByGuide.get(guide));
   const accuracies = counted.map(({ lineAccuracy }) => lineAccuracy);
-  const weights = counted.map(({ inkLength }) => Math.max(inkLength, tolerance));
+  const weights = counted.map((attempt) => getAttemptWeight(attempt, tolerance));
   return {
     accuracy: (getWeightedMean(accuracies, weights) * coverage) / 100,
     coverage,
@@ -94,10 +110,12 @@ function getPathCoverages(coverages, { guides, pathCount, tolerance }) {
   });
 }
 
+/** A dab never counts, but only a stroke over most of its guide replaces it. */
 function findReplacedStrokeIndexes(attempts, counted) {
   const isRedrawOf = (attempt, other) =>
     other.strokeIndex > attempt.strokeIndex &&
-    (other.guide === attempt.guide || other.spans?.some(({ guide }) => guide === attempt.guide));
+    other.guide === attempt.guide &&
+    (!attempt.isDab || other.scores.coverage >= MIN_REDRAW_COVERAGE);
   return attempts
     .filter(({ strokeIndex }) => counted.every((other) => other.strokeIndex !== strokeIndex))
     .filter((attempt) => counted.some((other) => isRedrawOf(attempt, other)))

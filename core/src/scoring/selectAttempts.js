@@ -1,18 +1,12 @@
 import { findMaxBy, getMean, getSum } from '../geometry/index.js';
-import { measureSpan } from './analyzeInk.js';
 import { AMBER_SCORE, GREEN_SCORE } from './formulas.js';
 import { findNearest, findNearestForEach, getEndpoints } from './sampledCurve.js';
+import { isWholeSpan, measureSpan } from './span.js';
 
-const WHOLE_SHARE = 0.8;
 const REDRAWN_SHARE = 0.75;
 const MIN_IMPROVEMENT = 10;
 
-/** Returns true when `span` is an attempt at its whole guide and not at a piece of it. */
-export function isWholeSpan(span) {
-  return span.tracedShare >= WHOLE_SHARE;
-}
-
-/** Returns the guide of `freeGuides` that `curve` draws whole, within tolerance; else undefined. */
+/** Returns the span of the nearest of `freeGuides` that `curve` draws whole; else undefined. */
 function findAlternativeSpan(curve, freeGuides, tolerance) {
   const spans = freeGuides
     .filter((guide) => getEndpoints(curve).every((end) => findNearest(guide, end, 0, tolerance)))

@@ -1,21 +1,25 @@
 import {
   clamp,
+  decimatePolyline,
   findCorners,
   flattenPath,
   getDistance,
   getPolylineLength,
+  getTurnAngle,
+  isClosedPolyline,
 } from '../geometry/index.js';
-import { createSampledCurve } from './sampledCurve.js';
+import { createSampledCurve, getSize } from './sampledCurve.js';
 import { sanitizePoints } from './sanitizePoints.js';
 
 const DEFAULT_TOLERANCE = 30;
 const MAX_TOLERANCE = 1000;
-const MAX_DOT_LENGTH = 12;
+const MAX_DOT_SIZE = 12;
 const MAX_SEAM_GAP = 6;
-const TARGET_SAMPLE_COUNT = 120;
+const TARGET_SAMPLE_COUNT = 60;
 const MIN_SPACING = 2;
-const MAX_SPACING = 7;
+const MAX_SPACING = 8;
 const MAX_SAMPLE_COUNT = 2000;
+const MIN_EDGE_LENGTH = 0.5;
 const TURN_ARM_LENGTH = 24;
 const MIN_TURN_ANGLE = Math.PI / 5;
 const EMPTY_MODEL = { guides: [], pathCount: 0, tolerance: DEFAULT_TOLERANCE };
@@ -26,7 +30,7 @@ const modelsByGuidePaths = new WeakMap();
 export function parseGuidePath(pathData) {
   try {
     return flattenPath(pathData)
-      .map(sanitizePoints)
+      .map((polyline) => sanitizePoints(polyline).map(({ x, y }) => ({ x, y })))
       .filter((polyline) => polyline.length > 0);
   } catch {
     return [];
@@ -36,10 +40,11 @@ export function parseGuidePath(pathData) {
 function createGuide(polyline, pathIndex) {
   const length = getPolylineLength(polyline);
   const spacing = clamp(length / TARGET_SAMPLE_COUNT, MIN_SPACING, MAX_SPACING);
-  const isDot = length <= MAX_DOT_LENGTH;
+  const curve = createSampledCurve(polyline, spacing, MAX_SAMPLE_COUNT);
+  const isDot = getSize(curve) <= MAX_DOT_SIZE;
   const seamGap = getDistance(polyline[0], polyline[polyline.length - 1]);
   return {
-    ...createSampledCurve(polyline, spacing, MAX_SAMPLE_COUNT),
+    ...curve,
     polyline,
     pathIndex,
     isDot,
@@ -68,10 +73,28 @@ export function getStepModel(step) {
   return modelsByGuidePaths.get(guidePaths);
 }
 
+/** Finds the vertices at which `polyline` changes direction abruptly. */
+function findSharpVertices(polyline) {
+  const vertices = decimatePolyline(polyline, MIN_EDGE_LENGTH);
+  const path = isClosedPolyline(vertices) ? [...vertices, vertices[1]] : vertices;
+  return path
+    .slice(1, -1)
+    .map((vertex, index) => ({
+      x: vertex.x,
+      y: vertex.y,
+      angle: Math.abs(getTurnAngle(path[index], vertex, path[index + 2])),
+    }))
+    .filter(({ angle }) => angle >= MIN_TURN_ANGLE);
+}
+
 /** Finds the corners and tight curves of `polyline`, where any hand slows down and turns. */
 export function findTurns(polyline) {
+  const corners = findSharpVertices(polyline);
   const armLength = clamp(getPolylineLength(polyline) / 4, MIN_SPACING, TURN_ARM_LENGTH);
-  return findCorners(polyline, { minAngle: MIN_TURN_ANGLE, armLength });
+  const tightCurves = findCorners(polyline, { minAngle: MIN_TURN_ANGLE, armLength }).filter(
+    (turn) => corners.every((corner) => getDistance(corner, turn) > armLength),
+  );
+  return [...corners, ...tightCurves];
 }
 
 /** Returns the turns of `guide`, computed on first use. */
@@ -80,10 +103,9 @@ export function getGuideTurns(guide) {
   return guide.turns;
 }
 
-/** Returns the sharp corners of `guide`, computed on first use. Tight curves are excluded. */
+/** Returns the sharp corners of `guide`, without its tight curves, computed on first use. */
 export function getGuideCorners(guide) {
-  guide.corners ??=
-    getGuideTurns(guide).length === 0 ? [] : findCorners(guide.polyline, { armLength: 6 });
+  guide.corners ??= findSharpVertices(guide.polyline);
   return guide.corners;
 }
 
