@@ -2,6 +2,7 @@ import { accountsDomain } from './accounts/index.js';
 import { artworksDomain } from './artworks/index.js';
 import { billingDomain } from './billing/index.js';
 import { coursesDomain } from './courses/index.js';
+import { familyDomain } from './family/index.js';
 import { healthDomain } from './health/index.js';
 import { progressDomain } from './progress/index.js';
 
@@ -29,4 +30,5 @@ export const domains = [
   progressDomain,
   artworksDomain,
   billingDomain,
+  familyDomain,
 ];

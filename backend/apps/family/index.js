@@ -1,0 +1,3 @@
+import { createRoutes } from './routes.js';
+
+export const familyDomain = { createRoutes };
