@@ -1,20 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchLesson, fetchLessonPicture } from '../api/courseService';
+import { getActiveUserId } from '../stores/sessionStore';
+import { readDownloadedLesson } from '../sync/downloads';
 
-// Both refresh once after being restored from the device, and not again while in memory.
+const readDownload = (lessonId) => readDownloadedLesson(getActiveUserId(), lessonId);
 
+/** A downloaded lesson opens without a request. Other lessons are not kept on the device. */
 export function getLessonQueryOptions(lessonId) {
   return {
     queryKey: ['lesson', lessonId],
-    queryFn: () => fetchLesson(lessonId),
+    queryFn: async () => (await readDownload(lessonId)) ?? fetchLesson(lessonId),
+    persister: undefined,
     staleTime: Infinity,
   };
 }
 
+/** A picture refreshes once after being restored from the device, and not again while in memory. */
 export function getPictureQueryOptions(lessonId) {
   return {
     queryKey: ['picture', lessonId],
-    queryFn: () => fetchLessonPicture(lessonId),
+    queryFn: async () => (await readDownload(lessonId))?.picture ?? fetchLessonPicture(lessonId),
     staleTime: Infinity,
   };
 }

@@ -1,9 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { throwStorageError } from './storageError';
 
 // Files are grouped by user id. A file name must match /^[\w.-]+$/.
 
 function getUserDirectory(userId) {
   return new Directory(Paths.document, 'users', userId);
+}
+
+function createUserDirectory(userId) {
+  getUserDirectory(userId).create({ intermediates: true, idempotent: true });
 }
 
 function getFile(userId, fileName) {
@@ -12,10 +17,14 @@ function getFile(userId, fileName) {
 
 /** Writes through a temporary file, so that a killed app never leaves a partial one. */
 function writeFile(userId, fileName, content) {
-  getUserDirectory(userId).create({ intermediates: true, idempotent: true });
-  const temporaryFile = getFile(userId, `tmp.${fileName}`);
-  temporaryFile.write(content);
-  temporaryFile.moveSync(getFile(userId, fileName), { overwrite: true });
+  try {
+    createUserDirectory(userId);
+    const temporaryFile = new File(Paths.cache, 'write.tmp');
+    temporaryFile.write(content);
+    temporaryFile.moveSync(getFile(userId, fileName), { overwrite: true });
+  } catch (error) {
+    throwStorageError(error);
+  }
 }
 
 /** Resolves to null when the file does not exist. */
@@ -28,19 +37,21 @@ export async function writeJsonFile(userId, fileName, value) {
   writeFile(userId, fileName, JSON.stringify(value));
 }
 
-export async function writePngFile(userId, fileName, pngBytes) {
-  writeFile(userId, fileName, pngBytes);
+/** Phones infer the media type from the extension of `fileName`. The web stores `_mimeType`. */
+export async function writeImageFile(userId, fileName, bytes, _mimeType) {
+  writeFile(userId, fileName, bytes);
 }
 
-/** Resolves to `{ uri, release }` for an Image, or to null when the file does not exist. */
-export async function openPngFile(userId, fileName) {
+/** Resolves to a URI for an Image, or to null when the file does not exist. */
+export async function readImageUri(userId, fileName) {
   const file = getFile(userId, fileName);
-  return file.exists ? { uri: file.uri, release() {} } : null;
+  return file.exists ? file.uri : null;
 }
 
-/** Resolves to the value that FormData takes for the file. */
+/** Resolves to the value that FormData takes for the file, or to null when it does not exist. */
 export async function getPngUploadPart(userId, fileName) {
-  return { uri: getFile(userId, fileName).uri, name: fileName, type: 'image/png' };
+  const uri = await readImageUri(userId, fileName);
+  return uri && { uri, name: fileName, type: 'image/png' };
 }
 
 export async function listFileNames(userId) {
@@ -48,8 +59,9 @@ export async function listFileNames(userId) {
   return directory.exists ? directory.list().map((file) => file.name) : [];
 }
 
-export async function copyFileToUser(userId, fileName, targetUserId) {
-  writeFile(targetUserId, fileName, await getFile(userId, fileName).bytes());
+export async function moveFileToUser(userId, fileName, targetUserId) {
+  createUserDirectory(targetUserId);
+  getFile(userId, fileName).moveSync(getFile(targetUserId, fileName), { overwrite: true });
 }
 
 export async function deleteFile(userId, fileName) {

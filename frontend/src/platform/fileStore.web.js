@@ -1,4 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
+import { throwStorageError } from './storageError';
 
 const store = createStore('sureline', 'files');
 
@@ -11,20 +12,30 @@ async function readFile(userId, fileName) {
 }
 
 function writeFile(userId, fileName, value) {
-  return set(getKey(userId, fileName), value, store);
+  return set(getKey(userId, fileName), value, store).catch(throwStorageError);
 }
 
-export { readFile as getPngUploadPart, readFile as readJsonFile, writeFile as writeJsonFile };
-
-export function writePngFile(userId, fileName, pngBytes) {
-  return writeFile(userId, fileName, new File([pngBytes], fileName, { type: 'image/png' }));
+/** Stores bytes, because Safari refuses a Blob in IndexedDB in private windows. */
+export function writeImageFile(userId, fileName, bytes, mimeType) {
+  return writeFile(userId, fileName, { bytes, mimeType });
 }
 
-export async function openPngFile(userId, fileName) {
-  const file = await readFile(userId, fileName);
+async function readImageFile(userId, fileName) {
+  const image = await readFile(userId, fileName);
+  return image && new File([image.bytes], fileName, { type: image.mimeType });
+}
+
+export { readImageFile as getPngUploadPart, readFile as readJsonFile, writeFile as writeJsonFile };
+
+export async function readImageUri(userId, fileName) {
+  const file = await readImageFile(userId, fileName);
   if (!file) return null;
-  const uri = URL.createObjectURL(file);
-  return { uri, release: () => URL.revokeObjectURL(uri) };
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file);
+  });
 }
 
 export async function listFileNames(userId) {
@@ -33,8 +44,9 @@ export async function listFileNames(userId) {
   return userKeys.map((key) => key.slice(prefix.length));
 }
 
-export async function copyFileToUser(userId, fileName, targetUserId) {
+export async function moveFileToUser(userId, fileName, targetUserId) {
   await writeFile(targetUserId, fileName, await readFile(userId, fileName));
+  await deleteFile(userId, fileName);
 }
 
 export function deleteFile(userId, fileName) {

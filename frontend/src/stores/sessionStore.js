@@ -1,17 +1,26 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { deleteValue, readValues, writeValue } from '../platform/keyValueStore';
 import { deleteSecret, readSecret, writeSecret } from '../platform/secretStore';
+import { throwStorageError } from '../platform/storageError';
+import { watchExternalWrites } from '../platform/storageEvents';
 
 const USER_KEY_PREFIX = 'user/';
+const CHILD_KEY_PREFIX = 'child/';
+const TOKEN_KEY_PREFIX = 'token.';
 const ACTIVE_USER_KEY = 'activeUserId';
 
 /**
  * `sessions` maps a user id to `{ token, user }`. A device can hold several: a parent and their
- * children, or pupils whose work is still queued. Screens show the active one.
+ * children, or pupils whose work is still queued. Screens show the active one. `expiredUser` is
+ * the user whose session ended while it was active, until the next activation.
  */
-export const useSessionStore = create(() => ({ sessions: {}, activeUserId: null }));
-
-const getTokenKey = (userId) => `token.${userId}`;
+export const useSessionStore = create(() => ({
+  sessions: {},
+  activeUserId: null,
+  expiredUser: null,
+}));
 
 export function getActiveUserId() {
   return useSessionStore.getState().activeUserId;
@@ -27,39 +36,41 @@ export function useCurrentUser() {
 
 /** Starts from the stored users, so a keychain token that outlived a reinstall is never used. */
 export async function restoreSessions() {
-  const userKeys = (await AsyncStorage.getAllKeys()).filter((key) =>
-    key.startsWith(USER_KEY_PREFIX),
-  );
   const sessions = {};
-  for (const [, userJson] of await AsyncStorage.multiGet(userKeys)) {
-    const user = JSON.parse(userJson);
-    const token = await readSecret(getTokenKey(user.id));
+  for (const user of await readValues(USER_KEY_PREFIX)) {
+    // Android cannot decrypt a token that was restored from another device's backup.
+    const token = await readSecret(TOKEN_KEY_PREFIX + user.id).catch(() => null);
     if (token) sessions[user.id] = { token, user };
   }
   const activeUserId = await AsyncStorage.getItem(ACTIVE_USER_KEY);
-  useSessionStore.setState({
-    sessions,
+  useSessionStore.setState((state) => ({
+    sessions: replaceEqualDeep(state.sessions, sessions),
     activeUserId: activeUserId in sessions ? activeUserId : null,
-  });
+  }));
 }
+
+watchExternalWrites([USER_KEY_PREFIX, TOKEN_KEY_PREFIX, ACTIVE_USER_KEY], restoreSessions);
 
 function setSession({ token, user }) {
   useSessionStore.setState(({ sessions }) => ({
-    sessions: { ...sessions, [user.id]: { token, user } },
+    sessions: replaceEqualDeep(sessions, { ...sessions, [user.id]: { token, user } }),
   }));
-  return AsyncStorage.setItem(USER_KEY_PREFIX + user.id, JSON.stringify(user));
+  return writeValue(USER_KEY_PREFIX + user.id, user);
 }
 
 /** Stores a session without making it the active one. */
 export async function addSession(session) {
-  await writeSecret(getTokenKey(session.user.id), session.token);
+  const { id, ownerId } = session.user;
+  if (ownerId) await writeValue(CHILD_KEY_PREFIX + id, { id, ownerId });
+  await writeSecret(TOKEN_KEY_PREFIX + id, session.token).catch(throwStorageError);
   await setSession(session);
 }
 
 /** Shows the app as `userId`, or Welcome when `userId` is null. */
 export async function activateUser(userId) {
-  useSessionStore.setState({ activeUserId: userId });
-  await AsyncStorage.setItem(ACTIVE_USER_KEY, userId ?? '');
+  useSessionStore.setState({ activeUserId: userId, expiredUser: null });
+  if (userId) await AsyncStorage.setItem(ACTIVE_USER_KEY, userId).catch(throwStorageError);
+  else await deleteValue(ACTIVE_USER_KEY);
 }
 
 export async function startSession(session) {
@@ -74,10 +85,23 @@ export async function updateStoredUser(userId, fields) {
 
 /** Forgets the token and profile. The user's outbox, drafts and downloads stay on the device. */
 export async function removeSession(userId) {
-  useSessionStore.setState(({ sessions: { [userId]: _removed, ...sessions }, activeUserId }) => ({
-    sessions,
-    activeUserId: activeUserId === userId ? null : activeUserId,
-  }));
-  await deleteSecret(getTokenKey(userId));
-  await AsyncStorage.removeItem(USER_KEY_PREFIX + userId);
+  useSessionStore.setState(({ sessions: { [userId]: session, ...sessions }, activeUserId }) =>
+    activeUserId === userId
+      ? { sessions, activeUserId: null, expiredUser: session?.user }
+      : { sessions },
+  );
+  await Promise.all([
+    deleteSecret(TOKEN_KEY_PREFIX + userId),
+    deleteValue(USER_KEY_PREFIX + userId),
+  ]);
+}
+
+/** Lists the children and pupils of `ownerId` who have used this device, signed in or not. */
+export async function listDeviceChildIds(ownerId) {
+  const children = await readValues(CHILD_KEY_PREFIX);
+  return children.filter((child) => child.ownerId === ownerId).map((child) => child.id);
+}
+
+export function removeDeviceChild(childId) {
+  return deleteValue(CHILD_KEY_PREFIX + childId);
 }

@@ -1,20 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { create } from 'zustand';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { createId } from '../platform/createId';
 import { getSession, useSessionStore } from '../stores/sessionStore';
+import { createRecordStore, restoreRecordStores } from './recordStore';
 
-const KEY_PREFIX = 'outbox/';
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/**
- * An item is `{ id, userId, type, payload, createdAt }` under its own storage key, so two browser
- * tabs never overwrite each other's items. `refusalMessage` is held in memory only: a refused item
- * is sent once more at the next start.
- */
-const useOutboxStore = create(() => ({ items: [] }));
+/** An item is `{ id, userId, type, payload, createdAt, refusalMessage? }`. */
+const outbox = createRecordStore('outbox/', (item) => item.id);
 
 const sendersByType = new Map();
 let lastFlush = Promise.resolve();
@@ -22,20 +16,12 @@ let isFlushQueued = false;
 let retryTimer = null;
 let retryDelayMs = MIN_RETRY_DELAY_MS;
 
-function updateItems(update) {
-  useOutboxStore.setState(({ items }) => ({ items: update(items) }));
-}
-
-function updateItem(itemId, fields) {
-  updateItems((items) => items.map((item) => (item.id === itemId ? { ...item, ...fields } : item)));
+function findItem(itemId) {
+  return outbox.getRecords().find(({ id }) => id === itemId);
 }
 
 function filterItems(items, userId, type) {
   return items.filter((item) => item.userId === userId && (!type || item.type === type));
-}
-
-function writeItem({ refusalMessage, ...item }) {
-  return AsyncStorage.setItem(KEY_PREFIX + item.id, JSON.stringify(item));
 }
 
 /**
@@ -45,69 +31,64 @@ function writeItem({ refusalMessage, ...item }) {
 export function defineOutboxType(type, send) {
   sendersByType.set(type, send);
   return async function enqueue(userId, payload) {
-    const item = { id: createId(), userId, type, payload, createdAt: Date.now() };
-    await writeItem(item);
-    updateItems((items) => [...items, item]);
+    await outbox.saveRecord({ id: createId(), userId, type, payload, createdAt: Date.now() });
     flushOutbox();
   };
 }
 
 export function getOutboxItems(userId, type) {
-  return filterItems(useOutboxStore.getState().items, userId, type);
+  return filterItems(outbox.getRecords(), userId, type);
 }
 
 /** The active user's unsent items, oldest first, optionally of one `type`. */
 export function useOutboxItems(type) {
   const userId = useSessionStore((state) => state.activeUserId);
-  return useOutboxStore(useShallow((state) => filterItems(state.items, userId, type)));
+  return outbox.useStore(useShallow(({ records }) => filterItems(records, userId, type)));
 }
 
-export async function removeOutboxItem(itemId) {
-  await AsyncStorage.removeItem(KEY_PREFIX + itemId);
-  updateItems((items) => items.filter((item) => item.id !== itemId));
-}
+export const removeOutboxItem = outbox.removeRecord;
 
 export async function reassignOutboxItems(userId, targetUserId) {
-  for (const item of getOutboxItems(userId)) {
-    await writeItem({ ...item, userId: targetUserId });
-    updateItem(item.id, { userId: targetUserId, refusalMessage: undefined });
+  for (const { refusalMessage, ...item } of getOutboxItems(userId)) {
+    await outbox.saveRecord({ ...item, userId: targetUserId });
   }
 }
 
-export function retryOutboxItem(itemId) {
-  updateItem(itemId, { refusalMessage: undefined });
-  return flushOutbox();
+export async function retryOutboxItem({ refusalMessage, ...item }) {
+  await outbox.saveRecord(item);
+  flushOutbox();
 }
 
-/** Resolves to true when the item failed in a way that a later retry may fix. */
+/** Rejects when a later retry may succeed. An item without a session waits for its user's sign-in. */
 async function sendItem(itemId) {
-  const item = useOutboxStore.getState().items.find(({ id }) => id === itemId);
-  if (!item || item.refusalMessage || !getSession(item.userId) || !onlineManager.isOnline()) {
-    return false;
-  }
+  const item = findItem(itemId);
+  if (!item || item.refusalMessage || !getSession(item.userId) || !onlineManager.isOnline()) return;
   try {
     await sendersByType.get(item.type)(item.userId, item.payload);
-    await removeOutboxItem(item.id);
-    return false;
+    await removeOutboxItem(item);
   } catch (error) {
-    // After a 401 the item waits for its user to sign in again.
-    if (error.status === 401 || !error.isRefusal) return true;
-    updateItem(item.id, { refusalMessage: error.message });
-    return false;
+    // A refusal is obsolete if the item was removed or reassigned during the request.
+    const isUnchanged = findItem(itemId)?.userId === item.userId;
+    if (!error.isRefusal || error.status === 401 || !isUnchanged) throw error;
+    await outbox.saveRecord({ ...item, refusalMessage: error.message });
   }
 }
 
 async function sendItems() {
   clearTimeout(retryTimer);
   let needsRetry = false;
-  for (const { id } of useOutboxStore.getState().items) {
-    if (await sendItem(id)) needsRetry = true;
+  for (const { id } of outbox.getRecords()) {
+    try {
+      await sendItem(id);
+    } catch {
+      needsRetry = true;
+    }
   }
   if (needsRetry) retryTimer = setTimeout(flushOutbox, retryDelayMs);
   retryDelayMs = needsRetry ? Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS) : MIN_RETRY_DELAY_MS;
 }
 
-/** Tries every item of every signed-in user once. Flushes never overlap, and at most one waits. */
+/** Tries every item of every stored session once. Flushes never overlap, and at most one waits. */
 export function flushOutbox() {
   if (!isFlushQueued) {
     isFlushQueued = true;
@@ -119,21 +100,24 @@ export function flushOutbox() {
   return lastFlush;
 }
 
+/** Loads the stored items and sends them. A refused item gets one more try at each start. */
 export async function restoreOutbox() {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const items = (await AsyncStorage.multiGet(keys)).map(([, itemJson]) => JSON.parse(itemJson));
-  updateItems(() => items.sort((first, second) => first.createdAt - second.createdAt));
+  await restoreRecordStores();
+  const refusedItems = outbox.getRecords().filter((item) => item.refusalMessage);
+  await Promise.allSettled(refusedItems.map(retryOutboxItem));
   flushOutbox();
 }
 
-/** Flushes whenever the connection returns or a user signs in. Returns the unsubscribe function. */
+/** Flushes on reconnect, on return to the foreground and on sign-in. Returns the unsubscribe function. */
 export function watchOutboxTriggers() {
   const unsubscribeOnline = onlineManager.subscribe(flushOutbox);
+  const unsubscribeFocus = focusManager.subscribe(flushOutbox);
   const unsubscribeSession = useSessionStore.subscribe((state, previousState) => {
     if (state.activeUserId !== previousState.activeUserId) flushOutbox();
   });
   return () => {
     unsubscribeOnline();
+    unsubscribeFocus();
     unsubscribeSession();
     clearTimeout(retryTimer);
   };

@@ -1,32 +1,28 @@
 import { fetchProfile, patchProfile } from '../api/accountService';
 import { getSession, updateStoredUser } from '../stores/sessionStore';
-import { defineOutboxType, getOutboxItems } from './outbox';
+import { defineOutboxType, getOutboxItems, removeOutboxItem } from './outbox';
 
-function pickStoredFields(userId, fieldNames) {
-  const user = getSession(userId)?.user;
-  return Object.fromEntries(fieldNames.map((name) => [name, user?.[name]]));
+const enqueueFields = defineOutboxType('profile', patchProfile);
+
+function getUnsentFields(userId) {
+  return Object.assign({}, ...getOutboxItems(userId, 'profile').map((item) => item.payload));
 }
 
-// Items name fields instead of holding values, so that they can be sent in any order.
-const enqueueFieldNames = defineOutboxType('profile', (userId, fieldNames) =>
-  patchProfile(userId, pickStoredFields(userId, fieldNames)),
-);
-
-/** Applies profile `fields` at once and queues them for PATCH /me. */
+/** Queues profile `fields` for PATCH /me and applies them on the device. */
 export async function saveProfileFields(userId, fields) {
-  await updateStoredUser(userId, fields);
-  await enqueueFieldNames(userId, Object.keys(fields));
-}
-
-function getUnsentFieldNames(userId) {
-  return getOutboxItems(userId, 'profile').flatMap((item) => item.payload);
+  // The new item replaces the earlier ones, so that a late retry cannot restore an old value.
+  const earlierItems = getOutboxItems(userId, 'profile');
+  await enqueueFields(userId, { ...getUnsentFields(userId), ...fields });
+  await Promise.all([updateStoredUser(userId, fields), ...earlierItems.map(removeOutboxItem)]);
 }
 
 /** Replaces the stored user with the server's, except for fields that the server has not seen. */
 export async function refreshProfile(userId) {
-  const unsentBeforeFetch = getUnsentFieldNames(userId);
+  const sessionBeforeFetch = getSession(userId);
+  const unsentFields = getUnsentFields(userId);
   const user = await fetchProfile(userId);
-  const unsentFieldNames = [...unsentBeforeFetch, ...getUnsentFieldNames(userId)];
-  await updateStoredUser(userId, { ...user, ...pickStoredFields(userId, unsentFieldNames) });
+  // A daily, purchase or setting that was stored during the request may be missing from `user`.
+  if (getSession(userId) !== sessionBeforeFetch) return refreshProfile(userId);
+  await updateStoredUser(userId, { ...user, ...unsentFields });
   return user;
 }

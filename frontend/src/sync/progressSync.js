@@ -2,7 +2,7 @@ import { mergeProgress } from '@sureline/core/progress';
 import { putProgress } from '../api/progressService';
 import { getSession, updateStoredUser } from '../stores/sessionStore';
 import { defineOutboxType } from './outbox';
-import { getQueryClient, updateCachedData } from './queryCache';
+import { updateCachedData } from './queryCache';
 
 export const PROGRESS_QUERY_KEY = ['progress'];
 
@@ -23,13 +23,6 @@ async function sendProgress(userId, progress) {
   await updateCachedData(userId, PROGRESS_QUERY_KEY, (records) =>
     Object.values(indexProgress([...records, storedProgress])),
   );
-  // A fetch that started before the write would bring back the older list.
-  const queryClient = getQueryClient(userId);
-  const filters = { queryKey: PROGRESS_QUERY_KEY };
-  if (queryClient.isFetching(filters)) {
-    await queryClient.cancelQueries(filters);
-    queryClient.invalidateQueries(filters);
-  }
 
   const dailyDates = getSession(userId)?.user.dailyDates;
   if (progress.dailyDate && dailyDates && !dailyDates.includes(progress.dailyDate)) {

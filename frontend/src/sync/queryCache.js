@@ -3,6 +3,7 @@ import { experimental_createQueryPersister as createQueryPersister } from '@tans
 import { deleteFile, readJsonFile, writeJsonFile } from '../platform/fileStore';
 import { useSessionStore } from '../stores/sessionStore';
 
+const KEY_PREFIX = 'query';
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
@@ -17,7 +18,7 @@ function getFileName(storageKey) {
 
 function createPersister(userId) {
   return createQueryPersister({
-    prefix: 'query',
+    prefix: KEY_PREFIX,
     maxAge: Infinity,
     refetchOnRestore: 'always',
     serialize: (query) => query,
@@ -56,14 +57,27 @@ export function getQueryClient(userId) {
   return getCache(userId).queryClient;
 }
 
-/** Applies `updateData` to a query's data in memory and on the device, if it has any. */
+export function isQueryFileName(fileName) {
+  return fileName.startsWith(`${KEY_PREFIX}-`);
+}
+
+/** After a write to the server, applies `updateData` to a query's data in memory and on the device. */
 export async function updateCachedData(userId, queryKey, updateData) {
   const { queryClient, persister } = getCache(userId);
   const storedData = await persister.retrieveQuery(hashKey(queryKey));
+  // A fetch that started before the write would bring back older data, so it is restarted.
+  const filters = { queryKey, exact: true };
+  const wasFetching = queryClient.isFetching(filters) > 0;
+  await queryClient.cancelQueries(filters);
+
   const data = queryClient.getQueryData(queryKey) ?? storedData;
-  if (data === undefined) return;
-  queryClient.setQueryData(queryKey, updateData(data));
-  await persister.persistQueryByKey(queryKey, queryClient);
+  if (data !== undefined) {
+    queryClient.setQueryData(queryKey, updateData(data));
+    // The server holds the change, so a full device must not keep its item in the outbox.
+    await persister.persistQueryByKey(queryKey, queryClient).catch(() => {});
+  }
+  const refetchType = wasFetching || data === undefined ? 'active' : 'none';
+  queryClient.invalidateQueries({ ...filters, refetchType });
 }
 
 // A retry left running after a profile switch would be sent with the next user's token.

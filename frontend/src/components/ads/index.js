@@ -1,0 +1,2 @@
+export * from './AdBanner';
+export * from './InterstitialGate';

@@ -1,0 +1,3 @@
+export * from './ArtworkGrid';
+export * from './ArtworkThumbnail';
+export * from './ArtworkTile';
