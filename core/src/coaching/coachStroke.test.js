@@ -167,3 +167,8 @@ test('the crossings of a star drawn slightly askew are no wobble', () => {
     'wobble',
   );
 });
+
+test('a nearby corner that the stroke never reached is not called rounded', () => {
+  const step = createStep(['M200 500H600L400 560Z']);
+  assert.equal(coachStroke(drawPath('M200 500H600'), step).fault, null);
+});

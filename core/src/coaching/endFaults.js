@@ -31,7 +31,7 @@ export function getDrawnShare({ analysis, earlierAttempts, tolerance }) {
 function isDeliberateLift({ guide, curve }, drawnShare, tolerance) {
   if (guide.length >= MAX_SINGLE_STROKE_LENGTH && drawnShare < MAX_PIECE_SHARE) return true;
   const [start, end] = getEndpoints(curve);
-  const radius = Math.min(tolerance, ((1 - drawnShare) * guide.length) / 2);
+  const radius = Math.min(getEndThreshold(tolerance), ((1 - drawnShare) * guide.length) / 2);
   const isAtAny = (vertices, point) =>
     vertices.some((vertex) => getDistance(vertex, point) <= radius);
   const corners = getGuideCorners(guide);

@@ -4,7 +4,7 @@ import { getGuideCorners, getGuideTurns } from '../scoring/stepModel.js';
 
 const UNEVEN_SPEED_VARIATION = 0.33;
 /** Hands speed up as a curve opens out, so a guide with tight curves allows more variation. */
-const TIGHT_CURVE_SPEED_VARIATION = 0.5;
+const TIGHT_CURVE_SPEED_VARIATION = 0.45;
 const HESITATION_SEVERITY = 1.5;
 
 /** Lists the stroke's timing finding. A pause also makes the speed uneven, so it comes first. */

@@ -23,8 +23,8 @@ const MIN_VISIBLE_ERROR = 6;
 const MIN_SWING_COUNT = 4;
 const MIN_SWING_SLOPE = 0.11;
 const MAX_SWING_LENGTH = 160;
-const TURN_RADIUS = 20;
-const MIN_WOBBLE_SHARE = 0.25;
+const TURN_RADIUS = 12;
+const MIN_WOBBLE_SHARE = 0.2;
 const MAX_BOW_END_SHARE = 0.5;
 
 function getThreshold(ratio, tolerance) {
@@ -80,7 +80,7 @@ function measureShift({ tolerance }, profile, shift) {
 /** Names a smooth `trend` as a bow, a tilt or a drift along one side. */
 function measureTrend({ analysis, tolerance }, profile, { mean, rise, sag }) {
   const { guide, curve } = analysis;
-  const isSimpleLine = !guide.isClosed && getGuideTurns(guide).length === 0;
+  const isSimpleLine = !guide.isClosed && getGuideCorners(guide).length === 0;
   const middle = profile[profile.length >> 1];
   const farthest = findFarthestEntry(profile);
   const endOffset = mean - (2 * sag) / 3;
@@ -109,18 +109,32 @@ function measureTrend({ analysis, tolerance }, profile, { mean, rise, sag }) {
   };
 }
 
+/** Returns true when the `projections` of part of a stroke fall on both sides of `corner`. */
+function doesPassCorner(projections, guide, corner) {
+  const cornerIndex = findNearest(guide, corner).index;
+  const period = guide.samples.length - 1;
+  const advances = projections
+    .filter((nearest) => nearest.guide === guide)
+    .map(({ index }) => index - cornerIndex)
+    .map((advance) => (guide.isClosed ? advance - period * Math.round(advance / period) : advance));
+  return advances.some((advance) => advance < -1) && advances.some((advance) => advance > 1);
+}
+
 /** Measures by how much the stroke misses each corner, beyond what its sides' error explains. */
 function measureCorners({ analysis, tolerance }, profile, shift) {
-  const { curve, spans } = analysis;
-  const corners = spans.flatMap(({ guide }) => getGuideCorners(guide));
+  const { curve, guide, projections } = analysis;
+  const corners = getGuideCorners(guide);
   if (corners.length === 0) return [];
 
   const sideError = getMedian(subtractShift(profile, shift).map(Math.abs));
+  const reach = Math.ceil(tolerance / curve.spacing);
   return corners.flatMap((corner) => {
     const target = { x: corner.x + shift.x, y: corner.y + shift.y };
     const nearest = findNearest(curve, target, 0, 3 * tolerance);
     const spot = nearest && curve.samples[nearest.index];
     if (!spot || getEndpoints(curve).some((end) => getDistance(end, spot) < tolerance)) return [];
+    const nearby = projections.slice(Math.max(0, nearest.index - reach), nearest.index + reach + 1);
+    if (!doesPassCorner(nearby, guide, corner)) return [];
     // Sides that are off by d meet d / cos(angle / 2) from the corner; resampling also cuts it.
     const explained = sideError / Math.cos(corner.angle / 2) + curve.spacing / 4;
     const severity = (nearest.distance - explained) / getThreshold(CORNER_RATIO, tolerance);

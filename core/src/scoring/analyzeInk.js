@@ -30,7 +30,7 @@ const ZERO_CREDIT_INK_RATIO = 2.6;
 /** Returns true when the stroke joins two different turns or ends of `guide`. */
 function isWholeSide(curve, guide, tolerance) {
   const [start, end] = getEndpoints(curve);
-  const radius = Math.min(tolerance, getDistance(start, end) / 3);
+  const radius = Math.min(tolerance, getDistance(start, end) / 2);
   const vertices = [...getGuideTurns(guide), ...getEndpoints(guide)];
   return [start, end].every((point) =>
     vertices.some((vertex) => getDistance(point, vertex) < radius),

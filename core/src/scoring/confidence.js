@@ -29,6 +29,7 @@ const MAX_RAMP_LENGTH = 80;
 
 const HESITATION_MS = 300;
 const TURN_HESITATION_MS = 700;
+const PIVOT_RADIUS = 30;
 const REST_DISTANCE = 4;
 
 const REVERSAL_COSINE = Math.cos((100 * Math.PI) / 180);
@@ -122,7 +123,9 @@ function findHesitations(frames, turns) {
   return findPauses(frames)
     .filter(({ start, end }) => start.t >= departure.t && end.t <= arrival.t)
     .map(({ start, end }) => ({ x: start.x, y: start.y, durationMs: end.t - start.t }))
-    .filter((pause) => pause.durationMs > TURN_HESITATION_MS || !isNearTurn(pause, turns));
+    .filter(
+      (pause) => pause.durationMs > TURN_HESITATION_MS || !isNearTurn(pause, turns, PIVOT_RADIUS),
+    );
 }
 
 function isOpposed(fromA, toA, fromB, toB) {

@@ -1,4 +1,10 @@
-import { getBounds, getDistance, getPolylineLength, resamplePolyline } from '../geometry/index.js';
+import {
+  getBounds,
+  getDistance,
+  getMean,
+  getPolylineLength,
+  resamplePolyline,
+} from '../geometry/index.js';
 
 const TANGENT_ARM_LENGTH = 5;
 
@@ -98,6 +104,11 @@ export function findNearestForEach(curve, points, maxDistance = Infinity) {
     if (nearest) hintIndex = nearest.index;
     return nearest;
   });
+}
+
+/** Returns the mean distance from the samples of `curve` to `targetCurve`. */
+export function getMeanDistance(curve, targetCurve) {
+  return getMean(findNearestForEach(targetCurve, curve.samples).map(({ distance }) => distance));
 }
 
 /** Returns the indexes of the samples of `curve` within `radius` of `point`. */

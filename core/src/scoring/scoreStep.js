@@ -4,12 +4,12 @@ import { getMovementFactor } from './analyzeInk.js';
 import { analyzeAttempts, getScoredKind } from './analyzeStroke.js';
 import { buildScores, HESITATION_PENALTY, roundPercent } from './formulas.js';
 import { countNeedlessLifts } from './lifts.js';
+import { findReplacedStrokeIndexes } from './replacedStrokes.js';
 import { findNearestForEach } from './sampledCurve.js';
 import { selectInkAttempts } from './selectAttempts.js';
 import { getGuideWeight, getStepModel } from './stepModel.js';
 
 const MAX_LASSOS_PER_REGION = 6;
-const MIN_REDRAW_COVERAGE = 80;
 
 /**
  * Returns the share (0-100) of `guide` within `tolerance` of the attempts at it (`own`), and of
@@ -110,18 +110,6 @@ function getPathCoverages(coverages, { guides, pathCount, tolerance }) {
   });
 }
 
-/** A dab never counts, but only a stroke over most of its guide replaces it. */
-function findReplacedStrokeIndexes(attempts, counted) {
-  const isRedrawOf = (attempt, other) =>
-    other.strokeIndex > attempt.strokeIndex &&
-    other.guide === attempt.guide &&
-    (!attempt.isDab || other.scores.coverage >= MIN_REDRAW_COVERAGE);
-  return attempts
-    .filter(({ strokeIndex }) => counted.every((other) => other.strokeIndex !== strokeIndex))
-    .filter((attempt) => counted.some((other) => isRedrawOf(attempt, other)))
-    .map(({ strokeIndex }) => strokeIndex);
-}
-
 /**
  * Scores a step from its `strokes`, in drawing order and without the undone ones. It never throws.
  *
@@ -137,6 +125,6 @@ export function scoreStep(strokes, step) {
   return {
     ...buildScores(measures),
     guideCoverages: getPathCoverages(coverages, model),
-    replacedStrokeIndexes: findReplacedStrokeIndexes(attempts, counted),
+    replacedStrokeIndexes: findReplacedStrokeIndexes(attempts, counted, model),
   };
 }

@@ -129,6 +129,12 @@ describe('redraws', () => {
     assert.deepEqual(scoreStep(strokes, lineStep).replacedStrokeIndexes, []);
   });
 
+  test('a stroke that may be meant for an undrawn neighbour replaces nothing', () => {
+    const step = createStep(['M400 400v40', 'M420 420v40']);
+    const strokes = [drawPath('M392 400v40'), drawPath('M403 400v40')];
+    assert.deepEqual(scoreStep(strokes, step).replacedStrokeIndexes, []);
+  });
+
   test('the second side of a narrow leaf does not replace the first', () => {
     const leaf = 'M300 500Q400 470 500 500Q400 530 300 500';
     const sides = [drawPiece(leaf, 0, 0.5, { offset: -16 }), drawPiece(leaf, 0.5, 1)];

@@ -1,6 +1,6 @@
-import { findMaxBy, getMean, getSum } from '../geometry/index.js';
+import { findMaxBy, getSum } from '../geometry/index.js';
 import { AMBER_SCORE, GREEN_SCORE } from './formulas.js';
-import { findNearest, findNearestForEach, getEndpoints } from './sampledCurve.js';
+import { findNearest, findNearestForEach, getEndpoints, getMeanDistance } from './sampledCurve.js';
 import { isWholeSpan, measureSpan } from './span.js';
 
 const REDRAWN_SHARE = 0.75;
@@ -13,9 +13,7 @@ function findAlternativeSpan(curve, freeGuides, tolerance) {
     .filter((guide) => findNearestForEach(guide, curve.samples, tolerance).every(Boolean))
     .map((guide) => measureSpan(curve, guide, tolerance))
     .filter(isWholeSpan);
-  const getMeanDistance = ({ guide }) =>
-    getMean(findNearestForEach(guide, curve.samples).map(({ distance }) => distance));
-  return findMaxBy(spans, (span) => -getMeanDistance(span));
+  return findMaxBy(spans, ({ guide }) => -getMeanDistance(curve, guide));
 }
 
 /**

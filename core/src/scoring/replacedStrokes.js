@@ -1,0 +1,40 @@
+import { AMBER_SCORE } from './formulas.js';
+import { getMeanDistance } from './sampledCurve.js';
+
+const MIN_REDRAW_COVERAGE = 80;
+const MAX_LENGTH_RATIO = 2;
+const MAX_DISTANCE_RATIO = 0.75;
+
+function isRedrawOf(attempt, other) {
+  if (other.strokeIndex <= attempt.strokeIndex || other.guide !== attempt.guide) return false;
+  // A dab never counts, but only a stroke over most of its guide replaces it.
+  return !attempt.isDab || other.scores.coverage >= MIN_REDRAW_COVERAGE;
+}
+
+function couldBeAttemptAt(guide, { curve }, tolerance) {
+  const lengths = [guide.length + tolerance, curve.length + tolerance];
+  return (
+    Math.max(...lengths) <= MAX_LENGTH_RATIO * Math.min(...lengths) &&
+    getMeanDistance(curve, guide) <= MAX_DISTANCE_RATIO * tolerance
+  );
+}
+
+/**
+ * Lists the `attempts` that a later one of `counted` redrew. The player removes their ink, so a fair
+ * stroke is not listed when it or its redraw may have been meant for a guide that is still undrawn.
+ */
+export function findReplacedStrokeIndexes(attempts, counted, { guides, tolerance }) {
+  const countedIndexes = new Set(counted.map(({ strokeIndex }) => strokeIndex));
+  const undrawnGuides = guides.filter((guide) => counted.every((other) => other.guide !== guide));
+  const isAmbiguous = (attempt) =>
+    undrawnGuides.some((guide) => couldBeAttemptAt(guide, attempt, tolerance));
+
+  return attempts
+    .filter(({ strokeIndex }) => !countedIndexes.has(strokeIndex))
+    .filter((attempt) => {
+      const redraw = counted.find((other) => isRedrawOf(attempt, other));
+      if (!redraw) return false;
+      return attempt.scores.score < AMBER_SCORE || !(isAmbiguous(attempt) || isAmbiguous(redraw));
+    })
+    .map(({ strokeIndex }) => strokeIndex);
+}
