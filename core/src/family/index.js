@@ -1,4 +1,7 @@
 export * from './art/avatars.js';
+export * from './art/faces.js';
+export { createCrayon } from './art/sprites.js';
+export * from './childLessons.js';
 export * from './pin.js';
 export * from './practiceWeek.js';
 export * from './schemas.js';

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { radii, spacing } from '../../styles';
+import { useCanvasLayout } from '../canvas';
+import { Avatar } from '../family/Avatar';
+import { AppText, Surface } from '../ui';
+import { FeedbackFace } from './FeedbackFace';
+import { PopIn } from './PopIn';
+
+/** `text` beside the face for `halo`, or beside the child's own animal while there is no `halo`. */
+export function SpeechBubble({ text, halo }) {
+  const avatarId = useCurrentUser()?.avatar;
+  const size = useCanvasLayout().isCompact ? 56 : 88;
+  return (
+    <View style={styles.row}>
+      <PopIn key={text} initialScale={0.6}>
+        {halo ? (
+          <FeedbackFace halo={halo} size={size} />
+        ) : (
+          <Avatar avatarId={avatarId} size={size} />
+        )}
+      </PopIn>
+      <Surface style={[styles.bubble, { minHeight: size * 0.8 }]}>
+        <AppText variant="heading" aria-live="polite">
+          {text}
+        </AppText>
+      </Surface>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  bubble: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.large,
+    borderBottomLeftRadius: spacing.xs,
+  },
+});

@@ -1,0 +1,12 @@
+export { speakText } from '../../platform/speech';
+export * from './Celebration';
+export * from './ChildButtons';
+export * from './ChildCanvasLayout';
+export * from './ChildLessonLayout';
+export * from './childPrompts';
+export * from './Confetti';
+export * from './FeedbackFace';
+export * from './PopIn';
+export * from './SpeechBubble';
+export * from './Sticker';
+export * from './useSpokenText';
