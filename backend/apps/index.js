@@ -5,6 +5,7 @@ import { coursesDomain } from './courses/index.js';
 import { familyDomain } from './family/index.js';
 import { healthDomain } from './health/index.js';
 import { progressDomain } from './progress/index.js';
+import { roomsDomain } from './rooms/index.js';
 
 /**
  * Every member is optional. `context` is
@@ -30,5 +31,6 @@ export const domains = [
   progressDomain,
   artworksDomain,
   billingDomain,
+  roomsDomain,
   familyDomain,
 ];
