@@ -1,0 +1,41 @@
+import { getPointAtLength } from '../geometry/index.js';
+import { getHeading, movePoint } from './analysis/frames.js';
+
+/**
+ * Marks describe what an exercise shows, by meaning. A screen chooses how each role looks.
+ *
+ * | Role      | Meaning                                                  |
+ * | --------- | -------------------------------------------------------- |
+ * | given     | a line that is already drawn: a sample, half a figure    |
+ * | frame     | a boundary to touch or stay inside                       |
+ * | area      | a filled region to cover                                 |
+ * | axis      | an axis of symmetry or a horizon                         |
+ * | start     | where the stroke begins, and its direction               |
+ * | target    | a point to reach or pass through                         |
+ * | anchor    | a reference point that is not drawn through              |
+ * | hint      | help that fades as the learner improves                  |
+ * | ideal     | the correct answer, shown after an attempt               |
+ * | extension | a drawn line continued to show where it aims             |
+ * | fault     | the position of the named mistake                        |
+ */
+
+export const createPathMark = (role, points) => ({ type: 'path', role, points });
+
+export const createPolygonMark = (role, points) => createPathMark(role, [...points, points[0]]);
+
+export const createDotMark = (role, { x, y }) => ({ type: 'dot', role, points: [{ x, y }] });
+
+const ARROW_DISTANCE = 66;
+const ARROW_ARM_LENGTH = 22;
+const ARROW_ARM_ANGLE = 2.45;
+
+/** Returns a dot at the start of the polyline `points` and an arrowhead that points along it. */
+export function createStartMarks(points) {
+  const tip = getPointAtLength(points, ARROW_DISTANCE);
+  const heading = getHeading(getPointAtLength(points, ARROW_DISTANCE - ARROW_ARM_LENGTH), tip);
+  const getArmEnd = (side) => movePoint(tip, heading + side * ARROW_ARM_ANGLE, ARROW_ARM_LENGTH);
+  return [
+    createDotMark('start', points[0]),
+    createPathMark('start', [getArmEnd(-1), tip, getArmEnd(1)]),
+  ];
+}
