@@ -5,6 +5,7 @@ import { coursesDomain } from './courses/index.js';
 import { familyDomain } from './family/index.js';
 import { healthDomain } from './health/index.js';
 import { progressDomain } from './progress/index.js';
+import { trainersDomain } from './trainers/index.js';
 import { roomsDomain } from './rooms/index.js';
 
 /**
@@ -29,6 +30,7 @@ export const domains = [
   accountsDomain,
   coursesDomain,
   progressDomain,
+  trainersDomain,
   artworksDomain,
   billingDomain,
   roomsDomain,

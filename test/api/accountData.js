@@ -8,6 +8,7 @@ import {
   buildAttempt,
   buildProgress,
 } from '../support/records.js';
+import { createTrainerResult } from '../support/trainers/results.js';
 
 /** Part of every name and title that createPopulatedAccount stores. */
 export const PRIVATE_TEXT = 'Xyzzy';
@@ -33,6 +34,7 @@ export async function createPopulatedAccount(server) {
   for (const session of [adult, child]) {
     const progress = buildProgress('free-1', { attempt: buildAttempt(), dailyDate: getUtcDate() });
     await send(session, 'put', '/progress', progress);
+    await send(session, 'post', '/trainers/results', createTrainerResult());
     await send(
       session,
       'post',
