@@ -1,6 +1,3 @@
-import { getPointAtLength } from '../geometry/index.js';
-import { getHeading, movePoint } from './analysis/frames.js';
-
 /**
  * Marks describe what an exercise shows, by meaning. A screen chooses how each role looks.
  *
@@ -25,17 +22,5 @@ export const createPolygonMark = (role, points) => createPathMark(role, [...poin
 
 export const createDotMark = (role, { x, y }) => ({ type: 'dot', role, points: [{ x, y }] });
 
-const ARROW_DISTANCE = 66;
-const ARROW_ARM_LENGTH = 22;
-const ARROW_ARM_ANGLE = 2.45;
-
-/** Returns a dot at the start of the polyline `points` and an arrowhead that points along it. */
-export function createStartMarks(points) {
-  const tip = getPointAtLength(points, ARROW_DISTANCE);
-  const heading = getHeading(getPointAtLength(points, ARROW_DISTANCE - ARROW_ARM_LENGTH), tip);
-  const getArmEnd = (side) => movePoint(tip, heading + side * ARROW_ARM_ANGLE, ARROW_ARM_LENGTH);
-  return [
-    createDotMark('start', points[0]),
-    createPathMark('start', [getArmEnd(-1), tip, getArmEnd(1)]),
-  ];
-}
+/** Marks the first of `points` as the start, with the direction in which the polyline leaves it. */
+export const createArrowMark = (points) => ({ type: 'arrow', role: 'start', points });

@@ -1,7 +1,13 @@
 import { getMedian, interpolate } from '../geometry/index.js';
 import { getLastItem } from './analysis/sampling.js';
 import { buildCompass } from './compass.js';
-import { getLevel, getLevelProgress, MAX_DIFFICULTY, MIN_DIFFICULTY } from './difficulty.js';
+import {
+  adaptDifficulty,
+  getLevel,
+  getLevelProgress,
+  MAX_DIFFICULTY,
+  MIN_DIFFICULTY,
+} from './difficulty.js';
 import { compareFinishTimes, EMPTY_TRAINER_HISTORY } from './history.js';
 import { TRAINERS } from './registry.js';
 
@@ -28,9 +34,20 @@ function buildTrend(trainer, results) {
   });
 }
 
+/**
+ * Returns the difficulty after `results`. A device that has not synced starts a round too low, so a
+ * result lowers the difficulty only as far as its own attempts account for.
+ */
+function getCurrentDifficulty(results) {
+  return results.reduce((difficulty, result) => {
+    const replayed = result.attempts.map(({ score }) => score).reduce(adaptDifficulty, difficulty);
+    return Math.max(result.difficulty, Math.min(difficulty, replayed));
+  }, MIN_DIFFICULTY);
+}
+
 function buildSkill(trainer, { results, ...totals }) {
   const latestResult = getLastItem(results);
-  const difficulty = latestResult?.difficulty ?? MIN_DIFFICULTY;
+  const difficulty = getCurrentDifficulty(results);
   const trend = buildTrend(trainer, results);
   return {
     ...totals,

@@ -16,7 +16,7 @@ import {
 import { orientStroke } from '../analysis/lineFit.js';
 import { dividePolyline, findNearestVertex, getLastItem } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
-import { createDotMark, createPathMark, createStartMarks } from '../marks.js';
+import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 import { scalePoints } from '../shapes.js';
 
 const LEVELS = [
@@ -57,7 +57,7 @@ function generate({ random, level, heading }) {
     instruction: 'One smooth curve. Glide through each dot without stopping.',
     marks: [
       createPathMark('hint', curve.slice(0, INTERVAL_COUNT / 2)),
-      ...createStartMarks(curve),
+      createArrowMark(curve),
       ...dotIndexes.slice(1).map((index) => createDotMark('target', curve[index])),
     ],
     idealStrokes: [curve],
@@ -133,9 +133,9 @@ export const curves = {
   generate,
   measure,
   advice: {
-    kink: 'There is a kink here. Start turning before the dot, not on it.',
-    flatStretch: 'This stretch went straight. Let the curve keep bending between the dots.',
-    missedDot: 'It slipped past this dot. Look one dot ahead as you draw.',
+    kink: 'There is a kink. Start turning before the dot, not on it.',
+    flatStretch: 'One stretch went straight. Let the curve keep bending between the dots.',
+    missedDot: 'It slipped past a dot. Look one dot ahead as you draw.',
     wandering: 'It took the long way round. Look for the simplest curve through the dots.',
   },
 };

@@ -2,7 +2,7 @@ import { getDistance, interpolatePoint } from '../../geometry/index.js';
 import { placeFrame, toCanvasPoints, toLocalPoints } from '../analysis/frames.js';
 import { fitLine, measureBend, orientStroke } from '../analysis/lineFit.js';
 import { createDeviation, createMetric } from '../deviations.js';
-import { createDotMark, createPathMark, createStartMarks } from '../marks.js';
+import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 
 const LENGTH_BY_LEVEL = [400, 490, 580, 670, 760];
 
@@ -19,7 +19,7 @@ function generate({ random, level, heading }) {
     instruction: 'Rehearse it in the air, look at the far dot, then go.',
     marks: [
       createPathMark('hint', [start, interpolatePoint(start, end, 0.45)]),
-      ...createStartMarks([start, end]),
+      createArrowMark([start, end]),
       createDotMark('target', end),
     ],
     idealStrokes: [[start, end]],

@@ -128,7 +128,7 @@ export const ellipses = {
     tilted: 'The dotted line should cut it into twins.',
     tooRound: 'It is rounder than this one. Flatten your swing.',
     tooThin: 'It is thinner than this one. Open up your swing.',
-    floating: 'It falls short here. Reach right out to the edge.',
-    spilling: 'It swings out too far here. Just brush the edge.',
+    floating: 'One side falls short. Reach right out to the edge.',
+    spilling: 'One side swings out too far. Just brush the edge.',
   },
 };

@@ -11,7 +11,7 @@ import { fitTrend } from '../analysis/leastSquares.js';
 import { fitLine } from '../analysis/lineFit.js';
 import { getRootMeanSquare } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
-import { createPathMark, createPolygonMark, createStartMarks } from '../marks.js';
+import { createArrowMark, createPathMark, createPolygonMark } from '../marks.js';
 
 // In the patch's frame, lines run along x and follow each other along y, from the first sample at 0.
 // `taper` is the length of the patch's far side relative to its near side.
@@ -48,7 +48,7 @@ function generate({ random, level, heading }) {
       createPolygonMark('area', toCanvasPoints(outline, frame)),
       ...rows.slice(0, SAMPLE_COUNT).map((row) => createPathMark('given', row)),
       ...idealStrokes.slice(0, 2).map((row) => createPathMark('hint', row)),
-      ...createStartMarks(idealStrokes[0]),
+      createArrowMark(idealStrokes[0]),
     ],
     idealStrokes,
     target: { frame, patch, spacing },

@@ -3,7 +3,7 @@ import { movePoint, toDegrees, toLocalPoints, toRadians, wrapAngle } from '../an
 import { fitLine } from '../analysis/lineFit.js';
 import { getRootMeanSquare } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
-import { createDotMark, createPathMark, createStartMarks } from '../marks.js';
+import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 
 const FRACTIONS = [
   { value: 1 / 2, name: 'halfway' },
@@ -59,7 +59,7 @@ function generateLength(random, _level, tilt) {
       createPathMark('hint', createTick(movePoint(track[0], tilt, length / 2), tilt, 40)),
       createPathMark('given', sample),
       createPathMark('axis', track),
-      ...createStartMarks(track),
+      createArrowMark(track),
     ],
     idealStrokes: [[track[0], movePoint(track[0], tilt, length)]],
     target: { task: 'length', length },

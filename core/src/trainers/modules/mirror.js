@@ -91,6 +91,6 @@ export const mirror = {
     tooNarrow: 'Your half is narrower. Compare the space on each side of the dotted line.',
     tooHigh: 'Your half sits higher. Look straight across to find each turn.',
     tooLow: 'Your half sits lower. Look straight across to find each turn.',
-    offShape: 'The halves differ most here. Keep glancing at the other side as you draw.',
+    offShape: 'The halves differ in shape. Keep glancing at the other side as you draw.',
   },
 };

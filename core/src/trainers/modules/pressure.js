@@ -15,7 +15,7 @@ import {
   sampleCurve,
 } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
-import { createPathMark, createPolygonMark, createStartMarks } from '../marks.js';
+import { createArrowMark, createPathMark, createPolygonMark } from '../marks.js';
 
 // `getWeight` maps the fraction of the line to a weight from 0 (lightest) to 1 (heaviest).
 const PROFILES = {
@@ -71,11 +71,7 @@ function generate({ random, level, heading }) {
   return {
     title: profile.title,
     instruction: 'Draw along the ribbon. Press harder where it is wider.',
-    marks: [
-      createPolygonMark('area', ribbon),
-      createPathMark('hint', line),
-      ...createStartMarks(line),
-    ],
+    marks: [createPolygonMark('area', ribbon), createPathMark('hint', line), createArrowMark(line)],
     idealStrokes: [line],
     brushWidth: 40,
     target: { ribbon },

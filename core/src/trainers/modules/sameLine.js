@@ -10,7 +10,7 @@ import {
   sampleCurve,
 } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
-import { createDotMark, createPathMark, createStartMarks } from '../marks.js';
+import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 
 const PASS_COUNT = 6;
 const INTERVAL_COUNT = 20;
@@ -32,7 +32,7 @@ function generate({ random, level, heading }) {
     instruction: 'Join the dots, then go over your own line five more times.',
     marks: [
       createPathMark('hint', line.slice(0, INTERVAL_COUNT / 2)),
-      ...createStartMarks(line),
+      createArrowMark(line),
       ...dots.map((dot) => createDotMark('target', dot)),
     ],
     idealStrokes: new Array(PASS_COUNT).fill(line),

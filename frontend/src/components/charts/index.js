@@ -1,0 +1,2 @@
+export * from './CompassChart';
+export * from './TrendChart';

@@ -1,0 +1,45 @@
+import { getHalo } from '@sureline/core';
+import { formatPolylinePath } from '@sureline/core/geometry';
+import { useMemo } from 'react';
+import { createScoreMark, DEFAULT_TOOL, DrawingCanvas } from '../canvas';
+import { getSessionMarks, toCanvasMarks } from './trainerMarks';
+
+const SCORE_POSITION = { x: 915, y: 60 };
+
+function buildExampleProps(example) {
+  const answerMarks = example.idealStrokes.map((points) => ({
+    type: 'path',
+    role: 'ideal',
+    points,
+  }));
+  return {
+    strokes: [],
+    marks: toCanvasMarks([...example.marks, ...answerMarks]),
+    ghostPaths: example.idealStrokes.map((points) => formatPolylinePath(points)),
+    disabled: true,
+  };
+}
+
+/** The canvas of a useTrainerRound `session`. While `example` is set, the ghost pen draws that exercise. */
+export function TrainerCanvas({ ref, session, example }) {
+  const { phase, round, strokes, addStroke } = session;
+  const marks = useMemo(() => {
+    const canvasMarks = toCanvasMarks(getSessionMarks({ phase, round }), round.helpStrength);
+    if (phase !== 'judged') return canvasMarks;
+    const { score } = round.judgement;
+    return [...canvasMarks, createScoreMark(SCORE_POSITION, score, getHalo(score))];
+  }, [phase, round]);
+  const exampleProps = useMemo(() => example && buildExampleProps(example), [example]);
+
+  return (
+    <DrawingCanvas
+      ref={ref}
+      strokes={strokes}
+      marks={marks}
+      tool={{ width: round.exercise.brushWidth ?? DEFAULT_TOOL.width }}
+      disabled={phase !== 'drawing'}
+      onStroke={addStroke}
+      {...exampleProps}
+    />
+  );
+}
