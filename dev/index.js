@@ -1,3 +1,5 @@
 import { startApp } from '@sureline/frontend/src/startApp';
+import { devBilling } from './app/devBilling';
+import { placeholderAdSlot } from './app/placeholderAdSlot';
 
-startApp();
+startApp({ billing: devBilling, adSlot: placeholderAdSlot });

@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
 import { preloadCanvas } from '../components/canvas';
+import { RoomInvitationListener } from '../components/rooms';
+import { useDownloadRefresh } from '../hooks/useDownloadRefresh';
 import { useProfileRefresh } from '../hooks/useProfileRefresh';
+import { usePendingRoute } from './pendingRoute';
 
 /** Background work that runs for as long as `user` is the active user. */
 export function SessionEffects({ user }) {
   useProfileRefresh(user.id);
+  useDownloadRefresh(user);
+  usePendingRoute(user.id);
   useEffect(() => {
     preloadCanvas();
   }, []);
-  return null;
+  return <>{user.kind === 'child' && <RoomInvitationListener child={user} />}</>;
 }

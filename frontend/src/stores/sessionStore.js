@@ -13,13 +13,13 @@ const ACTIVE_USER_KEY = 'activeUserId';
 
 /**
  * `sessions` maps a user id to `{ token, user }`. A device can hold several: a parent and their
- * children, or pupils whose work is still queued. Screens show the active one. `expiredUser` is
- * the user whose session ended while it was active, until the next activation.
+ * children, or pupils whose work is still queued. Screens show the active one. `hasSessionExpired`
+ * is true from the removal of the active session until the next activation.
  */
 export const useSessionStore = create(() => ({
   sessions: {},
   activeUserId: null,
-  expiredUser: null,
+  hasSessionExpired: false,
 }));
 
 export function getActiveUserId() {
@@ -68,7 +68,7 @@ export async function addSession(session) {
 
 /** Shows the app as `userId`, or Welcome when `userId` is null. */
 export async function activateUser(userId) {
-  useSessionStore.setState({ activeUserId: userId, expiredUser: null });
+  useSessionStore.setState({ activeUserId: userId, hasSessionExpired: false });
   if (userId) await AsyncStorage.setItem(ACTIVE_USER_KEY, userId).catch(throwStorageError);
   else await deleteValue(ACTIVE_USER_KEY);
 }
@@ -85,9 +85,9 @@ export async function updateStoredUser(userId, fields) {
 
 /** Forgets the token and profile. The user's outbox, drafts and downloads stay on the device. */
 export async function removeSession(userId) {
-  useSessionStore.setState(({ sessions: { [userId]: session, ...sessions }, activeUserId }) =>
+  useSessionStore.setState(({ sessions: { [userId]: _removed, ...sessions }, activeUserId }) =>
     activeUserId === userId
-      ? { sessions, activeUserId: null, expiredUser: session?.user }
+      ? { sessions, activeUserId: null, hasSessionExpired: true }
       : { sessions },
   );
   await Promise.all([

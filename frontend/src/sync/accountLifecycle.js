@@ -1,4 +1,4 @@
-import { deleteProfile, revokeToken } from '../api/accountService';
+import { deleteProfile, fetchProfile, revokeToken } from '../api/accountService';
 import { deleteFile, listFileNames } from '../platform/fileStore';
 import {
   activateUser,
@@ -52,19 +52,23 @@ export async function deleteAccount(userId) {
 async function sendSignOut(userId) {
   // Signing in again replaces the stored user, which clears `isSignedOut`.
   const isSignedOut = () => getSession(userId)?.user.isSignedOut;
+  // The stored kind is out of date if the response to a guest's registration was lost.
+  const { kind } = await fetchProfile(userId);
   const unsentCount = await countUnsentItems(userId);
   if (!isSignedOut()) return;
   // A guest has no credentials, so nobody could reach their data again.
-  if (getSession(userId).user.kind === 'guest') return deleteAccount(userId);
+  if (kind === 'guest') return deleteAccount(userId);
   if (unsentCount > 0)
     throw new Error(`Sign-out deferred: ${unsentCount} outbox items are unsent.`);
-  await revokeToken(userId).catch((error) => {
-    if (error.status !== 401) throw error;
-  });
+  await revokeToken(userId);
   if (isSignedOut()) await removeSession(userId);
 }
 
-const enqueueSignOut = defineOutboxType('signOut', sendSignOut);
+const enqueueSignOut = defineOutboxType('signOut', (userId) =>
+  sendSignOut(userId).catch((error) => {
+    if (error.status !== 401) throw error;
+  }),
+);
 
 /**
  * Signs out `userId` and their children, online or not. Each token stays on the device until its

@@ -8,7 +8,7 @@ import {
 } from '../platform/fileStore';
 import { deleteArtworkFiles, getArtworkFileNames, listStoredArtworkIds } from './artworkFiles';
 import { defineOutboxType, getOutboxItems, removeOutboxItem } from './outbox';
-import { updateCachedData } from './queryCache';
+import { getQueryClient, updateCachedData } from './queryCache';
 
 const MISSING_FILE_ERROR = {
   code: 'file_missing',
@@ -93,4 +93,6 @@ export async function clearArtworkCache(userId) {
   for (const artworkId of await listCachedArtworkIds(userId)) {
     await deleteArtworkFiles(userId, artworkId);
   }
+  // These queries hold the URIs of the deleted files.
+  getQueryClient(userId).removeQueries({ queryKey: ['artworkFile'] });
 }

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { fetchLesson } from '../api/courseService';
 import { deleteFile, readJsonFile, writeJsonFile } from '../platform/fileStore';
-import { getActiveUserId, useSessionStore } from '../stores/sessionStore';
+import { getSession, useSessionStore } from '../stores/sessionStore';
 import { createRecordStore } from './recordStore';
 
 /**
@@ -34,10 +34,9 @@ export function readDownloadedLesson(userId, lessonId) {
 }
 
 async function downloadLesson(userId, lessonId, { isAutomatic }) {
-  // fetchLesson uses the active user's token.
-  if (getActiveUserId() !== userId) return;
-  const lesson = await fetchLesson(lessonId);
-  if (getActiveUserId() !== userId) return;
+  const lesson = await fetchLesson(lessonId, userId);
+  // The user's data may have been erased during the request.
+  if (!getSession(userId)) return;
   await writeJsonFile(userId, getFileName(lessonId), lesson);
   await downloads.saveRecord({
     userId,

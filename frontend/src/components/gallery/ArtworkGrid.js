@@ -27,7 +27,12 @@ function NextPageStatus({ query, onLoadMore }) {
 }
 
 /** The paged gallery of `ownerId` (default: the active user), for a 'fixed' Screen. */
-export function ArtworkGrid({ ownerId, header, emptyView = DEFAULT_EMPTY_VIEW }) {
+export function ArtworkGrid({
+  ownerId,
+  header,
+  emptyView = DEFAULT_EMPTY_VIEW,
+  renderTile = (artwork) => <ArtworkTile artwork={artwork} />,
+}) {
   const { artworks, query, loadMore } = useArtworks(ownerId);
   const { isTablet } = useLayout();
   const { refetch } = query;
@@ -43,7 +48,7 @@ export function ArtworkGrid({ ownerId, header, emptyView = DEFAULT_EMPTY_VIEW })
       data={artworks}
       minItemWidth={isTablet ? 210 : 135}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ArtworkTile artwork={item} />}
+      renderItem={({ item }) => renderTile(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryView query={query}>{() => emptyView}</QueryView>}
       ListFooterComponent={

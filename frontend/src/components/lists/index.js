@@ -3,3 +3,4 @@ export * from './LessonPicture';
 export * from './LessonRow';
 export * from './LessonTile';
 export * from './LockBadge';
+export * from './SwitchRow';

@@ -2,6 +2,7 @@ import { searchCourses } from '@sureline/core/curriculum';
 import { CATEGORIES } from '@sureline/core/lessons';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AdBanner } from '../../components/ads';
 import { TextField } from '../../components/forms';
 import { CourseCard } from '../../components/lists';
 import { ChipRow, GridList, QueryView, Screen, StatusView } from '../../components/ui';
@@ -95,6 +96,7 @@ export function CatalogueScreen({ navigation }) {
       <QueryView query={catalogueQuery}>
         {({ courses }) => <CourseGrid courses={courses} onOpenCourse={openCourse} />}
       </QueryView>
+      <AdBanner />
     </Screen>
   );
 }

@@ -8,17 +8,23 @@ import { useLessonAccess } from '../../hooks/useLessonAccess';
 import { useProgress } from '../../hooks/useProgress';
 import { spacing } from '../../styles';
 import { CourseSummary } from './CourseSummary';
+import { CourseDownloadControl, LessonDownloadButton } from './DownloadControls';
 
 function CourseMap({ course }) {
   const progressByLessonId = useProgress();
   const { isLessonLocked, openLesson } = useLessonAccess();
   const { isTablet } = useLayout();
   const status = getCourseStatus(course, progressByLessonId);
+  const openLessonIds = course.lessons.map(({ id }) => id).filter((id) => !isLessonLocked(id));
 
   return (
     <View style={[styles.page, isTablet && styles.columns]}>
       <View style={isTablet && styles.summaryColumn}>
-        <CourseSummary course={course} status={status} artHeight={isTablet ? 290 : 160} />
+        <CourseSummary course={course} status={status} artHeight={isTablet ? 290 : 160}>
+          {openLessonIds.length > 0 && (
+            <CourseDownloadControl course={course} lessonIds={openLessonIds} />
+          )}
+        </CourseSummary>
       </View>
       <View style={[styles.lessons, isTablet && styles.lessonColumn]}>
         {course.lessons.map((lesson) => (
@@ -29,6 +35,7 @@ function CourseMap({ course }) {
             progress={progressByLessonId[lesson.id]}
             isNext={lesson === status.nextLesson}
             isLocked={isLessonLocked(lesson.id)}
+            action={!isLessonLocked(lesson.id) && <LessonDownloadButton lesson={lesson} />}
             onPress={() => openLesson(lesson.id)}
           />
         ))}

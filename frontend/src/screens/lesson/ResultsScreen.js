@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useCanvasLayout } from '../../components/canvas';
+import { InterstitialGate } from '../../components/ads';
 import { AppButton, LoadingView, Screen, StatusView } from '../../components/ui';
 import { useLessonSummary } from '../../hooks/useCourses';
 import { useDeviceQuery } from '../../hooks/useDeviceQuery';
@@ -69,9 +70,11 @@ export function ResultsScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={TITLES_BY_STARS[result.stars]} footer={buttons}>
-      <ResultSummary result={result} category={summary?.course.category} />
-    </Screen>
+    <InterstitialGate>
+      <Screen title={TITLES_BY_STARS[result.stars]} footer={buttons}>
+        <ResultSummary result={result} category={summary?.course.category} />
+      </Screen>
+    </InterstitialGate>
   );
 }
 

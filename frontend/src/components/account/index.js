@@ -1,0 +1,3 @@
+export * from './ChoiceCard';
+export * from './CredentialFields';
+export * from './ShowcaseLayout';
