@@ -16,7 +16,7 @@ export const USER_COLUMNS = `
   users.email_confirmed AS "emailConfirmed", users.skill_level AS "skillLevel",
   users.created_at AS "createdAt", users.pressure_enabled AS "pressureEnabled",
   users.left_handed AS "leftHanded", users.owner_id AS "ownerId", users.avatar,
-  entitlement.plan, entitlement.expires_at AS "expiresAt"`;
+  users.class_id AS "classId", entitlement.plan, entitlement.expires_at AS "expiresAt"`;
 
 /** Converts a row of USER_COLUMNS to a User record without the streak fields. */
 export function parseUserRow({ plan, expiresAt, ...user }) {
