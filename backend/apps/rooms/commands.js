@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { queryRow, queryRows, transaction } from '../../database/pool.js';
 import { parseInput } from '../../http/validation.js';
-import { getAccountArgument } from './accountArgument.js';
+import { getAccountArgument } from '../accounts/accountArgument.js';
 import { expelMember } from './moderation.js';
 import { lockRoom } from './queries.js';
 

@@ -60,7 +60,7 @@ export async function createRoom(context, socket, request) {
   }
   const lessonId =
     type === 'race' ? await resolveRaceLessonId(context, user, request.lessonId) : null;
-  const [circle] = await listChildCircles(context.pool, [user.id]);
+  const [circle] = user.kind === 'child' ? await listChildCircles(context.pool, [user.id]) : [];
   return enterRoom(context, socket, request, (client) =>
     insertRoom(client, { type, lessonId, circle }),
   );

@@ -14,7 +14,7 @@ export function createEventQueue(socket, canSend) {
     if (isFlushing) return;
     isFlushing = true;
     while (events.length > 0 && canSend()) {
-      const [{ name, payload, onRefused }] = events;
+      const [{ name, payload, settle }] = events;
       const { error } = await sendEvent(socket, name, payload);
       // An event that finds the seat released is kept for the next join.
       if (error && (isTransientError(error) || error.code === 'not_in_room')) {
@@ -22,14 +22,17 @@ export function createEventQueue(socket, canSend) {
         continue;
       }
       events.shift();
-      if (error) onRefused(error);
+      settle(error);
     }
     isFlushing = false;
   }
 
-  function enqueueEvent(name, payload, onRefused) {
-    events.push({ name, payload, onRefused });
-    flushEvents();
+  /** Resolves to the error if the server refuses the event, and to undefined if it accepts it. */
+  function enqueueEvent(name, payload) {
+    return new Promise((settle) => {
+      events.push({ name, payload, settle });
+      flushEvents();
+    });
   }
 
   return { enqueueEvent, flushEvents };

@@ -13,6 +13,7 @@ import {
 export const INITIAL_ROOM_STATE = {
   status: 'joining',
   ending: null,
+  hasJoined: false,
   room: null,
   log: EMPTY_STROKE_LOG,
   blockedUserIds: [],
@@ -46,7 +47,7 @@ export function createRoomClient({ socket, code, store: { getState, setState }, 
   }
 
   function awaitConnection() {
-    setState({ status: getState().room ? 'reconnecting' : 'joining', ending: null });
+    setState({ status: getState().hasJoined ? 'reconnecting' : 'joining', ending: null });
     reconnectTimer = globalThis.setTimeout(
       () => endSession({ code: 'connection_lost' }),
       RECONNECT_TIMEOUT_MS,
@@ -88,8 +89,13 @@ export function createRoomClient({ socket, code, store: { getState, setState }, 
       return;
     }
     globalThis.clearTimeout(reconnectTimer);
-    setState({ status: 'joined', lesson: getState().lesson ?? lesson, blockedUserIds });
     applyRoom(room);
+    setState({
+      status: 'joined',
+      hasJoined: true,
+      lesson: getState().lesson ?? lesson,
+      blockedUserIds,
+    });
     fetchLogThrough(room.sequence);
     flushEvents();
   }
@@ -112,32 +118,36 @@ export function createRoomClient({ socket, code, store: { getState, setState }, 
   });
   awaitConnection();
 
-  function enqueueStrokeEvent(name, payload, strokeId) {
-    enqueueEvent(name, payload, (error) => {
-      updateLog(discardPendingChanges, strokeId);
-      onRefused(error);
-    });
+  /** Sends an idempotent event after those already queued. A refusal reverts `strokeId`, if any. */
+  async function submitEvent(name, payload, strokeId) {
+    const error = await enqueueEvent(name, payload);
+    if (!error) return;
+    updateLog(discardPendingChanges, strokeId);
+    onRefused(error);
   }
 
   return {
+    submitEvent,
     addStroke(stroke) {
       updateLog(addPendingStroke, stroke);
-      enqueueStrokeEvent('stroke:add', { stroke }, stroke.id);
+      return submitEvent('stroke:add', { stroke }, stroke.id);
     },
     undoStroke(strokeId) {
       updateLog(addPendingUndo, strokeId);
-      enqueueStrokeEvent('stroke:undo', { strokeId }, strokeId);
+      return submitEvent('stroke:undo', { strokeId }, strokeId);
     },
-    /** Sends any other idempotent event after those already queued. */
-    enqueueEvent: (name, payload) => enqueueEvent(name, payload, onRefused),
     /** Restarts an ended session, and sends what it had buffered. */
     rejoinRoom() {
       if (getState().status !== 'ended') return;
       awaitConnection();
       socket.connect();
     },
+    /** Sends what is queued, for as long as the current connection lasts, and frees the seat. */
     async leaveRoom() {
-      await sendEvent(socket, 'room:leave');
+      if (isJoined()) {
+        const disconnection = new Promise((resolve) => socket.once('disconnect', resolve));
+        await Promise.race([enqueueEvent('room:leave'), disconnection]);
+      }
       endSession({ code: 'left' });
     },
   };

@@ -1,1 +1,18 @@
-export const roomRoutes = [];
+import { MultiplayerScreen } from '../../screens/rooms/MultiplayerScreen';
+import { PublicRoomsScreen } from '../../screens/rooms/PublicRoomsScreen';
+import { RaceLessonsScreen } from '../../screens/rooms/RaceLessonsScreen';
+import { RoomScreen } from '../../screens/rooms/RoomScreen';
+
+export const roomRoutes = [
+  { name: 'Multiplayer', component: MultiplayerScreen, roles: ['learner'], path: 'multiplayer' },
+  { name: 'RaceLessons', component: RaceLessonsScreen, roles: ['learner'], path: 'race' },
+  { name: 'PublicRooms', component: PublicRoomsScreen, roles: ['learner'], path: 'public-rooms' },
+  {
+    name: 'Room',
+    component: RoomScreen,
+    roles: ['learner', 'child'],
+    path: 'join/:code',
+    opensAfterSignIn: true,
+    options: { gestureEnabled: false },
+  },
+];

@@ -1,0 +1,10 @@
+export { DrawWithChildButtons } from './DrawWithChildButtons';
+export { OpenRoomCard } from './OpenRoomCard';
+export { Race } from './race/Race';
+export { RoomFrame } from './RoomFrame';
+export { RoomInvitationListener } from './RoomInvitationListener';
+export { ROOM_TYPES } from './roomTypes';
+export { SeatDiscRow } from './SeatDisc';
+export { ENDINGS, describeInterruption } from './sessionStatus';
+export { SharedCanvas } from './SharedCanvas';
+export { TogetherPicture } from './TogetherPicture';
