@@ -12,5 +12,5 @@ export {
   isRoundComplete,
   submitAttempt,
 } from './round.js';
-export { buildSkillProfile, compareSkill } from './skillProfile.js';
+export { buildSkillProfile, summarizeResults } from './skillProfile.js';
 export { getWarmUpTrainerIds, planWarmUp, WARM_UP_MINUTES } from './warmUp.js';

@@ -22,7 +22,7 @@ export function advanceRound(round) {
     isLeftHanded: round.isLeftHanded,
     toleranceFactor: round.toleranceFactor * getBeginnerAllowance(round.difficulty),
     level: getLevel(round.difficulty),
-    direction: pickDirection(round.compass, createRandom(seed)),
+    direction: pickDirection(round.compass, createRandom(`${seed}:${round.trainerId}`)),
   });
   return { ...round, exercise, helpStrength: getHelpStrength(round.difficulty), judgement: null };
 }
@@ -30,6 +30,7 @@ export function advanceRound(round) {
 /**
  * Starts a round of `trainerId` at the difficulty recorded in the skill `profile`. A round is an
  * immutable value: alternate `submitAttempt` and `advanceRound` until `isRoundComplete`.
+ * One `seed` gives an endless run, in which each recorded round moves on to new exercises.
  * `isLeftHanded` and `toleranceFactor` are passed to `createExercise`.
  */
 export function createRound({
@@ -43,7 +44,7 @@ export function createRound({
   const skill = profile.skills[trainerId];
   return advanceRound({
     trainerId,
-    seed,
+    seed: `${seed}:${skill.roundCount}`,
     exerciseCount,
     isLeftHanded,
     toleranceFactor,

@@ -1,4 +1,4 @@
-import { getMedian, interpolate } from '../geometry/index.js';
+import { getMean, getMedian, getSum, interpolate } from '../geometry/index.js';
 import { getLastItem } from './analysis/sampling.js';
 import { buildCompass } from './compass.js';
 import {
@@ -8,7 +8,7 @@ import {
   MAX_DIFFICULTY,
   MIN_DIFFICULTY,
 } from './difficulty.js';
-import { compareFinishTimes, EMPTY_TRAINER_HISTORY } from './history.js';
+import { addResultToHistory, compareFinishTimes, EMPTY_TRAINER_HISTORY } from './history.js';
 import { TRAINERS } from './registry.js';
 
 /** Share of a round's score that counts towards the rating at the lowest difficulty. */
@@ -79,7 +79,7 @@ export function buildSkillProfile(history) {
 }
 
 /** Describes how the skill of `trainerId` changed from the profile `before` to `after`. */
-export function compareSkill(before, after, trainerId) {
+function compareSkill(before, after, trainerId) {
   const previous = before.skills[trainerId];
   const current = after.skills[trainerId];
   return {
@@ -89,5 +89,19 @@ export function compareSkill(before, after, trainerId) {
     level: current.level,
     isLevelUp: current.level > previous.level,
     isPersonalBest: previous.roundCount > 0 && current.bestPoints > previous.bestPoints,
+  };
+}
+
+/** Totals the non-empty `results` and lists how they change each skill of the earlier `history`. */
+export function summarizeResults(history, results) {
+  const before = buildSkillProfile(history);
+  const after = buildSkillProfile(results.reduce(addResultToHistory, history));
+  const trainerIds = [...new Set(results.map(({ trainerId }) => trainerId))];
+  return {
+    score: Math.round(getMean(results.map(({ score }) => score))),
+    points: getSum(results.map(({ points }) => points)),
+    bestCombo: Math.max(...results.map(({ bestCombo }) => bestCombo)),
+    changes: trainerIds.map((trainerId) => compareSkill(before, after, trainerId)),
+    compass: after.compass,
   };
 }

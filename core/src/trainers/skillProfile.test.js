@@ -4,8 +4,8 @@ import { createTrainerResult } from '../../../test/support/trainers/results.js';
 import {
   addResultToHistory,
   buildSkillProfile,
-  compareSkill,
   RECENT_RESULT_COUNT,
+  summarizeResults,
 } from './index.js';
 
 const buildHistory = (overrides) =>
@@ -61,14 +61,20 @@ describe('buildSkillProfile', () => {
   });
 });
 
-describe('compareSkill', () => {
+describe('summarizeResults', () => {
+  const getChanges = (earlier, played) =>
+    summarizeResults(buildHistory(earlier), played.map(createTrainerResult)).changes;
+
   it('reports a personal best when the points exceed every earlier round', () => {
-    const after = buildProfile([{ points: 700 }, { points: 701 }]);
-    assert.ok(compareSkill(buildProfile([{ points: 700 }]), after, 'circles').isPersonalBest);
+    assert.ok(getChanges([{ points: 700 }], [{ points: 701 }])[0].isPersonalBest);
   });
 
   it('reports neither a best nor a rating change for a first round', () => {
-    const change = compareSkill(buildProfile([]), buildProfile([{}]), 'circles');
+    const [change] = getChanges([], [{}]);
     assert.deepEqual([change.isPersonalBest, change.ratingChange], [false, null]);
+  });
+
+  it('reports one change for a trainer that was played twice', () => {
+    assert.equal(getChanges([], [{}, {}]).length, 1);
   });
 });

@@ -44,10 +44,15 @@ export function useTrainerRound(trainerId, { isPaused = false, ...roundOptions }
   const user = useCurrentUser();
   const { profile } = useSkillProfile();
   const [state, dispatch] = useReducer(reduceRoundState, null, () =>
-    createRoundState(
-      { ...roundOptions, trainerId, profile, seed: createId(), isLeftHanded: user.leftHanded },
-      Date.now(),
-    ),
+    createRoundState({
+      ...roundOptions,
+      trainerId,
+      profile,
+      seed: user.id,
+      isLeftHanded: user.leftHanded,
+      resultId: createId(),
+      time: Date.now(),
+    }),
   );
   const { round, phase } = state;
   useRoundSaving(user.id, state);

@@ -16,9 +16,10 @@ function startExercise(round, time) {
   return { round, phase, strokes: [], rejection: null, startTime: time };
 }
 
-/** `options` are those of createRound. Its `seed` must be a UUID, and becomes the result's id. */
-export function createRoundState(options, time) {
-  return { ...startExercise(createRound(options), time), drawnAttempts: [], result: null };
+/** Takes the options of createRound, the id for the round's result and the current `time`. */
+export function createRoundState({ resultId, time, ...roundOptions }) {
+  const exerciseState = startExercise(createRound(roundOptions), time);
+  return { ...exerciseState, resultId, result: null, lastAdvice: null, drawnAttempts: [] };
 }
 
 function judgeStrokes(state, strokes, time) {
@@ -27,9 +28,10 @@ function judgeStrokes(state, strokes, time) {
   return {
     round,
     phase: 'judged',
+    lastAdvice: round.judgement.mistakeId ? round.judgement.message : null,
     drawnAttempts: [...state.drawnAttempts, { strokes, score: round.judgement.score }],
     result: createRoundResult(round, {
-      id: round.seed,
+      id: state.resultId,
       finishedAt: new Date(time).toISOString(),
       durationMs: (state.result?.durationMs ?? 0) + exerciseMs,
     }),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLatch } from '../../hooks/useLatch';
 import { useSkillProfile } from '../../hooks/useSkillProfile';
 import { LoadingView, Screen } from '../ui';
 
@@ -6,8 +6,7 @@ import { LoadingView, Screen } from '../ui';
 export function SkillProfileGate({ title, children }) {
   const { isLoading } = useSkillProfile();
   // A later refetch, such as on reconnecting, must not unmount a round in progress.
-  const [isOpen, setIsOpen] = useState(!isLoading);
-  if (!isOpen && !isLoading) setIsOpen(true);
+  const isOpen = useLatch(!isLoading);
 
   if (isOpen) return children;
   return (

@@ -5,3 +5,4 @@ export * from './SkillProfileView';
 export * from './TrainerArt';
 export * from './TrainerCanvas';
 export * from './trainerMarks';
+export * from './WarmUpCard';

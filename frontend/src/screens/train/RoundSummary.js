@@ -1,0 +1,60 @@
+import {
+  getRepeatedMistakeAdvice,
+  getTrainerInfo,
+  GOOD_SCORE,
+  summarizeResults,
+} from '@sureline/core/trainers';
+import { AppButton, TipCard } from '../../components/ui';
+import { useGoBack } from '../../hooks/useGoBack';
+import { AttemptGrid } from './AttemptGrid';
+import { ResultFigures } from './FigureRow';
+import { SkillChangeList } from './SkillChangeList';
+import { SummaryScreen } from './SummaryScreen';
+
+const MAX_COLUMN_COUNT = 5;
+
+function getBanner({ isPersonalBest, isLevelUp, level }) {
+  if (isLevelUp) return { icon: 'trending-up', headline: `On to level ${level}!` };
+  if (isPersonalBest) return { icon: 'trophy', headline: 'Personal best!' };
+  return { icon: 'checkmark-circle', headline: 'Round complete' };
+}
+
+function describeAttempts(attempts) {
+  const goodCount = attempts.filter(({ score }) => score >= GOOD_SCORE).length;
+  if (goodCount === 0) return 'Every stroke teaches your hand something.';
+  return `${goodCount} of ${attempts.length} scored ${GOOD_SCORE} or more.`;
+}
+
+/** `earlierHistory` is the trainer history from before the round. */
+export function RoundSummary({ result, drawnAttempts, earlierHistory, onRestart }) {
+  const goBack = useGoBack();
+  const { trainerId, attempts } = result;
+  const summary = summarizeResults(earlierHistory, [result]);
+  const advice = getRepeatedMistakeAdvice(trainerId, attempts);
+  const rowCount = Math.ceil(attempts.length / MAX_COLUMN_COUNT);
+  return (
+    <SummaryScreen
+      title={getTrainerInfo(trainerId).title}
+      {...getBanner(summary.changes[0])}
+      message={describeAttempts(attempts)}
+      overview={
+        <>
+          <ResultFigures {...summary} />
+          <SkillChangeList changes={summary.changes} />
+          {advice && <TipCard title="This came up more than once" message={advice} />}
+        </>
+      }
+      actions={
+        <>
+          <AppButton title="Another round" onPress={onRestart} />
+          <AppButton title="Done" variant="outline" onPress={goBack} />
+        </>
+      }
+    >
+      <AttemptGrid
+        drawnAttempts={drawnAttempts}
+        columnCount={Math.ceil(attempts.length / rowCount)}
+      />
+    </SummaryScreen>
+  );
+}
