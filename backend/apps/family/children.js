@@ -35,10 +35,10 @@ export async function listFamilyChildren(database, adultId) {
   const rows = await queryRows(
     database,
     `SELECT ${USER_COLUMNS} FROM users ${ENTITLEMENT_JOIN}
-     WHERE users.owner_id = $1 ORDER BY users.created_at, users.id`,
+     WHERE users.owner_id = $1 AND users.class_id IS NULL ORDER BY users.created_at, users.id`,
     [adultId],
   );
-  return rows.map(parseUserRow).filter((child) => !child.classId);
+  return rows.map(parseUserRow);
 }
 
 export function findConsent(database, childId) {

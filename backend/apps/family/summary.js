@@ -11,6 +11,7 @@ function listRecentActivities(database, childId) {
     database,
     `SELECT kind, finished_at AS "finishedAt", duration_ms AS "durationMs" FROM (
        SELECT 'lesson' AS kind, user_id, finished_at, duration_ms FROM lesson_attempts
+       UNION ALL SELECT 'game', user_id, finished_at, duration_ms FROM trainer_results
      ) activities
      WHERE user_id = $1 AND finished_at > now() - make_interval(days => $2) ORDER BY finished_at`,
     [childId, PRACTICE_WEEK_DAYS + 1],

@@ -14,4 +14,4 @@ export const confettiColors = [
   colors.orange,
 ];
 
-export const stickerColors = { border: '#ffffff', shadow: '#c3c8d4', silhouette: '#d9d2bf' };
+export const stickerColors = { border: '#ffffff', shadow: '#c3c8d4', silhouette: '#c3b2ec' };

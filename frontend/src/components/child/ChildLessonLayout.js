@@ -1,12 +1,9 @@
 import { snapFillToRegion } from '@sureline/core/family';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { radii, spacing } from '../../styles';
 import { LessonCanvas, StepProgress } from '../lesson';
-import { GradientView, Picture } from '../ui';
 import { ChildCanvasLayout } from './ChildCanvasLayout';
-import { getLessonPrompt, getStepInstruction } from './childPrompts';
+import { getLessonPrompt } from './childPrompts';
 import { CrayonPicker } from './CrayonPicker';
 import { SpeechBubble } from './SpeechBubble';
 import { useSpokenText } from './useSpokenText';
@@ -34,7 +31,7 @@ export function ChildLessonLayout({
   onFinish,
 }) {
   const { lesson, step, stepStrokes, remainingGuideIndexes } = session;
-  const { text, spokenText, halo } = getLessonPrompt(session);
+  const { instruction, spokenText, ...bubble } = getLessonPrompt(session);
   useSpokenText(spokenText, session.feedback);
   useGhostReminder(session);
 
@@ -47,19 +44,15 @@ export function ChildLessonLayout({
         disabled: disabled || stepStrokes.length === 0,
         onPress: onNext,
       }
-    : { isReady: true, icon: 'checkmark', label: 'Finish', disabled, onPress: onFinish };
+    : { isReady: true, icon: 'checkmark-sharp', label: 'Finish', disabled, onPress: onFinish };
 
   return (
     <ChildCanvasLayout
       progress={header ?? <StepProgress session={session} />}
-      aside={
-        <GradientView gradient="drawing" style={styles.reference}>
-          <Picture shapes={lesson.picture} label={lesson.title} style={styles.picture} />
-        </GradientView>
-      }
+      picture={lesson.picture}
       prompt={
         step.scored ? (
-          <SpeechBubble text={text} halo={halo} />
+          <SpeechBubble {...bubble} />
         ) : (
           <CrayonPicker
             value={session.tool.color}
@@ -67,7 +60,7 @@ export function ChildLessonLayout({
           />
         )
       }
-      instruction={getStepInstruction(step)}
+      instruction={instruction}
       canUndo={session.canUndo && !disabled}
       onUndo={session.undo}
       onShow={step.scored ? session.replayGhost : undefined}
@@ -77,8 +70,3 @@ export function ChildLessonLayout({
     </ChildCanvasLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  reference: { alignItems: 'center', padding: spacing.lg, borderRadius: radii.large },
-  picture: { maxWidth: 320 },
-});

@@ -8,9 +8,11 @@ import { FeedbackFace } from './FeedbackFace';
 import { PopIn } from './PopIn';
 
 /** `text` beside the face for `halo`, or beside the child's own animal while there is no `halo`. */
-export function SpeechBubble({ text, halo }) {
+export function SpeechBubble({ text, detail, halo }) {
   const avatarId = useCurrentUser()?.avatar;
-  const size = useCanvasLayout().isCompact ? 56 : 88;
+  const { isCompact, isLandscape } = useCanvasLayout();
+  const size = isCompact ? 56 : 88;
+  const showsDetail = Boolean(detail) && (isLandscape || !isCompact);
   return (
     <View style={styles.row}>
       <PopIn key={text} initialScale={0.6}>
@@ -20,10 +22,15 @@ export function SpeechBubble({ text, halo }) {
           <Avatar avatarId={avatarId} size={size} />
         )}
       </PopIn>
-      <Surface style={[styles.bubble, { minHeight: size * 0.8 }]}>
+      <Surface style={[styles.bubble, !showsDetail && styles.shortBubble]}>
         <AppText variant="heading" aria-live="polite">
           {text}
         </AppText>
+        {showsDetail && (
+          <AppText variant="small" muted>
+            {detail}
+          </AppText>
+        )}
       </Surface>
     </View>
   );
@@ -31,10 +38,12 @@ export function SpeechBubble({ text, halo }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  shortBubble: { minHeight: 56, paddingVertical: spacing.xs },
   bubble: {
     flex: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    gap: 0,
+    paddingVertical: spacing.md,
     borderRadius: radii.large,
     borderBottomLeftRadius: spacing.xs,
   },

@@ -1,31 +1,72 @@
+// A prompt is `{text, detail?, halo?, spokenText, instruction}`. SpeechBubble shows the first three,
+// `spokenText` is read aloud at once, and `instruction` is read on request.
+import { getHalo } from '@sureline/core';
+
 const PRAISE_BY_HALO = {
   green: ['Wow!', 'Lovely!', 'Brilliant!', 'You did it!'],
   amber: ['Good going!', 'Nice one!', 'Good try!'],
   blue: ['Oops! Have another go.', 'Nearly! Try once more.'],
 };
 
-const FINAL_INSTRUCTION = 'Pick a crayon and add anything you like. Then press the green tick.';
-const FILL_HINT = 'You can tap each part to colour it, too.';
+const REJECTION_TEXTS = {
+  dab: 'Make it bigger!',
+  noPressure: 'This one needs a special pen. Ask a grown-up.',
+};
 
-export const NEXT_HINT = 'Press the green arrow.';
+const NEXT_HINT = 'Press the green arrow.';
+const FINISH_HINT = 'Press the green tick.';
 
-/** Returns a few words for `halo`. Successive values of `attemptIndex` vary them. */
-export function getPraise(halo, attemptIndex) {
+/** Successive values of `attemptIndex` vary the words. */
+function createReaction({ halo, attemptIndex, hint, instruction }) {
   const phrases = PRAISE_BY_HALO[halo];
-  return phrases[attemptIndex % phrases.length];
+  const text = phrases[attemptIndex % phrases.length];
+  return { halo, text, detail: hint, spokenText: `${text} ${hint}`, instruction };
 }
 
-export function getStepInstruction(step) {
-  if (!step.scored) return FINAL_INSTRUCTION;
-  const instruction = `${step.title}. ${step.instruction}`;
-  return step.kind === 'fill' ? `${instruction} ${FILL_HINT}` : instruction;
+function createTask(text, detail) {
+  const instruction = `${text}. ${detail}`;
+  return { text, detail, spokenText: instruction, instruction };
 }
 
-/** Returns `{text, spokenText, halo?}`: the reaction to the session's last stroke, or its step's task. */
+function getStepDetail(step) {
+  if (!step.scored) return `Pick a crayon and add anything you like. ${FINISH_HINT}`;
+  return step.kind === 'fill'
+    ? 'Tap each pale part, or draw all the way round it.'
+    : step.instruction;
+}
+
+/** Returns the prompt for a useLessonSession result: a reaction to its last stroke, or its task. */
 export function getLessonPrompt({ step, feedback, isStepDrawn, drawing }) {
-  if (!feedback) return { text: step.title, spokenText: getStepInstruction(step) };
-  // A finished step never asks for another go.
-  const halo = isStepDrawn && feedback.halo === 'blue' ? 'amber' : feedback.halo;
-  const text = getPraise(halo, drawing.strokes.length);
-  return { halo, text, spokenText: `${text} ${isStepDrawn ? NEXT_HINT : 'Find the blue dot.'}` };
+  const task = createTask(step.title, getStepDetail(step));
+  if (!feedback) return task;
+  return createReaction({
+    // A finished step never asks for another go.
+    halo: isStepDrawn && feedback.halo === 'blue' ? 'amber' : feedback.halo,
+    attemptIndex: drawing.strokes.length,
+    hint: isStepDrawn ? NEXT_HINT : 'Find the blue dot.',
+    instruction: task.instruction,
+  });
+}
+
+/** Returns the prompt for a useTrainerRound result, in the words of `game` if there is one. */
+export function getGamePrompt({ phase, round, rejection, isComplete }, game) {
+  const { exercise, judgement, attempts } = round;
+  const task = createTask(game?.task ?? exercise.title, game?.instruction ?? exercise.instruction);
+  const { instruction } = task;
+  if (phase === 'judged') {
+    const hint = isComplete ? FINISH_HINT : NEXT_HINT;
+    return createReaction({
+      halo: getHalo(judgement.score),
+      attemptIndex: attempts.length,
+      hint,
+      instruction,
+    });
+  }
+  if (rejection)
+    return {
+      text: REJECTION_TEXTS[rejection],
+      spokenText: REJECTION_TEXTS[rejection],
+      instruction,
+    };
+  return game && attempts.length > 0 ? { ...task, spokenText: task.text } : task;
 }

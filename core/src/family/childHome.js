@@ -1,0 +1,48 @@
+import { listChildLessons } from './childLessons.js';
+
+/**
+ * Lays out a child's home as `{featured, assigned, others}`. Each activity is
+ * `{kind: 'lesson' | 'trainer', id, isDone, isAssigned, stars?}` and appears once. `featured` is the
+ * first unfinished one, assignments first. Locked lessons are left out, so nothing asks to be bought.
+ */
+export function buildChildHome({ courses, assignments, progressByLessonId, isLessonLocked }) {
+  function createLessonActivity(id) {
+    const progress = progressByLessonId[id];
+    return {
+      kind: 'lesson',
+      id,
+      isDone: progress?.status === 'completed',
+      stars: progress?.stars ?? 0,
+    };
+  }
+
+  function expandAssignment({ kind, targetId, isDone }) {
+    if (kind === 'trainer') return [{ kind, id: targetId, isDone }];
+    return courses
+      .flatMap((course) =>
+        course.lessons.filter((lesson) => (kind === 'course' ? course.id : lesson.id) === targetId),
+      )
+      .map((lesson) => createLessonActivity(lesson.id));
+  }
+
+  const activities = [
+    ...assignments.flatMap(expandAssignment).map((activity) => ({ ...activity, isAssigned: true })),
+    ...listChildLessons(courses)
+      .filter((lesson) => !isLessonLocked(lesson.id))
+      .map((lesson) => ({ ...createLessonActivity(lesson.id), isAssigned: false })),
+  ].filter(
+    ({ kind, id }, index, all) =>
+      all.findIndex((other) => other.kind === kind && other.id === id) === index,
+  );
+
+  const featured =
+    activities.find(({ isDone }) => !isDone) ??
+    activities.find(({ stars }) => stars < 3) ??
+    activities[0];
+  const rest = activities.filter((activity) => activity !== featured);
+  return {
+    featured,
+    assigned: rest.filter(({ isAssigned }) => isAssigned),
+    others: rest.filter(({ isAssigned }) => !isAssigned),
+  };
+}

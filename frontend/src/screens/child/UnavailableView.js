@@ -1,0 +1,14 @@
+import { useGoBack } from '../../hooks/useGoBack';
+import { ChildMessage } from './ChildMessage';
+
+/** Answers a child's link to something that they cannot open. It mentions no price. */
+export function UnavailableView() {
+  return (
+    <ChildMessage
+      text="Let's pick a different one!"
+      icon="home"
+      label="Go home"
+      onPress={useGoBack()}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { buildChildHome } from '@sureline/core/family';
+import { useCourses } from '../../hooks/useCourses';
+import { useLessonAccess } from '../../hooks/useLessonAccess';
+import { useProgress } from '../../hooks/useProgress';
+
+/** The active child's activities, as buildChildHome returns them. */
+export function useChildHome() {
+  return buildChildHome({
+    courses: useCourses().data?.courses ?? [],
+    assignments: [],
+    progressByLessonId: useProgress(),
+    isLessonLocked: useLessonAccess().isLessonLocked,
+  });
+}
+
+/** Returns the arguments of `navigate` that open `activity`. */
+export function getActivityRoute({ kind, id }) {
+  return kind === 'lesson' ? ['Lesson', { lessonId: id }] : ['Trainer', { trainerId: id }];
+}

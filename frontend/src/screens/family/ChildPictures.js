@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { ArtworkGrid, ArtworkTile } from '../../components/gallery';
+import { AppButton, Grid, QueryView, Screen, Section, TipCard } from '../../components/ui';
+import { useArtworks } from '../../hooks/useArtworks';
+import { useLayout } from '../../hooks/useLayout';
+
+export function RecentPictures({ childId }) {
+  const navigation = useNavigation();
+  const { artworks, totalCount, query } = useArtworks(childId);
+  const { isTablet, getColumnCount } = useLayout();
+  const columnCount = isTablet ? getColumnCount(170) : 2;
+  const shownArtworks = artworks.slice(0, Math.max(4, columnCount));
+  const seeAllButton = (
+    <AppButton
+      title="See all"
+      variant="text"
+      size="small"
+      onPress={() => navigation.navigate('ChildPictures', { childId })}
+    />
+  );
+
+  function renderPictures() {
+    if (totalCount === 0)
+      return (
+        <TipCard
+          icon="images"
+          tone="gray"
+          message="Finished pictures show here, each with its replay."
+        />
+      );
+    return (
+      <Grid columnCount={columnCount}>
+        {shownArtworks.map((artwork) => (
+          <ArtworkTile key={artwork.id} artwork={artwork} />
+        ))}
+      </Grid>
+    );
+  }
+
+  return (
+    <Section title="Pictures" action={totalCount > shownArtworks.length && seeAllButton}>
+      <QueryView query={query}>{renderPictures}</QueryView>
+    </Section>
+  );
+}
+
+export function ChildPicturesScreen({ route }) {
+  return (
+    <Screen title="Pictures" back="arrow" variant="fixed">
+      <ArtworkGrid ownerId={route.params.childId} />
+    </Screen>
+  );
+}
