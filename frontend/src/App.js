@@ -10,9 +10,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmationHost, ToastHost } from './components/ui';
+import { ConfirmationHost, ControlSizeContext, ToastHost } from './components/ui';
 import { RootNavigator } from './navigation/RootNavigator';
-import { restoreSessions, useSessionStore } from './stores/sessionStore';
+import { restoreSessions, useCurrentUser } from './stores/sessionStore';
 import { restoreOutbox, watchOutboxTriggers } from './sync/outbox';
 import { getQueryClient } from './sync/queryCache';
 
@@ -27,7 +27,7 @@ const FONT_FILES = {
 export function App() {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [isStorageRestored, setIsStorageRestored] = useState(false);
-  const userId = useSessionStore((state) => state.activeUserId);
+  const user = useCurrentUser();
   const isReady = isStorageRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
@@ -46,10 +46,12 @@ export function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <QueryClientProvider client={getQueryClient(userId)}>
-          <RootNavigator />
-        </QueryClientProvider>
-        <ConfirmationHost />
+        <ControlSizeContext value={user?.kind === 'child' ? 'large' : 'medium'}>
+          <QueryClientProvider client={getQueryClient(user?.id ?? null)}>
+            <RootNavigator />
+          </QueryClientProvider>
+          <ConfirmationHost />
+        </ControlSizeContext>
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import './config/zodConfig';
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { enableScreens } from 'react-native-screens';

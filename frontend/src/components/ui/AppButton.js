@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { colors, disabledStyle, pressedStyle, radii, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
+import { ControlSizeContext } from './ControlSizeContext';
 import { Icon } from './Icon';
 
 const LABEL_COLORS = {
@@ -15,12 +17,14 @@ export function AppButton({
   title,
   icon,
   variant = 'primary',
-  size = 'medium',
+  size: sizeProp,
   loading = false,
   disabled = false,
   style,
   ...pressableProps
 }) {
+  const defaultSize = useContext(ControlSizeContext);
+  const size = sizeProp ?? defaultSize;
   const color = LABEL_COLORS[variant];
   return (
     <Pressable

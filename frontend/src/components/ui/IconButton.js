@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { colors, disabledStyle, pressedStyle, radii, sizes, tones } from '../../styles';
+import { ControlSizeContext } from './ControlSizeContext';
 import { Icon } from './Icon';
 
 const DIAMETERS = { medium: sizes.target, large: sizes.childTarget, huge: 88 };
@@ -15,14 +17,15 @@ export function IconButton({
   icon,
   label,
   variant = 'plain',
-  size = 'medium',
+  size,
   color = ICON_COLORS[variant],
   selected,
   disabled = false,
   style,
   ...pressableProps
 }) {
-  const diameter = DIAMETERS[size];
+  const defaultSize = useContext(ControlSizeContext);
+  const diameter = DIAMETERS[size ?? defaultSize];
   return (
     <Pressable
       role="button"

@@ -3,6 +3,7 @@ export * from './AppButton';
 export * from './AppText';
 export * from './Chip';
 export * from './ConfirmationHost';
+export * from './ControlSizeContext';
 export * from './Dialog';
 export * from './GradientView';
 export * from './Grid';

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { pickCurrentCourse } from '@sureline/core/curriculum';
+import { getTrainerInfo } from '@sureline/core/trainers';
 import { StyleSheet, View } from 'react-native';
+import { ProfileSwitchButton } from '../../components/family';
+import { WarmUpCard } from '../../components/trainers';
 import { QueryView, Screen, Tag } from '../../components/ui';
 import { useCourses } from '../../hooks/useCourses';
 import { useDaily } from '../../hooks/useDaily';
@@ -8,6 +11,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useLessonAccess } from '../../hooks/useLessonAccess';
 import { useProgress } from '../../hooks/useProgress';
 import { useStreak } from '../../hooks/useStreak';
+import { DEFAULT_WARM_UP_MINUTES, useWarmUpPlan } from '../../hooks/useWarmUpPlan';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { spacing } from '../../styles';
 import { ContinueCard } from './ContinueCard';
@@ -30,7 +34,21 @@ function StreakTag() {
   );
 }
 
-function HomeCards({ catalogue }) {
+function WarmUpShortcut() {
+  const navigation = useNavigation();
+  const [firstItem] = useWarmUpPlan().items;
+  return (
+    <ShortcutCard
+      icon="stopwatch"
+      tone="green"
+      title="Warm-up"
+      caption={`${getTrainerInfo(firstItem.trainerId).title} first`}
+      onPress={() => navigation.navigate('WarmUp', { minutes: DEFAULT_WARM_UP_MINUTES })}
+    />
+  );
+}
+
+function HomeCards({ catalogue, hasWarmUpShortcut }) {
   const navigation = useNavigation();
   const { skillLevel } = useCurrentUser();
   const progressByLessonId = useProgress();
@@ -64,13 +82,7 @@ function HomeCards({ catalogue }) {
           />
         )}
         <View style={styles.row}>
-          <ShortcutCard
-            icon="stopwatch"
-            tone="green"
-            title="Warm-up"
-            caption="Ten minutes for your hand"
-            onPress={() => navigation.navigate('WarmUp', { minutes: 10 })}
-          />
+          {hasWarmUpShortcut && <WarmUpShortcut />}
           <ShortcutCard
             icon="people"
             title="Multiplayer"
@@ -85,12 +97,14 @@ function HomeCards({ catalogue }) {
 
 export function HomeScreen() {
   const catalogueQuery = useCourses();
+  const isExperienced = useCurrentUser().skillLevel === 'experienced';
   return (
-    <Screen title="Sureline" right={<StreakTag />}>
+    <Screen title="Sureline" left={<ProfileSwitchButton />} right={<StreakTag />}>
+      {isExperienced && <WarmUpCard />}
       <QueryView query={catalogueQuery}>
         {(catalogue) => (
           <>
-            <HomeCards catalogue={catalogue} />
+            <HomeCards catalogue={catalogue} hasWarmUpShortcut={!isExperienced} />
             <RelaxRow lessons={catalogue.lessons} />
           </>
         )}
