@@ -6,7 +6,7 @@ function serializeError({ name, code, message, stack }) {
   return { name, code, message, stack };
 }
 
-export function createLogger({ logLevel }, destination) {
+export function createLogger({ logLevel }, destination = pino.destination({ sync: false })) {
   return pino({ level: logLevel, serializers: { err: serializeError } }, destination);
 }
 

@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import { findSession, parseBearerToken } from '../apps/accounts/tokens.js';
@@ -6,6 +7,12 @@ import { parseInput } from './validation.js';
 
 export const MAX_JSON_BODY_BYTES = 100 * 1024;
 export const DEFAULT_ACCESS = 'adultOrGuest';
+
+const FAST_COMPRESSION = {
+  level: zlib.constants.Z_BEST_SPEED,
+  brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } },
+  threshold: '8kb',
+};
 
 const USER_KINDS_BY_ACCESS = {
   anyUser: ['guest', 'adult', 'child'],
@@ -34,6 +41,7 @@ export function assertAccess(user, access = DEFAULT_ACCESS) {
  * @property {import('zod').ZodType} [query]
  * @property {import('zod').ZodType} [body]
  * @property {number} [maxBodyBytes] Default MAX_JSON_BODY_BYTES.
+ * @property {boolean} [isCacheable] The response holds no user data, and may be revalidated by ETag.
  * @property {Function[]} [middleware] Runs after the access check and before validation.
  * @property {Function} handler Receives `{user, session, params, query, body, request, response}`.
  *   Its result is sent as JSON, or as a 204 if undefined, unless it has sent a response itself.
@@ -42,14 +50,14 @@ export function assertAccess(user, access = DEFAULT_ACCESS) {
 /** @param {Route[]} routes */
 export function createApiRouter(routes, pool) {
   const router = express.Router();
-  const compressResponse = compression();
+  const compressResponse = compression(FAST_COMPRESSION);
   for (const route of routes) {
     router[route.method](
       route.path,
       compressResponse,
       createAccessCheck(route, pool),
       route.middleware ?? [],
-      route.body ? express.json({ limit: route.maxBodyBytes ?? MAX_JSON_BODY_BYTES }) : [],
+      route.body ? createBodyParsers(route) : [],
       createRequestHandler(route),
     );
   }
@@ -58,11 +66,22 @@ export function createApiRouter(routes, pool) {
 
 function createAccessCheck(route, pool) {
   return async (request, response, next) => {
-    response.set('Cache-Control', 'private, no-cache').vary('Authorization');
+    // A user's data must not stay in the HTTP cache of a shared device.
+    response.set('Cache-Control', route.isCacheable ? 'private, no-cache' : 'no-store');
     request.session = await findSession(pool, parseBearerToken(request.headers.authorization));
     assertAccess(request.session?.user, route.access);
     next();
   };
+}
+
+function createBodyParsers({ maxBodyBytes = MAX_JSON_BODY_BYTES }) {
+  function rejectUnparsedBody(request, _response, next) {
+    if (request.body === undefined && Number(request.get('Content-Length')) > 0) {
+      throw new ApiError(415, 'unsupported_type', 'This route does not accept that Content-Type.');
+    }
+    next();
+  }
+  return [express.json({ limit: maxBodyBytes }), rejectUnparsedBody];
 }
 
 function createRequestHandler(route) {

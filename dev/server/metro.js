@@ -4,6 +4,11 @@ import pWaitFor from 'p-wait-for';
 
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
+/** Metro's own address serves the app without the API, so it is not shown. */
+function* omitMetroAddress(line) {
+  if (!line.startsWith('Waiting on ')) yield line;
+}
+
 function isResponding(port) {
   return fetch(`http://localhost:${port}/status`).then(
     () => true,
@@ -21,7 +26,8 @@ export async function startMetro({ port, publicUrl, signal }) {
   const subprocess = execa('expo', ['start', '--localhost', '--port', String(port)], {
     cwd: DEV_DIRECTORY,
     preferLocal: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', [omitMetroAddress, 'inherit'], 'inherit'],
+    buffer: false,
     cancelSignal: signal,
     reject: false,
     env: {

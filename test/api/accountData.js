@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { AVATAR_IDS } from '@sureline/core/family';
 import pg from 'pg';
 import { queryRows } from '../../backend/database/pool.js';
 import { getUtcDate } from '../../backend/utcDate.js';
@@ -13,38 +14,43 @@ import { createTrainerResult } from '../support/trainers/results.js';
 /** Part of every name and title that createPopulatedAccount stores. */
 export const PRIVATE_TEXT = 'Xyzzy';
 
-/**
- * Creates an adult and their child, with data in every domain. Extend it when adding a domain, so
- * that the isolation and deletion tests have rows of that domain to look for.
- */
-export async function createPopulatedAccount(server) {
-  const adult = await server.createAdult({ displayName: PRIVATE_TEXT });
-  const child = await server.createChild(adult.user.id, { displayName: PRIVATE_TEXT });
+async function sendValidRequest(server, { token }, method, path, body) {
+  const response = await server.request(method, path, { token, body });
+  assert.ok(response.status < 300, `${method} ${path}: ${JSON.stringify(response.body)}`);
+  return response.body;
+}
 
-  async function send({ token }, method, path, body) {
-    const response = await server.request(method, path, { token, body });
-    assert.ok(response.status < 300, `${method} ${path}: ${JSON.stringify(response.body)}`);
-    return response.body;
-  }
-
+/** Saves one of everything that any kind of user can save. Extend it when adding a domain. */
+export async function saveSampleWork(server, session) {
+  const send = (...request) => sendValidRequest(server, session, ...request);
   const drawing = {
     ...SAMPLE_DRAWING,
     layers: [{ ...SAMPLE_DRAWING.layers[0], name: PRIVATE_TEXT }],
   };
-  for (const session of [adult, child]) {
-    const progress = buildProgress('free-1', { attempt: buildAttempt(), dailyDate: getUtcDate() });
-    await send(session, 'put', '/progress', progress);
-    await send(session, 'post', '/trainers/results', createTrainerResult());
-    await send(
-      session,
-      'post',
-      '/artworks',
-      await buildArtworkForm({ title: PRIVATE_TEXT, drawing }),
-    );
-    await send(session, 'delete', '/artworks/deleted-artwork');
-  }
-  await send(adult, 'post', '/auth/codes', { email: adult.email, purpose: 'reset' });
+  const progress = buildProgress('free-1', { attempt: buildAttempt(), dailyDate: getUtcDate() });
+  await send('put', '/progress', progress);
+  await send('post', '/artworks', await buildArtworkForm({ title: PRIVATE_TEXT, drawing }));
+  await send('delete', '/artworks/deleted-artwork');
+  const attempts = [{ score: 80, mistakeId: PRIVATE_TEXT }];
+  await send('post', '/trainers/results', createTrainerResult({ attempts }));
+}
+
+/** Creates an adult and their child, with data in every domain. Extend it when adding a domain. */
+export async function createPopulatedAccount(server) {
+  const adult = await server.createAdult({ displayName: PRIVATE_TEXT });
+  const send = (...request) => sendValidRequest(server, adult, ...request);
   await server.grantPremium(adult.user.id);
+  await send('post', '/auth/codes', { email: adult.email, purpose: 'reset' });
+
+  await send('put', '/family/pin', { pin: '1234' });
+  const { id: childId } = await send('post', '/children', {
+    displayName: PRIVATE_TEXT,
+    avatar: AVATAR_IDS[0],
+    hasConsent: true,
+  });
+  const child = await send('post', `/children/${childId}/sessions`);
+
+  for (const session of [adult, child]) await saveSampleWork(server, session);
   return { adult, child };
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { queryRows } from '../../backend/database/pool.js';
 import { startServerWithCourses } from '../support/content.js';
-import { createPopulatedAccount, dumpRows, listTableNames } from './accountData.js';
+import { createPopulatedAccount, dumpRows, listTableNames, saveSampleWork } from './accountData.js';
 
 const TABLES_WITHOUT_USER_DATA = [
   'courses',
@@ -93,4 +93,20 @@ test('no row of any table mentions a deleted account or its child', async () => 
     rows.filter((row) => identifiers.some((identifier) => row.includes(identifier))),
     [],
   );
+});
+
+test('a guest who signs in brings their rows of every table', async () => {
+  async function listOwnedTables({ user }) {
+    const rows = (await dumpRows(server.pool)).filter((row) => row.includes(user.id));
+    return new Set(rows.map((row) => row.split(' ')[0]));
+  }
+  const adult = await server.createAdult();
+  const guest = await server.createGuest();
+  await saveSampleWork(server, guest);
+  const expectedTables = await listOwnedTables(guest);
+
+  const { email, password } = adult;
+  await server.request('post', '/auth/signin', { token: guest.token, body: { email, password } });
+
+  assert.deepEqual(await listOwnedTables(adult), expectedTables);
 });

@@ -119,6 +119,14 @@ describe('deleting', () => {
 });
 
 describe('access', () => {
+  test('the gallery and its files are excluded from HTTP caches', async () => {
+    const guest = await server.createGuest();
+    const { imageUrl, thumbnailUrl, drawingUrl } = (await upload(guest)).body;
+    for (const url of ['/artworks', imageUrl, thumbnailUrl, drawingUrl]) {
+      assert.equal((await request('get', url, guest)).headers.get('Cache-Control'), 'no-store');
+    }
+  });
+
   test('another user cannot overwrite an artwork by reusing its id', async () => {
     const { id } = (await upload(await server.createGuest())).body;
     assert.deepEqual(getOutcome(await upload(await server.createGuest(), { id })), [

@@ -6,9 +6,9 @@ import { encodeImages } from './images.js';
 import {
   countArtworks,
   findArtwork,
+  findArtworkPage,
   hasTombstone,
   insertArtwork,
-  listArtworks,
   replaceWithTombstone,
 } from './queries.js';
 import { formatCursor } from './schemas.js';
@@ -48,12 +48,12 @@ export function deleteArtwork(pool, viewerId, artworkId) {
 
 export async function getGalleryPage(pool, viewerId, { userId = viewerId, cursor, limit }) {
   if (!(await canViewUser(pool, viewerId, userId))) throw createNotFoundError('gallery');
-  const rows = await listArtworks(pool, userId, { cursor, limit: limit + 1 });
-  const artworks = rows.slice(0, limit);
+  const page = await findArtworkPage(pool, userId, { cursor, limit: limit + 1 });
+  const artworks = page.artworks.slice(0, limit);
   return {
     artworks,
-    nextCursor: rows.length > limit ? formatCursor(artworks.at(-1)) : null,
-    totalCount: await countArtworks(pool, userId),
+    nextCursor: page.artworks.length > limit ? formatCursor(artworks.at(-1)) : null,
+    totalCount: page.totalCount,
   };
 }
 

@@ -15,7 +15,9 @@ export async function encodeImages(upload) {
   // Checked first, so that no decoder other than PNG reads an upload.
   if (!upload?.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE)) rejectInvalidImage();
 
-  const { width, height } = await sharp(upload).metadata().catch(rejectInvalidImage);
+  const { width, height } = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectInvalidImage);
   if (Math.max(width, height) > MAX_IMAGE_SIDE) {
     const message = `The image exceeds ${MAX_IMAGE_SIDE} pixels in width or height.`;
     throw createFieldError(413, 'too_large', 'image', message);

@@ -1,35 +1,40 @@
 import pg from 'pg';
-import { queryRow, queryRows } from '../../database/pool.js';
+import { queryRow } from '../../database/pool.js';
+import { formatIsoTimestamp } from '../../database/sql.js';
 
 export const ARTWORK_COLUMNS = `
   artworks.id, artworks.user_id AS "userId", artworks.title, artworks.lesson_id AS "lessonId",
-  artworks.session_id AS "sessionId", artworks.layers, artworks.created_at AS "createdAt",
+  artworks.session_id AS "sessionId", artworks.layers,
+  ${formatIsoTimestamp('artworks.created_at')} AS "createdAt",
   '/artworks/' || artworks.id || '/image' AS "imageUrl",
   '/artworks/' || artworks.id || '/thumbnail' AS "thumbnailUrl",
   '/artworks/' || artworks.id || '/drawing' AS "drawingUrl"`;
+
+const COUNT_QUERY = 'SELECT count(*)::integer FROM artworks WHERE user_id = $1';
 
 export function findArtwork(database, artworkId) {
   return queryRow(database, `SELECT ${ARTWORK_COLUMNS} FROM artworks WHERE id = $1`, [artworkId]);
 }
 
-/** Returns up to `limit` artworks older than `cursor` (`{createdAt, id}`), newest first. */
-export function listArtworks(database, userId, { cursor, limit }) {
-  return queryRows(database, {
-    name: 'listArtworks',
-    text: `SELECT ${ARTWORK_COLUMNS} FROM artworks
-           WHERE user_id = $1 AND (created_at, id) < ($2, $3)
-           ORDER BY created_at DESC, id DESC LIMIT $4`,
+/**
+ * Returns `{artworks, totalCount}`: up to `limit` artworks older than `cursor` (`{createdAt, id}`),
+ * newest first, and the number of all the user's artworks.
+ */
+export function findArtworkPage(database, userId, { cursor, limit }) {
+  return queryRow(database, {
+    name: 'findArtworkPage',
+    text: `SELECT coalesce(json_agg(page), '[]') AS artworks, (${COUNT_QUERY}) AS "totalCount"
+           FROM (
+             SELECT ${ARTWORK_COLUMNS} FROM artworks
+             WHERE user_id = $1 AND (created_at, id) < ($2, $3)
+             ORDER BY created_at DESC, id DESC LIMIT $4
+           ) page`,
     values: [userId, cursor?.createdAt ?? 'infinity', cursor?.id ?? '', limit],
   });
 }
 
 export async function countArtworks(database, userId) {
-  const { count } = await queryRow(database, {
-    name: 'countArtworks',
-    text: 'SELECT count(*)::integer FROM artworks WHERE user_id = $1',
-    values: [userId],
-  });
-  return count;
+  return (await queryRow(database, COUNT_QUERY, [userId])).count;
 }
 
 /**

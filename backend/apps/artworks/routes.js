@@ -36,7 +36,6 @@ export function createRoutes({ pool }) {
         viewerId: user.id,
       });
       if (!file) throw createNotFoundError('picture');
-      response.set('Cache-Control', 'private, max-age=86400');
       await sendFile(response, file);
     },
   }));

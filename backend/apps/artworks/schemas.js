@@ -26,7 +26,7 @@ const cursorSchema = z
   .transform(([createdAt, id]) => ({ createdAt, id }));
 
 export function formatCursor({ createdAt, id }) {
-  return [createdAt.toISOString(), id].join(CURSOR_SEPARATOR);
+  return [createdAt, id].join(CURSOR_SEPARATOR);
 }
 
 export const artworkParamsSchema = z.object({ id: idSchema });

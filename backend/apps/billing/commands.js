@@ -1,25 +1,19 @@
 import { PLAN_DURATION_DAYS, PLAN_IDS } from '@sureline/core/access';
-import { emailSchema } from '@sureline/core/accounts';
 import { Option } from 'commander';
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 import { parseInput } from '../../http/validation.js';
-import { findAccountByEmail, findUser } from '../accounts/users.js';
+import { getAccountArgument } from '../accounts/accountArgument.js';
 import { grantPremium } from './queries.js';
 
-const argumentsSchema = z.object({
-  account: z.union([z.uuid(), emailSchema], 'Expected an e-mail address or a user id'),
-  days: z.coerce.number().int().min(0).max(36_500),
-});
+const optionsSchema = z.object({ days: z.coerce.number().int().min(0).max(36_500) });
 
-async function runGrantPremium({ pool }, emailOrId, { plan, days = PLAN_DURATION_DAYS[plan] }) {
-  const { account, days: dayCount } = parseInput(argumentsSchema, { account: emailOrId, days });
-  const user = await (account.includes('@')
-    ? findAccountByEmail(pool, account)
-    : findUser(pool, account));
-  if (!user) throw new Error(`No user matches "${account}".`);
-  if (user.ownerId)
+async function runGrantPremium({ pool }, account, { plan, days = PLAN_DURATION_DAYS[plan] }) {
+  const { days: dayCount } = parseInput(optionsSchema, { days });
+  const user = await getAccountArgument(pool, account);
+  if (user.ownerId) {
     throw new Error(`"${account}" is a child. Grant to its owner, ${user.ownerId}.`);
+  }
 
   const expiresAt = addDays(new Date(), dayCount);
   await grantPremium(pool, user.id, { plan, expiresAt });

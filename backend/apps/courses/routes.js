@@ -16,6 +16,7 @@ export function createRoutes(context) {
       method: 'get',
       path: '/courses',
       access: 'anyUser',
+      isCacheable: true,
       async handler({ response }) {
         const { courses, getGzippedJson } = await getCatalogue(pool);
         await sendGzippedJson(response, await getGzippedJson('courses', () => courses));
@@ -25,6 +26,7 @@ export function createRoutes(context) {
       method: 'get',
       path: '/lessons/:id',
       access: 'anyUser',
+      isCacheable: true,
       params: lessonParamsSchema,
       async handler({ user, params: { id }, response }) {
         const catalogue = await getCatalogue(pool);
@@ -37,6 +39,7 @@ export function createRoutes(context) {
       method: 'get',
       path: '/lessons/:id/picture',
       access: 'anyUser',
+      isCacheable: true,
       params: lessonParamsSchema,
       async handler({ params, response }) {
         const catalogue = await getCatalogue(pool);
@@ -52,6 +55,7 @@ export function createRoutes(context) {
       method: 'get',
       path: '/daily',
       access: 'anyUser',
+      isCacheable: true,
       query: z.object({ date: localDateSchema.default(getUtcDate) }),
       async handler({ query }) {
         const { dailyAssignments } = await getCatalogue(pool);

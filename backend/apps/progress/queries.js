@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { queryRow, queryRows } from '../../database/pool.js';
+import { queryRow } from '../../database/pool.js';
+import { formatIsoTimestamp } from '../../database/sql.js';
 
 const PROGRESS_COLUMNS = `
   lesson_id AS "lessonId", status, best_score AS "bestScore", stars, step_index AS "stepIndex",
-  updated_at AS "updatedAt"`;
+  ${formatIsoTimestamp('updated_at')} AS "updatedAt"`;
 
 const INSERT_PROGRESS = `
   INSERT INTO lesson_progress AS stored
@@ -18,12 +19,17 @@ const MERGE_ON_CONFLICT = `
     step_index = greatest(stored.step_index, excluded.step_index),
     updated_at = greatest(stored.updated_at, excluded.updated_at)`;
 
-export function listProgress(database, userId) {
-  return queryRows(database, {
-    name: 'listProgress',
-    text: `SELECT ${PROGRESS_COLUMNS} FROM lesson_progress WHERE user_id = $1 ORDER BY lesson_id`,
+/** Returns the user's LessonProgress array as JSON text, which the server need not parse. */
+export async function getProgressJson(database, userId) {
+  const { json } = await queryRow(database, {
+    name: 'getProgressJson',
+    text: `SELECT array_to_json(ARRAY(
+             SELECT progress
+             FROM (SELECT ${PROGRESS_COLUMNS} FROM lesson_progress WHERE user_id = $1) progress
+           ))::text AS json`,
     values: [userId],
   });
+  return json;
 }
 
 /** Merges `progress` into the stored row. A future `updatedAt` is clamped to the server's time. */

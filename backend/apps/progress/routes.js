@@ -4,7 +4,12 @@ import { transaction } from '../../database/pool.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { getUtcDate } from '../../utcDate.js';
 import { hasLesson } from '../courses/queries.js';
-import { insertAttempt, insertDailyCompletion, listProgress, upsertProgress } from './queries.js';
+import {
+  getProgressJson,
+  insertAttempt,
+  insertDailyCompletion,
+  upsertProgress,
+} from './queries.js';
 
 /** Accepts work on any lesson ever imported, including one since locked or removed. */
 async function saveProgress(client, userId, { attempt, dailyDate, ...progress }) {
@@ -24,7 +29,9 @@ export function createRoutes({ pool }) {
       method: 'get',
       path: '/progress',
       access: 'anyUser',
-      handler: ({ user }) => listProgress(pool, user.id),
+      async handler({ user, response }) {
+        response.type('json').send(await getProgressJson(pool, user.id));
+      },
     },
     {
       method: 'put',
