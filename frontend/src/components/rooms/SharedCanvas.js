@@ -53,19 +53,28 @@ export function SharedCanvas({ session }) {
     disabled: !hasUnsavedStrokes,
     onPress: saveForEveryone,
   };
-  const isSaveInAppBar = isChild || isCompact;
   const size = isChild ? 'large' : 'medium';
+  const peopleButton = !hasEnded && listModeratedMembers(session).length > 0 && (
+    <IconButton
+      icon="shield-outline"
+      label="People and safety"
+      onPress={() => setIsPeopleDialogOpen(true)}
+    />
+  );
   const appBarButtons = (
     <>
-      {!hasEnded && listModeratedMembers(session).length > 0 && (
-        <IconButton
-          icon="shield-outline"
-          label="People and safety"
-          onPress={() => setIsPeopleDialogOpen(true)}
-        />
-      )}
-      {isSaveInAppBar && (
+      {peopleButton}
+      {isChild && (
         <IconButton label={saveLabel} size={size} color={colors.primary} {...saveProps} />
+      )}
+      {!isChild && isCompact && (
+        <AppButton
+          title={saveLabel}
+          variant="text"
+          size="small"
+          disabled={saveProps.disabled}
+          onPress={saveForEveryone}
+        />
       )}
     </>
   );
@@ -74,7 +83,7 @@ export function SharedCanvas({ session }) {
   ) : (
     <>
       <CanvasFooter session={session} />
-      {!isSaveInAppBar && <AppButton title={saveLabel} variant="outline" {...saveProps} />}
+      {!isCompact && <AppButton title={saveLabel} variant="outline" {...saveProps} />}
     </>
   );
   const toolbar = (
