@@ -1,5 +1,9 @@
+import pWaitFor from 'p-wait-for';
 import { getButton, waitForText } from './browser.js';
-import { drawPath, getCanvas } from './pointer.js';
+import { decodeImage } from './pixels.js';
+import { drawPath, getCanvas, waitForFrames } from './pointer.js';
+
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** The first lesson of the beginner course. It is free, and its first step is one straight line. */
 export const FIRST_LESSON_ID = 'little-sailboat';
@@ -36,4 +40,36 @@ export async function playLesson(page, lesson, options) {
   await playSteps(page, lesson.steps, options);
   await getButton(page, 'Finish').click();
   await getCanvas(page).waitFor({ state: 'detached' });
+}
+
+export async function readStepScore(page) {
+  const text = await page.getByText(/Step score \d+/).textContent();
+  return Number(text.match(/\d+$/)[0]);
+}
+
+/** Returns a decoded screenshot of the canvas, after pending frames have been drawn. */
+export async function captureCanvas(page) {
+  await waitForFrames(page, 4);
+  return decodeImage(await getCanvas(page).screenshot());
+}
+
+/** Returns the halo tint ('green', 'amber' or 'blue') of a pixel, or null for bare paper. */
+export function getHaloAt(image, x, y) {
+  const [red, green, blue] = image.getPixel(x, y);
+  if (Math.max(red, green, blue) - Math.min(red, green, blue) < 20) return null;
+  if (red > green) return 'amber';
+  return green > blue ? 'green' : 'blue';
+}
+
+/** Waits until the server has an artwork of the user, and adds its `drawing` and decoded `image`. */
+export async function fetchArtwork(server, { token }) {
+  const fetchBody = async (url) => (await server.request('GET', url, { token })).body;
+  const fetchLatest = async () => (await fetchBody('/artworks')).artworks[0];
+  await pWaitFor(async () => Boolean(await fetchLatest()), {
+    interval: 100,
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
+  const artwork = await fetchLatest();
+  const image = await decodeImage(await fetchBody(artwork.imageUrl));
+  return { ...artwork, image, drawing: await fetchBody(artwork.drawingUrl) };
 }

@@ -79,8 +79,13 @@ export function createStrokeEvents(points, { pointerType = 'pen', id = 0 } = {})
 /**
  * Sends `events` in order without waiting between them. Each carries its own timestamp, starting
  * `gapMs` after the page's previous event, so scores do not depend on the machine's load.
+ * With `isSequential`, each event waits until the page has handled the previous one.
  */
-export async function sendPointerEvents(page, events, { gapMs = DEFAULT_GAP_MS } = {}) {
+export async function sendPointerEvents(
+  page,
+  events,
+  { gapMs = DEFAULT_GAP_MS, isSequential = false } = {},
+) {
   const device = await getDevice(page);
   const bounds = await getCanvas(page).boundingBox();
   const timeOffset = device.time + gapMs - events[0].t;
@@ -89,7 +94,7 @@ export async function sendPointerEvents(page, events, { gapMs = DEFAULT_GAP_MS }
   let requests = [];
   for (const [index, event] of events.entries()) {
     // Chromium queues touch and mouse events separately, and keeps the order only within a queue.
-    if (event.pointerType !== events[index - 1]?.pointerType) {
+    if (isSequential || event.pointerType !== events[index - 1]?.pointerType) {
       await Promise.all(requests);
       requests = [];
     }
