@@ -9,7 +9,7 @@ import {
 } from '../geometry/index.js';
 import { analyzeMotion, JITTER_DISTANCE } from './confidence.js';
 import { buildScores, getDistanceAccuracy } from './formulas.js';
-import { matchGuides } from './matchGuides.js';
+import { couldBeAttemptAt, matchGuides } from './matchGuides.js';
 import { createSampledCurve, findNearest, getEndpoints, getSize } from './sampledCurve.js';
 import { measureSpan } from './span.js';
 import { getGuideTurns, getGuideWeight } from './stepModel.js';
@@ -69,6 +69,18 @@ function listTurns(guides) {
   return [...guides.flatMap(getGuideTurns), ...junctions];
 }
 
+/** A stroke that is too short for its nearest guide was aimed at a short one nearby, if any fits. */
+function matchIntendedGuides(curve, inkLength, model) {
+  const { tolerance } = model;
+  const isLongEnoughFor = (guide) => getExtentFactor(curve, guide, inkLength, tolerance) === 1;
+  const nearestMatch = matchGuides(curve, model);
+  if (isLongEnoughFor(nearestMatch.guides[0])) return nearestMatch;
+  const guides = model.guides.filter(
+    (guide) => !guide.isDot && couldBeAttemptAt(guide, curve, tolerance) && isLongEnoughFor(guide),
+  );
+  return guides.length > 0 ? matchGuides(curve, { guides, tolerance }) : nearestMatch;
+}
+
 /** Measures an ink stroke, given as sanitized non-empty `points`, against a step with guides. */
 export function analyzeInk(points, model) {
   const { tolerance } = model;
@@ -78,7 +90,7 @@ export function analyzeInk(points, model) {
   const spacing = clamp(inkLength / TARGET_SAMPLE_COUNT, MIN_SPACING, MAX_SPACING);
   const curve = createSampledCurve(path, spacing, MAX_SAMPLE_COUNT);
 
-  const { guides, projections, meanDistance } = matchGuides(curve, model);
+  const { guides, projections, meanDistance } = matchIntendedGuides(curve, inkLength, model);
   const [guide] = guides;
   const reach = tolerance + 2 * meanDistance;
   const spans = guides.map((followed) => measureSpan(curve, followed, tolerance, reach));

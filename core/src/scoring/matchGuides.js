@@ -1,9 +1,20 @@
 import { findMaxBy, getMean } from '../geometry/index.js';
-import { findNearest, getAlignment } from './sampledCurve.js';
+import { findNearest, getAlignment, getMeanDistance } from './sampledCurve.js';
 
 const MAX_TAP_LENGTH = 12;
 const MIN_ALIGNMENT = 0.8;
 const MIN_FOLLOWED_SHARE = 0.7;
+const MAX_LENGTH_RATIO = 2;
+const MAX_DISTANCE_RATIO = 0.75;
+
+/** Returns true when `curve` is about as long as `guide` and lies along it. */
+export function couldBeAttemptAt(guide, curve, tolerance) {
+  const lengths = [guide.length + tolerance, curve.length + tolerance];
+  return (
+    Math.max(...lengths) <= MAX_LENGTH_RATIO * Math.min(...lengths) &&
+    getMeanDistance(curve, guide) <= MAX_DISTANCE_RATIO * tolerance
+  );
+}
 
 /** Finds the nearest point to `point` on any of `guides`. `previous` seeds the search. */
 export function findNearestGuide(guides, point, previous) {

@@ -1,22 +1,21 @@
 import { AMBER_SCORE } from './formulas.js';
+import { couldBeAttemptAt } from './matchGuides.js';
 import { getMeanDistance } from './sampledCurve.js';
 
 const MIN_REDRAW_COVERAGE = 80;
-const MAX_LENGTH_RATIO = 2;
-const MAX_DISTANCE_RATIO = 0.75;
+const OVERLAP_MARGIN = 1.5;
+
+/** Two attempts at the same part of a guide lie no further apart than their errors explain. */
+function passesOver(attempt, other) {
+  const maxDistance = OVERLAP_MARGIN * (attempt.meanDistance + other.meanDistance + 1);
+  return getMeanDistance(attempt.curve, other.curve) <= maxDistance;
+}
 
 function isRedrawOf(attempt, other) {
   if (other.strokeIndex <= attempt.strokeIndex || other.guide !== attempt.guide) return false;
+  if (attempt.lineAccuracy >= AMBER_SCORE && !passesOver(attempt, other)) return false;
   // A dab never counts, but only a stroke over most of its guide replaces it.
   return !attempt.isDab || other.scores.coverage >= MIN_REDRAW_COVERAGE;
-}
-
-function couldBeAttemptAt(guide, { curve }, tolerance) {
-  const lengths = [guide.length + tolerance, curve.length + tolerance];
-  return (
-    Math.max(...lengths) <= MAX_LENGTH_RATIO * Math.min(...lengths) &&
-    getMeanDistance(curve, guide) <= MAX_DISTANCE_RATIO * tolerance
-  );
 }
 
 /**
@@ -27,7 +26,7 @@ export function findReplacedStrokeIndexes(attempts, counted, { guides, tolerance
   const countedIndexes = new Set(counted.map(({ strokeIndex }) => strokeIndex));
   const undrawnGuides = guides.filter((guide) => counted.every((other) => other.guide !== guide));
   const isAmbiguous = (attempt) =>
-    undrawnGuides.some((guide) => couldBeAttemptAt(guide, attempt, tolerance));
+    undrawnGuides.some((guide) => couldBeAttemptAt(guide, attempt.curve, tolerance));
 
   return attempts
     .filter(({ strokeIndex }) => !countedIndexes.has(strokeIndex))

@@ -135,6 +135,18 @@ describe('redraws', () => {
     assert.deepEqual(scoreStep(strokes, step).replacedStrokeIndexes, []);
   });
 
+  test('a short line beside a long one is kept when the long one is drawn', () => {
+    const step = createStep([LINE, 'M400 512h24']);
+    const strokes = [drawPath('M400 504h24', { noise: 0 }), sureLine];
+    assert.deepEqual(scoreStep(strokes, step).replacedStrokeIndexes, []);
+  });
+
+  test('the rest of a guide does not replace its short first side', () => {
+    const step = createStep(['M200 480v20h300']);
+    const strokes = [drawPath('M200 480v20'), drawPath('M200 500h300')];
+    assert.deepEqual(scoreStep(strokes, step).replacedStrokeIndexes, []);
+  });
+
   test('the second side of a narrow leaf does not replace the first', () => {
     const leaf = 'M300 500Q400 470 500 500Q400 530 300 500';
     const sides = [drawPiece(leaf, 0, 0.5, { offset: -16 }), drawPiece(leaf, 0.5, 1)];
