@@ -1,6 +1,7 @@
 import { accountsDomain } from './accounts/index.js';
 import { artworksDomain } from './artworks/index.js';
 import { billingDomain } from './billing/index.js';
+import { classroomDomain } from './classroom/index.js';
 import { coursesDomain } from './courses/index.js';
 import { familyDomain } from './family/index.js';
 import { healthDomain } from './health/index.js';
@@ -35,4 +36,5 @@ export const domains = [
   billingDomain,
   roomsDomain,
   familyDomain,
+  classroomDomain,
 ];
