@@ -1,7 +1,7 @@
 import { listChildLessons } from './childLessons.js';
 
 /**
- * Lays out a child's home as `{featured, assigned, others}`. Each activity is
+ * Lays out a child's home as `{featured, others}`. Each activity is
  * `{kind: 'lesson' | 'trainer', id, isDone, isAssigned, stars?}` and appears once. `featured` is the
  * first unfinished one, assignments first. Locked lessons are left out, so nothing asks to be bought.
  */
@@ -39,10 +39,5 @@ export function buildChildHome({ courses, assignments, progressByLessonId, isLes
     activities.find(({ isDone }) => !isDone) ??
     activities.find(({ stars }) => stars < 3) ??
     activities[0];
-  const rest = activities.filter((activity) => activity !== featured);
-  return {
-    featured,
-    assigned: rest.filter(({ isAssigned }) => isAssigned),
-    others: rest.filter(({ isAssigned }) => !isAssigned),
-  };
+  return { featured, others: activities.filter((activity) => activity !== featured) };
 }

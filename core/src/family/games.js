@@ -1,7 +1,28 @@
+import { getCumulativeLengths, getDistance, interpolatePoint } from '../geometry/index.js';
 import { AVATARS } from './art/avatars.js';
 import { createBeeScene, createBridgeScene, createBubbleScene, PLANK_STYLE } from './art/scenes.js';
 import { createLine, createOutlined, formatEllipse, transformShapes } from './art/shapes.js';
 import { BEE, BUBBLE, CARROT, FISH, FLOWER } from './art/sprites.js';
+
+/** A stroke's end this near to the centre of the bee or the flower touches it. */
+const SPRITE_RADIUS = 120;
+
+function getSnapOffset(point, centers) {
+  const center =
+    centers.find((candidate) => getDistance(candidate, point) <= SPRITE_RADIUS) ?? point;
+  return { x: center.x - point.x, y: center.y - point.y };
+}
+
+/** The sprites hide the trainer's dots, so `points` are stretched to the centre of each that they touch. */
+function snapEndsToSprites(points, { target: { start, end } }) {
+  const lengths = getCumulativeLengths(points);
+  if (lengths.at(-1) < SPRITE_RADIUS) return points;
+  const endOffsets = [points[0], points.at(-1)].map((point) => getSnapOffset(point, [start, end]));
+  return points.map((point, index) => {
+    const offset = interpolatePoint(...endOffsets, lengths[index] / lengths.at(-1));
+    return { ...point, x: point.x + offset.x, y: point.y + offset.y };
+  });
+}
 
 /** The trainers that are dressed as games for children. All three are free. */
 export const GAMES = [
@@ -13,6 +34,7 @@ export const GAMES = [
     tool: { color: '#f9ac00', width: 20 },
     exerciseCount: 5,
     createScene: createBeeScene,
+    snapPoints: snapEndsToSprites,
     picture: [
       ...transformShapes(FLOWER, { x: 690, y: 680, size: 540 }),
       ...transformShapes(BEE, { x: 320, y: 320, size: 580, degrees: 15 }),

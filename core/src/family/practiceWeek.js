@@ -19,7 +19,6 @@ export function buildPracticeWeek(activities, today) {
       date,
       minutes: Math.ceil(durationMs / millisecondsInMinute),
       lessonCount: dayActivities.filter(({ kind }) => kind === 'lesson').length,
-      gameCount: dayActivities.filter(({ kind }) => kind === 'game').length,
     };
   });
   const sumField = (field) => getSum(days.map((day) => day[field]));
@@ -27,6 +26,5 @@ export function buildPracticeWeek(activities, today) {
     days,
     minutes: sumField('minutes'),
     lessonCount: sumField('lessonCount'),
-    gameCount: sumField('gameCount'),
   };
 }

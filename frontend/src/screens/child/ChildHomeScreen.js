@@ -10,14 +10,14 @@ import { ChildTabScreen } from './ChildTabScreen';
 import { useChildHome } from './useChildHome';
 
 function HomeActivities() {
-  const { featured, assigned, others } = useChildHome();
+  const { featured, others } = useChildHome();
   const { isTablet, getColumnCount } = useLayout();
   if (!featured) return <StatusView icon="brush" title="New pictures are on their way" />;
   return (
     <>
       <FeaturedActivityCard activity={featured} />
       <Grid columnCount={isTablet ? getColumnCount(200) : 2}>
-        {[...assigned, ...others].map((activity, index) => (
+        {others.map((activity, index) => (
           <ActivityTile
             key={`${activity.kind}:${activity.id}`}
             activity={activity}

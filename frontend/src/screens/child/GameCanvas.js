@@ -53,6 +53,11 @@ export function GameCanvas({ ref, session, game, isSolved }) {
     [exercise],
   );
 
+  function addStroke(stroke) {
+    const points = game?.snapPoints?.(stroke.points, exercise) ?? stroke.points;
+    session.addStroke({ ...stroke, points });
+  }
+
   return (
     <DrawingCanvas
       ref={ref}
@@ -61,7 +66,7 @@ export function GameCanvas({ ref, session, game, isSolved }) {
       ghostPaths={hasDemonstration(session, game) ? ghostPaths : undefined}
       tool={game?.tool ?? { width: exercise.brushWidth ?? DEFAULT_BRUSH_WIDTH }}
       disabled={phase !== 'drawing'}
-      onStroke={session.addStroke}
+      onStroke={addStroke}
     />
   );
 }

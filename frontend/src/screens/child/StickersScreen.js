@@ -18,10 +18,10 @@ import { getActivityRoute } from './useChildHome';
 const TILTS_DEGREES = [-7, 5, -2, 8];
 
 /** An earned sticker bounces and says its name. A silhouette opens the activity that earns it. */
-function StickerSlot({ sticker, shapes, tiltDegrees }) {
+function StickerSlot({ sticker, tiltDegrees }) {
   const navigation = useNavigation();
   const [pressCount, setPressCount] = useState(0);
-  const { title, isEarned } = sticker;
+  const { title, shapes, isEarned } = sticker;
 
   function handlePress() {
     if (!isEarned) return navigation.navigate(...getActivityRoute(sticker));
@@ -37,59 +37,64 @@ function StickerSlot({ sticker, shapes, tiltDegrees }) {
       style={({ pressed }) => pressed && pressedStyle}
     >
       <PopIn key={pressCount} initialScale={pressCount > 0 ? 1.4 : 1}>
-        <Sticker shapes={shapes ?? []} isEarned={isEarned} tiltDegrees={tiltDegrees} />
+        <Sticker shapes={shapes} isEarned={isEarned} tiltDegrees={tiltDegrees} />
       </PopIn>
     </Pressable>
   );
 }
 
-function LessonStickerSlot(slotProps) {
-  const { data: shapes } = useQuery(getPictureQueryOptions(slotProps.sticker.id));
-  return <StickerSlot shapes={shapes} {...slotProps} />;
+function LessonStickerSlot({ sticker, tiltDegrees }) {
+  const { data: shapes = [] } = useQuery(getPictureQueryOptions(sticker.id));
+  return <StickerSlot sticker={{ ...sticker, shapes }} tiltDegrees={tiltDegrees} />;
 }
 
-function StickerBook({ catalogue }) {
+/** One sticker for each lesson that is open or finished, and for each game. Earned ones come first. */
+function useStickers(catalogue) {
   const progressByLessonId = useProgress();
   const { skills } = useSkillProfile().profile;
   const { isLessonLocked } = useLessonAccess();
-  const { isTablet, getColumnCount } = useLayout();
-  const isCompleted = (lessonId) => progressByLessonId[lessonId]?.status === 'completed';
-  const lessonIds = new Set([
-    ...listChildLessons(catalogue.courses)
-      .map(({ id }) => id)
-      .filter((id) => !isLessonLocked(id)),
-    ...catalogue.lessons.map(({ id }) => id).filter(isCompleted),
-  ]);
-  const getTilt = (index) => TILTS_DEGREES[index % TILTS_DEGREES.length];
+  const isCompleted = ({ id }) => progressByLessonId[id]?.status === 'completed';
+  const lessons = [
+    ...catalogue.lessons.filter(isCompleted),
+    ...listChildLessons(catalogue.courses).filter(
+      (lesson) => !isCompleted(lesson) && !isLessonLocked(lesson.id),
+    ),
+  ];
+  const lessonStickers = lessons.map((lesson) => ({
+    kind: 'lesson',
+    id: lesson.id,
+    title: lesson.title,
+    isEarned: isCompleted(lesson),
+  }));
+  const gameStickers = GAMES.map(({ trainerId, title, picture }) => ({
+    kind: 'trainer',
+    id: trainerId,
+    title,
+    shapes: picture,
+    isEarned: skills[trainerId].roundCount > 0,
+  }));
+  return [...lessonStickers, ...gameStickers].sort(
+    (first, second) => second.isEarned - first.isEarned,
+  );
+}
 
+function StickerBook({ catalogue }) {
+  const stickers = useStickers(catalogue);
+  const { isTablet, getColumnCount } = useLayout();
   return (
     <GradientView gradient="handwriting" style={styles.page}>
-      <Grid columnCount={isTablet ? getColumnCount(180) : 3}>
-        {[...lessonIds].map((id, index) => (
-          <LessonStickerSlot
-            key={id}
-            sticker={{
-              kind: 'lesson',
-              id,
-              title: catalogue.lessonsById.get(id).title,
-              isEarned: isCompleted(id),
-            }}
-            tiltDegrees={getTilt(index)}
-          />
-        ))}
-        {GAMES.map(({ trainerId, title, picture }, index) => (
-          <StickerSlot
-            key={trainerId}
-            sticker={{
-              kind: 'trainer',
-              id: trainerId,
-              title,
-              isEarned: skills[trainerId].roundCount > 0,
-            }}
-            shapes={picture}
-            tiltDegrees={getTilt(index)}
-          />
-        ))}
+      <Grid columnCount={isTablet ? getColumnCount(185) : 3}>
+        {stickers.map((sticker, index) => {
+          const Slot = sticker.kind === 'lesson' ? LessonStickerSlot : StickerSlot;
+          const tiltDegrees = TILTS_DEGREES[index % TILTS_DEGREES.length];
+          return (
+            <Slot
+              key={`${sticker.kind}:${sticker.id}`}
+              sticker={sticker}
+              tiltDegrees={tiltDegrees}
+            />
+          );
+        })}
       </Grid>
     </GradientView>
   );
