@@ -6,7 +6,7 @@ import { secondsInMinute } from 'date-fns/constants';
 import { queryRow, transaction } from '../../database/pool.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { createRateLimit } from '../../http/rateLimits.js';
-import { createSession } from '../accounts/signIn.js';
+import { issueToken } from '../accounts/tokens.js';
 import { findUserProfile } from '../accounts/users.js';
 import { emitClassChanged } from './channels.js';
 import { CLASS_COLUMNS } from './classes.js';
@@ -76,15 +76,13 @@ async function attemptSignIn(client, { classId, pupilId, picturePassword, curren
   }
   await saveFailures(client, pupilId, NO_PIN_FAILURES);
   // A shared tablet keeps one token for each pupil, however often they take a turn.
-  if (currentSession?.user.id === pupilId) {
-    return {
-      session: { token: currentSession.token, user: await findUserProfile(client, pupilId) },
-    };
-  }
-  return { session: await createSession(client, pupilId) };
+  const token =
+    currentSession?.user.id === pupilId ? currentSession.token : await issueToken(client, pupilId);
+  const user = await findUserProfile(client, pupilId);
+  return { session: { token, user, passwordVersion: credentials.passwordVersion } };
 }
 
-/** Returns the pupil's `{token, user}`. Failures count against that pupil only. */
+/** Returns the pupil's `{token, user, passwordVersion}`. Failures count against that pupil only. */
 export async function signInPupil({ pool, io }, { code, ipAddress, ...attempt }) {
   const { id: classId } = await getOpenClass(pool, code, ipAddress);
   const { session, errorCode } = await transaction(pool, (client) =>

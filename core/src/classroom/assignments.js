@@ -28,7 +28,7 @@ export function findAssignmentTarget({ kind, targetId }, courses) {
 export function canOpenAssignment(assignment, { courses, entitlement, dailyLessonIds }) {
   if (assignment.kind === 'trainer')
     return canOpenTrainer({ trainerId: assignment.targetId, entitlement });
-  const { course, lessons } = findAssignmentTarget(assignment, courses);
+  const { course, lessons = [] } = findAssignmentTarget(assignment, courses) ?? {};
   return lessons.every((lesson) => canOpenLesson({ lesson, course, entitlement, dailyLessonIds }));
 }
 

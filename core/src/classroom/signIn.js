@@ -9,6 +9,7 @@ const FINAL_LOCKOUT_MS = 365 * millisecondsInDay;
 export const SIGN_IN_MESSAGES = {
   class_not_found: 'We can’t find that class. Check the code with your teacher.',
   sign_in_closed: 'Sign-in is closed just now. Ask your teacher to open it.',
+  needs_connection: 'This device needs the internet to sign you in. Ask your teacher.',
   wrong_pictures: 'Not quite. Look at your card and try again.',
   locked_out: 'That’s a lot of tries. Put your hand up and your teacher will help.',
 };

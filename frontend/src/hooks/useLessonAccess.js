@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { canOpenLesson } from '@sureline/core/access';
 import { useCurrentUser } from '../stores/sessionStore';
+import { useAssignedLessonIds } from './useAssignments';
 import { useCourses } from './useCourses';
 import { useDaily } from './useDaily';
 
@@ -9,6 +10,7 @@ export function useLessonAccess() {
   const { entitlement } = useCurrentUser();
   const catalogue = useCourses().data;
   const daily = useDaily();
+  const assignedLessonIds = useAssignedLessonIds();
 
   /** A lesson that is missing from the catalogue counts as open, and the server decides. */
   function isLessonLocked(lessonId) {
@@ -19,6 +21,7 @@ export function useLessonAccess() {
       course: lesson.course,
       entitlement,
       dailyLessonIds: [daily.lessonId],
+      assignedLessonIds,
       now: new Date(),
     });
   }

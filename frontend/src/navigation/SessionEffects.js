@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { preloadCanvas } from '../components/canvas';
+import { PupilSession } from '../components/classroom';
 import { RoomInvitationListener } from '../components/rooms';
 import { useDownloadRefresh } from '../hooks/useDownloadRefresh';
 import { useProfileRefresh } from '../hooks/useProfileRefresh';
@@ -13,5 +14,10 @@ export function SessionEffects({ user }) {
   useEffect(() => {
     preloadCanvas();
   }, []);
-  return <>{user.kind === 'child' && <RoomInvitationListener child={user} />}</>;
+  return (
+    <>
+      {user.kind === 'child' && <RoomInvitationListener child={user} />}
+      {user.classId && <PupilSession pupil={user} />}
+    </>
+  );
 }

@@ -9,7 +9,7 @@ export const ROSTER_TOO_LONG_MESSAGE =
 
 const MAX_ROSTER_ROWS = 300;
 const MAX_ROSTER_COLUMNS = 200;
-const NOT_TEXT_MESSAGE =
+export const ROSTER_NOT_TEXT_MESSAGE =
   'We can’t read that file. Save it as “CSV UTF-8”, or copy the names and paste them here.';
 
 /** People type "King, Ada" with a space, and programs write "Ada,King" without one. */
@@ -65,7 +65,7 @@ function readNameParts({ cells }, columns) {
  */
 export function parseRoster(text, { takenNames = [], swapsNames = false } = {}) {
   if (text.length > MAX_ROSTER_LENGTH) return createFailure(ROSTER_TOO_LONG_MESSAGE);
-  if (text.includes('\0') || text.includes('\ufffd')) return createFailure(NOT_TEXT_MESSAGE);
+  if (text.includes('\0') || text.includes('\ufffd')) return createFailure(ROSTER_NOT_TEXT_MESSAGE);
   const rows = transposeSingleRow(readRows(text));
   if (rows.length > MAX_ROSTER_ROWS || rows.some(({ cells }) => cells.length > MAX_ROSTER_COLUMNS))
     return createFailure(ROSTER_TOO_LONG_MESSAGE);

@@ -1,1 +1,24 @@
-export const classroomRoutes = [];
+import { AssignScreen } from '../../screens/classroom/AssignScreen';
+import { ClassesScreen } from '../../screens/classroom/ClassesScreen';
+import { ClassScreen } from '../../screens/classroom/ClassScreen';
+import { JoinClassScreen } from '../../screens/classroom/JoinClassScreen';
+import { AddPupilsScreen, NewClassScreen } from '../../screens/classroom/RosterScreens';
+
+export const classroomRoutes = [
+  { name: 'Classes', component: ClassesScreen, roles: ['learner'], path: 'classes' },
+  { name: 'NewClass', component: NewClassScreen, roles: ['learner'], path: 'classes/new' },
+  { name: 'Class', component: ClassScreen, roles: ['learner'], path: 'classes/:classId' },
+  {
+    name: 'AddPupils',
+    component: AddPupilsScreen,
+    roles: ['learner'],
+    path: 'classes/:classId/add-pupils',
+  },
+  { name: 'Assign', component: AssignScreen, roles: ['learner'], path: 'classes/:classId/assign' },
+  {
+    name: 'JoinClass',
+    component: JoinClassScreen,
+    roles: ['visitor', 'learner', 'child'],
+    path: 'class/:code?',
+  },
+];

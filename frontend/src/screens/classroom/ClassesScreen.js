@@ -1,0 +1,168 @@
+import { getSum } from '@sureline/core/geometry';
+import { formatJoinCode } from '@sureline/core/rooms';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../components/classroom';
+import {
+  AppButton,
+  AppText,
+  GradientView,
+  Grid,
+  Icon,
+  ListGroup,
+  ListRow,
+  MetricCard,
+  QueryView,
+  Screen,
+  Section,
+  Surface,
+  Tag,
+} from '../../components/ui';
+import { useClasses } from '../../hooks/useClasses';
+import { useLayout } from '../../hooks/useLayout';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { colors, sizes, spacing } from '../../styles';
+import { getTileGradient } from '../../styles/childColors';
+import { AvatarRow } from './AvatarRow';
+
+const METRICS = [
+  { field: 'pupilCount', label: 'pupils', icon: 'people', tone: 'blue' },
+  { field: 'assignmentCount', label: 'assignments', icon: 'clipboard', tone: 'purple' },
+  { field: 'weekPictureCount', label: 'pictures this week', icon: 'images', tone: 'green' },
+  { field: 'weekMinutes', label: 'minutes this week', icon: 'time', tone: 'orange' },
+];
+
+/** The empty state. `children` are its buttons. */
+function TeacherIntroduction({ children }) {
+  return (
+    <View style={styles.introduction}>
+      <AvatarRow size={80} style={styles.centered} />
+      <AppText variant="title" centered>
+        The whole class drawing in five minutes
+      </AppText>
+      <ListGroup>
+        <ListRow
+          icon="clipboard"
+          title="Paste your class list"
+          subtitle="We keep first names and initials only."
+        />
+        <ListRow
+          icon="qr-code"
+          tone="purple"
+          title="Hand out picture cards"
+          subtitle="Pupils need no e-mail and no typed password."
+        />
+        <ListRow
+          icon="help-buoy"
+          tone="amber"
+          title="See who needs a hand"
+          subtitle="Every picture, live, on one board."
+        />
+      </ListGroup>
+      {children}
+    </View>
+  );
+}
+
+function ClassCard({ overview, gradient, onPress }) {
+  const { name, code, avatars, isSignInOpen, pupilCount, assignmentCount } = overview;
+  const counts = `${formatCount(pupilCount, 'pupil')} · ${formatCount(assignmentCount, 'assignment')}`;
+  return (
+    <Surface variant="flush" label={`${name}, ${counts}`} onPress={onPress}>
+      <GradientView gradient={gradient} style={styles.banner}>
+        <AvatarRow avatarIds={avatars.slice(0, 4)} size={48} />
+        <Tag
+          tone="white"
+          icon={isSignInOpen ? 'qr-code' : 'lock-closed'}
+          label={isSignInOpen ? formatJoinCode(code) : 'Closed'}
+        />
+      </GradientView>
+      <ListRow
+        title={name}
+        subtitle={counts}
+        right={<Icon name="chevron-forward" size={20} color={colors.textMuted} />}
+      />
+    </Surface>
+  );
+}
+
+export function ClassesScreen({ navigation }) {
+  const isGuest = useCurrentUser().kind === 'guest';
+  const classesQuery = useClasses();
+  const { isTablet, getColumnCount } = useLayout();
+  const openNewClass = () => navigation.navigate('NewClass');
+
+  function renderDashboard(classes) {
+    if (classes.length === 0) {
+      return (
+        <TeacherIntroduction>
+          <AppButton title="New class" icon="add" onPress={openNewClass} />
+        </TeacherIntroduction>
+      );
+    }
+    return (
+      <>
+        <Grid columnCount={isTablet ? 4 : 2}>
+          {METRICS.map(({ field, ...metric }) => (
+            <MetricCard
+              key={field}
+              value={getSum(classes.map((overview) => overview[field]))}
+              {...metric}
+            />
+          ))}
+        </Grid>
+        <Section
+          title="Your classes"
+          action={<AppButton title="New class" icon="add" size="small" onPress={openNewClass} />}
+        >
+          <Grid columnCount={getColumnCount(320)}>
+            {classes.map((overview, index) => (
+              <ClassCard
+                key={overview.id}
+                overview={overview}
+                gradient={getTileGradient(index)}
+                onPress={() => navigation.navigate('Class', { classId: overview.id })}
+              />
+            ))}
+          </Grid>
+        </Section>
+      </>
+    );
+  }
+
+  return (
+    <Screen title="Classes" back="arrow">
+      {isGuest ? (
+        <TeacherIntroduction>
+          <AppText muted centered>
+            A class belongs to a teacher's account, which is free.
+          </AppText>
+          <AppButton
+            title="Create an account"
+            onPress={() => navigation.replace('Register', { next: 'Classes' })}
+          />
+        </TeacherIntroduction>
+      ) : (
+        <QueryView query={classesQuery}>{renderDashboard}</QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.lg,
+  },
+  centered: { alignSelf: 'center' },
+  banner: {
+    minHeight: 96,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+  },
+});

@@ -1,0 +1,46 @@
+import { normalizeJoinCode } from '@sureline/core/rooms';
+import { useState } from 'react';
+import { PinDialog } from '../../components/family';
+import { Screen, TipCard } from '../../components/ui';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { leaveStartClass, useStartClassCode } from '../../sync/deviceClasses';
+import { getDisplacedAdultId } from '../../sync/pupilSignIn';
+import { WelcomeScreen } from '../account/WelcomeScreen';
+import { ClassSignIn } from './join/ClassSignIn';
+
+/** Opened from Welcome, or from a class's link by whoever is signed in. */
+export function JoinClassScreen({ route }) {
+  const user = useCurrentUser();
+  const goBack = useGoBack();
+  const adultId = getDisplacedAdultId(user);
+  // Joining a class leaves a family child's profile, which takes the adult's PIN.
+  const [needsPin, setNeedsPin] = useState(user?.kind === 'child' && adultId !== null);
+  const code = route.params?.code && normalizeJoinCode(route.params.code);
+
+  if (needsPin) {
+    return (
+      <Screen title="Join my class">
+        <PinDialog adultId={adultId} onAccepted={() => setNeedsPin(false)} onClose={goBack} />
+      </Screen>
+    );
+  }
+  const notice = adultId && (
+    <TipCard
+      icon="log-out"
+      title="A grown-up is signed in on this device."
+      message="When a pupil signs in, the grown-up is signed out. Nothing is lost."
+    />
+  );
+  return <ClassSignIn key={code} initialCode={code} notice={notice} onExit={goBack} />;
+}
+
+/** The first screen while nobody is signed in: the class's names on a class tablet, or Welcome. */
+export function VisitorHomeScreen(screenProps) {
+  const code = useStartClassCode();
+  return code ? (
+    <ClassSignIn initialCode={code} onExit={leaveStartClass} />
+  ) : (
+    <WelcomeScreen {...screenProps} />
+  );
+}

@@ -1,0 +1,40 @@
+import { postClass, postPupils } from '../../api/classroomService';
+import { QueryView, Screen, showToast } from '../../components/ui';
+import { useClass, useClassMutation } from '../../hooks/useClasses';
+import { RosterForm } from './roster/RosterForm';
+
+export function NewClassScreen({ navigation }) {
+  return (
+    <Screen title="New class" back="arrow">
+      <RosterForm
+        isNewClass
+        saveRoster={postClass}
+        onSaved={({ id }) => navigation.replace('Class', { classId: id })}
+      />
+    </Screen>
+  );
+}
+
+export function AddPupilsScreen({ navigation, route }) {
+  const { classId } = route.params;
+  const { mutateAsync } = useClassMutation(classId, postPupils);
+
+  function handleSaved() {
+    showToast('Pupils added', { message: 'Tap a name to print their card.' });
+    navigation.popTo('Class', { classId, tab: 'pupils' });
+  }
+
+  return (
+    <Screen title="Add pupils" back="arrow">
+      <QueryView query={useClass(classId)}>
+        {({ pupils }) => (
+          <RosterForm
+            takenNames={pupils.map(({ displayName }) => displayName)}
+            saveRoster={mutateAsync}
+            onSaved={handleSaved}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

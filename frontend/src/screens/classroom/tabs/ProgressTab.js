@@ -1,0 +1,55 @@
+import { formatProgressCsv } from '@sureline/core/classroom';
+import { getLocalDate } from '@sureline/core/streak';
+import { useState } from 'react';
+import { CommonFaultCard, ProgressGrid } from '../../../components/classroom';
+import { AppButton, Section, showErrorToast } from '../../../components/ui';
+import { shareFile } from '../../../platform/shareFile';
+import { ProgressLoader } from './ProgressLoader';
+
+const COLUMN_PAGE_SIZE = 12;
+
+function exportProgress(className, progress) {
+  const fileName = `${`${className} progress ${getLocalDate()}`.match(/\w+/g).join('-')}.csv`;
+  return shareFile({ fileName, mimeType: 'text/csv', content: formatProgressCsv(progress) }).catch(
+    (error) => showErrorToast("We couldn't export that", error),
+  );
+}
+
+export function ProgressTab({ schoolClass: { id, name } }) {
+  const [columnLimit, setColumnLimit] = useState(COLUMN_PAGE_SIZE);
+  return (
+    <ProgressLoader classId={id}>
+      {(progress) => (
+        <>
+          {progress.commonFault && (
+            <CommonFaultCard classId={id} commonFault={progress.commonFault} />
+          )}
+          <Section
+            title="Best scores"
+            action={
+              <AppButton
+                title="Export CSV"
+                icon="download-outline"
+                variant="outline"
+                size="small"
+                onPress={() => exportProgress(name, progress)}
+              />
+            }
+          >
+            <ProgressGrid
+              assignments={progress.assignments.slice(0, columnLimit)}
+              rows={progress.rows}
+            />
+          </Section>
+          {progress.assignments.length > columnLimit && (
+            <AppButton
+              title="Show older assignments"
+              variant="text"
+              onPress={() => setColumnLimit(columnLimit + COLUMN_PAGE_SIZE)}
+            />
+          )}
+        </>
+      )}
+    </ProgressLoader>
+  );
+}

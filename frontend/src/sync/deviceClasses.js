@@ -1,0 +1,95 @@
+import { fetchSignInRoster } from '../api/classroomService';
+import { activateUser, getSession, useSessionStore } from '../stores/sessionStore';
+import { eraseDeviceData } from './accountLifecycle';
+import { getOutboxItems } from './outbox';
+import { refreshProfile } from './profileSync';
+import { createRecordStore } from './recordStore';
+
+/**
+ * The classes whose pupils have signed in here, each `{ userId, createdAt, roster, isStartScreen }`.
+ * `userId` is the teacher's.
+ */
+const deviceClasses = createRecordStore('class/', ({ roster }) => roster.id);
+
+/** What checks a pupil's password offline: `{ userId, createdAt, classId, passwordVersion, verifier, failures }`. */
+export const devicePupils = createRecordStore('pupil/', ({ userId }) => userId);
+
+const findDeviceClass = (code) =>
+  deviceClasses.getRecords().find(({ roster }) => roster.code === code);
+
+const listDevicePupils = (classId) =>
+  devicePupils.getRecords().filter((record) => record.classId === classId);
+
+/** The stored roster for `code`, unless the server has since refused that code. */
+export function findDeviceRoster(code) {
+  const roster = findDeviceClass(code)?.roster;
+  return roster?.pupils.length > 0 ? roster : undefined;
+}
+
+/** The code of the class that this device opens on while nobody is signed in, or undefined. */
+export function useStartClassCode() {
+  const latestClass = deviceClasses.useStore(({ records }) => records.at(-1));
+  return latestClass?.isStartScreen ? latestClass.roster.code : undefined;
+}
+
+export function saveStartClass(roster, teacherId) {
+  return deviceClasses.saveRecord({
+    userId: teacherId,
+    createdAt: Date.now(),
+    roster,
+    isStartScreen: true,
+  });
+}
+
+/** Returns to Welcome, or to the guest who had the device before the first pupil. */
+export async function leaveStartClass() {
+  await deviceClasses.saveRecord({ ...deviceClasses.getRecords().at(-1), isStartScreen: false });
+  const guestSession = Object.values(useSessionStore.getState().sessions).find(
+    ({ user }) => user.kind === 'guest' && !user.isSignedOut,
+  );
+  await activateUser(guestSession?.user.id ?? null);
+}
+
+/** Erases deleted pupils, and forgets passwords that the teacher has reset. */
+async function applyRoster(roster) {
+  const record = deviceClasses.getRecords().find((other) => other.roster.id === roster.id);
+  if (record) await deviceClasses.saveRecord({ ...record, roster });
+  for (const devicePupil of listDevicePupils(roster.id)) {
+    const pupil = roster.pupils.find(({ id }) => id === devicePupil.userId);
+    if (!pupil) await eraseDeviceData(devicePupil.userId);
+    else if (pupil.passwordVersion > devicePupil.passwordVersion)
+      await devicePupils.removeRecord(devicePupil);
+  }
+}
+
+/**
+ * A refused code may belong to a class that is closed, has a new code or was deleted. Only the
+ * pupils whose tokens are revoked, and who have no unsent work, are erased.
+ */
+async function applyRefusal(code) {
+  const record = findDeviceClass(code);
+  if (!record) return;
+  await deviceClasses.saveRecord({ ...record, roster: { ...record.roster, pupils: [] } });
+  const pupilIds = listDevicePupils(record.roster.id).map(({ userId }) => userId);
+  // A 401 removes the stored session.
+  await Promise.allSettled(pupilIds.map(refreshProfile));
+  for (const pupilId of pupilIds) {
+    if (!getSession(pupilId) && getOutboxItems(pupilId).length === 0)
+      await eraseDeviceData(pupilId);
+  }
+}
+
+/** Resolves to the roster for `code`: the server's, or this device's while the server is unreachable. */
+export async function loadSignInRoster(code) {
+  let roster;
+  try {
+    roster = await fetchSignInRoster(code);
+  } catch (error) {
+    if (error.isRefusal) await applyRefusal(code);
+    const deviceRoster = findDeviceRoster(code);
+    if (!deviceRoster) throw error;
+    return deviceRoster;
+  }
+  await applyRoster(roster);
+  return roster;
+}
