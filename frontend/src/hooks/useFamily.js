@@ -1,10 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchChildSummary } from '../api/familyService';
 import { useCurrentUser, useSessionStore } from '../stores/sessionStore';
 import { downloadChildLessons, refreshFamily } from '../sync/familySync';
-
-export const FAMILY_QUERY_KEY = ['family'];
 
 /** The id of the adult who heads the family of `user`. Guests and pupils have none. */
 function getFamilyAdultId(user) {
@@ -13,13 +12,18 @@ function getFamilyAdultId(user) {
 }
 
 /** A query of the active user's family: `{ hasPin, overviews }`, with one overview for each child. */
-export function useFamily(queryOptions) {
-  const adultId = getFamilyAdultId(useCurrentUser());
+export function useFamily() {
+  const user = useCurrentUser();
+  const adultId = getFamilyAdultId(user);
   return useQuery({
-    queryKey: FAMILY_QUERY_KEY,
+    queryKey: ['family'],
     queryFn: () => refreshFamily(adultId),
     enabled: adultId !== null,
-    ...queryOptions,
+    staleTime: 0,
+    // Unsubscribing while another screen is open makes the query refetch on return.
+    subscribed: useIsFocused(),
+    // A child's files must not hold their siblings' records.
+    ...(user?.kind === 'child' && { persister: undefined }),
   });
 }
 
@@ -53,5 +57,6 @@ export function useChildSummary(childId) {
     queryKey: ['child', childId],
     queryFn: () => fetchChildSummary(childId),
     staleTime: 0,
+    subscribed: useIsFocused(),
   });
 }

@@ -2,14 +2,16 @@ import { canOpenLesson } from '@sureline/core/access';
 import { listChildLessons } from '@sureline/core/family';
 import { fetchCourses } from '../api/courseService';
 import { createChildSession, fetchFamily } from '../api/familyService';
+import { deleteFile, listFileNames, readJsonFile } from '../platform/fileStore';
 import { addSession, getSession } from '../stores/sessionStore';
 import { eraseDeviceData } from './accountLifecycle';
+import { deleteArtworkFiles } from './artworkFiles';
 import { downloadLessons, getDownloads } from './downloads';
 import { getFamilyRecord, updateFamilyRecord } from './familyRecords';
 import { refreshProfile } from './profileSync';
-import { getQueryClient } from './queryCache';
+import { getQueryClient, isQueryFileName } from './queryCache';
 
-export function isSignedIn(userId) {
+function isSignedIn(userId) {
   const session = getSession(userId);
   return session !== null && !session.user.isSignedOut;
 }
@@ -35,6 +37,18 @@ export async function downloadChildLessons({ id, entitlement }) {
   await downloadLessons(id, missingIds);
 }
 
+/** Erases a deleted child from this device, with the pages and pictures of theirs that the adult cached. */
+export async function eraseChildData(adultId, childId) {
+  await eraseDeviceData(childId);
+  const queryFileNames = (await listFileNames(adultId)).filter(isQueryFileName);
+  for (const fileName of queryFileNames.filter((name) => name.includes(childId))) {
+    const galleryPages = (await readJsonFile(adultId, fileName))?.state.data.pages ?? [];
+    for (const { id } of galleryPages.flatMap((page) => page.artworks))
+      await deleteArtworkFiles(adultId, id);
+    await deleteFile(adultId, fileName);
+  }
+}
+
 async function prepareChildProfile(adultId, child) {
   if (isSignedIn(child.id)) {
     // A 401 removes the stored session, which the next call replaces.
@@ -53,7 +67,7 @@ export async function refreshFamily(adultId) {
   const { pinVerifier, overviews } = await fetchFamily(adultId);
   const childIds = overviews.map(({ child }) => child.id);
   for (const childId of getFamilyRecord(adultId).childIds) {
-    if (!childIds.includes(childId)) await eraseDeviceData(childId);
+    if (!childIds.includes(childId)) await eraseChildData(adultId, childId);
   }
   if (pinVerifier && isSignedIn(adultId))
     await updateFamilyRecord(adultId, { pinVerifier, childIds });

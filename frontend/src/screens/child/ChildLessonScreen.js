@@ -7,6 +7,7 @@ import { LessonLoader } from '../../components/lesson';
 import { Picture, Screen } from '../../components/ui';
 import { useLessonSaving } from '../../hooks/useLessonSaving';
 import { useLessonSession } from '../../hooks/useLessonSession';
+import { useLiveBoardReport } from '../../hooks/useLiveBoardReport';
 import { useProgress } from '../../hooks/useProgress';
 import { sizes } from '../../styles';
 import { UnavailableView } from './UnavailableView';
@@ -35,6 +36,7 @@ function ChildLessonPlayer({ loaded }) {
   const [isFirstFinish] = useState(useProgress()[lesson.id]?.status !== 'completed');
   const session = useLessonSession(lesson, { draft, toleranceScale: CHILD_TOLERANCE_SCALE });
   const { isFinishing, finishLesson } = useLessonSaving(session, loaded, setResult);
+  useLiveBoardReport(session, { isFinished: result !== null });
 
   if (result)
     return (

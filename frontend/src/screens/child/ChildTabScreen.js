@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { NextPupilButton } from '../../components/classroom';
 import { Avatar } from '../../components/family';
 import { IconButton, Screen } from '../../components/ui';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -21,7 +22,7 @@ export function ChildTabScreen(screenProps) {
   return (
     <Screen
       left={<Avatar avatarId={child.avatar} style={styles.avatar} />}
-      right={switchButton}
+      right={child.classId ? <NextPupilButton /> : switchButton}
       {...screenProps}
     />
   );

@@ -15,6 +15,8 @@ import {
 } from '../../components/child';
 import { SkillProfileGate } from '../../components/trainers';
 import { Picture, Screen } from '../../components/ui';
+import { useAssignments } from '../../hooks/useAssignments';
+import { useLatch } from '../../hooks/useLatch';
 import { useSkillProfile } from '../../hooks/useSkillProfile';
 import { useTrainerRound } from '../../hooks/useTrainerRound';
 import { useCurrentUser } from '../../stores/sessionStore';
@@ -120,10 +122,14 @@ export function GameScreen({ route }) {
   const { trainerId } = route.params;
   const { entitlement } = useCurrentUser();
   const [roundNumber, setRoundNumber] = useState(1);
-  const assignedTrainerIds = [];
+  const assignedTrainerIds = useAssignments()
+    .filter(({ kind }) => kind === 'trainer')
+    .map(({ targetId }) => targetId);
+  // A round that has started can be finished, even if its assignment or premium ends.
+  const canOpen = useLatch(canOpenTrainer({ trainerId, entitlement, assignedTrainerIds }));
   const title = (findGame(trainerId) ?? getTrainerInfo(trainerId))?.title;
 
-  if (!title || !canOpenTrainer({ trainerId, entitlement, assignedTrainerIds })) {
+  if (!title || !canOpen) {
     return (
       <Screen title="Games">
         <UnavailableView />

@@ -1,4 +1,5 @@
 import { buildChildHome } from '@sureline/core/family';
+import { useAssignments } from '../../hooks/useAssignments';
 import { useCourses } from '../../hooks/useCourses';
 import { useLessonAccess } from '../../hooks/useLessonAccess';
 import { useProgress } from '../../hooks/useProgress';
@@ -7,7 +8,7 @@ import { useProgress } from '../../hooks/useProgress';
 export function useChildHome() {
   return buildChildHome({
     courses: useCourses().data?.courses ?? [],
-    assignments: [],
+    assignments: useAssignments(),
     progressByLessonId: useProgress(),
     isLessonLocked: useLessonAccess().isLessonLocked,
   });

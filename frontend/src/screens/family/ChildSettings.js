@@ -19,7 +19,7 @@ import {
 } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { shareFile } from '../../platform/shareFile';
-import { eraseDeviceData } from '../../sync/accountLifecycle';
+import { eraseChildData } from '../../sync/familySync';
 
 function EditChildDialog({ child, onClose }) {
   const queryClient = useQueryClient();
@@ -71,7 +71,7 @@ function DeleteRow({ child }) {
         // A 404 also answers a repeated deletion whose first response was lost.
         if (error.code !== 'not_found') throw error;
       });
-      await eraseDeviceData(child.id);
+      await eraseChildData(child.ownerId, child.id);
     },
     onSuccess() {
       goBack();

@@ -109,7 +109,7 @@ function FamilyDashboard({ overviews }) {
 
 export function FamilyScreen({ navigation }) {
   const isGuest = useCurrentUser().kind === 'guest';
-  const familyQuery = useFamily({ staleTime: 0 });
+  const familyQuery = useFamily();
 
   function renderFamily({ overviews }) {
     if (overviews.length > 0) return <FamilyDashboard overviews={overviews} />;

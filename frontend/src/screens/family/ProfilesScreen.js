@@ -36,12 +36,13 @@ function ProfileTile({ profile, isActive, isLocked, onPress }) {
 /** "Who's drawing?". It lists the sessions stored on the device, so it works offline. */
 export function ProfilesScreen({ navigation }) {
   const user = useCurrentUser();
-  const profiles = useFamilyProfiles();
+  const familyProfiles = useFamilyProfiles();
+  const profiles = familyProfiles.length > 0 ? familyProfiles : [user];
   const goBack = useGoBack();
   const [pendingProfile, setPendingProfile] = useState(null);
   const isChild = user.kind === 'child';
   // Picks up a PIN or a child that changed on another device.
-  useFamily({ staleTime: 0 });
+  useFamily();
 
   function selectProfile(profile) {
     if (profile.id === user.id) return goBack();
