@@ -3,13 +3,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { fetchChildSummary } from '../api/familyService';
 import { useCurrentUser, useSessionStore } from '../stores/sessionStore';
-import { downloadChildLessons, refreshFamily } from '../sync/familySync';
-
-/** The id of the adult who heads the family of `user`. Guests and pupils have none. */
-function getFamilyAdultId(user) {
-  if (user?.kind === 'adult') return user.id;
-  return user?.kind === 'child' && !user.classId ? user.ownerId : null;
-}
+import { downloadChildLessons, getFamilyAdultId, refreshFamily } from '../sync/familySync';
 
 /** A query of the active user's family: `{ hasPin, overviews }`, with one overview for each child. */
 export function useFamily() {

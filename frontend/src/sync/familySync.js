@@ -11,9 +11,15 @@ import { getFamilyRecord, updateFamilyRecord } from './familyRecords';
 import { refreshProfile } from './profileSync';
 import { getQueryClient, isQueryFileName } from './queryCache';
 
-function isSignedIn(userId) {
+export function isSignedIn(userId) {
   const session = getSession(userId);
   return session !== null && !session.user.isSignedOut;
+}
+
+/** The id of the adult who heads the family of `user`. Guests and pupils have none. */
+export function getFamilyAdultId(user) {
+  if (user?.kind === 'adult') return user.id;
+  return user?.kind === 'child' && !user.classId ? user.ownerId : null;
 }
 
 /** Gives this device a session for `childId`, unless it has one. */
