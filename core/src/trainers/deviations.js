@@ -13,7 +13,7 @@ export function createDeviation(mistakeId, amount, tolerance, context) {
   return { mistakeId, severity: Math.abs(amount) / tolerance, ...context };
 }
 
-/** Groups `deviations` under one displayed score. `praise` is shown when that score is the best. */
+/** Groups `deviations` under one displayed score. `praise` is the headline when it goes well. */
 export function createMetric(label, praise, deviations) {
   return { label, praise, deviations };
 }

@@ -10,7 +10,7 @@ export const MAX_DIFFICULTY = MAX_LEVEL + 1;
 export const GOOD_SCORE = GREEN_SCORE;
 
 const EXCELLENT_SCORE = 95;
-const MAX_EXTRA_TOLERANCE = 0.35;
+const MAX_EXTRA_TOLERANCE = 0.2;
 const STEP_UP = 0.06;
 /** A weighted staircase settles where its steps cancel: four good attempts to each other one. */
 const STEP_DOWN = 4 * STEP_UP;

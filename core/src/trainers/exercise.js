@@ -63,7 +63,16 @@ function getStrokeConfidence(trainer, points) {
   return measureConfidence(points, { guidePolylines }).confidence;
 }
 
-function createFeedback(trainer, exercise, metrics, confidence) {
+/** Returns the message for an attempt without a named mistake. */
+function getEncouragement({ confidence, isReversed }) {
+  if (isReversed) return 'Next time follow the arrow, so that every direction gets its turn.';
+  if (confidence < GOOD_SCORE) return 'Now try it at one steady speed, without pausing.';
+  return 'Keep that same easy movement for the next one.';
+}
+
+const getChordHeading = (points) => getHeading(points[0], getLastItem(points));
+
+function createFeedback(trainer, exercise, metrics, motion) {
   const bestMetric = findMaxBy(metrics, ({ score }) => score);
   if (bestMetric.score < UNRELATED_SCORE) {
     return {
@@ -76,16 +85,12 @@ function createFeedback(trainer, exercise, metrics, confidence) {
     metrics.flatMap(({ deviations }) => deviations),
     ({ severity }) => severity,
   );
-  const headline = bestMetric.score >= GOOD_SCORE ? bestMetric.praise : 'Getting there.';
   if (worst.severity / exercise.toleranceScale >= MIN_MISTAKE_SEVERITY) {
+    const headline = bestMetric.score >= GOOD_SCORE ? bestMetric.praise : 'Getting there.';
     const message = [worst.detail, trainer.advice[worst.mistakeId]].filter(Boolean).join(' ');
     return { headline, message, mistakeId: worst.mistakeId, spot: worst.spot };
   }
-  const message =
-    confidence < GOOD_SCORE
-      ? 'Now try it at one steady speed, without pausing.'
-      : 'Keep that same easy movement for the next one.';
-  return { headline, message };
+  return { headline: metrics[0].praise, message: getEncouragement(motion) };
 }
 
 /**
@@ -117,8 +122,13 @@ export function judgeAttempt(exercise, strokes, recentAttempts = []) {
   }));
   const confidence = getMean(polylines.map((points) => getStrokeConfidence(trainer, points)));
   const metricScores = metrics.map(({ score }) => score);
-  const { spot, ...feedback } = createFeedback(trainer, exercise, metrics, confidence);
-  const heading = getHeading(polylines[0][0], getLastItem(polylines[0]));
+  const heading = getChordHeading(polylines[0]);
+  const isReversed =
+    trainer.isDirectional && Math.cos(heading - getChordHeading(exercise.idealStrokes[0])) < 0;
+  const { spot, ...feedback } = createFeedback(trainer, exercise, metrics, {
+    confidence,
+    isReversed,
+  });
   return {
     ...feedback,
     score: Math.round(combineScores(metricScores, confidence)),

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { HANDS } from '../../../test/support/simulatedFaults.js';
 import { drawDabs, drawIdealAttempt } from '../../../test/support/trainers/attempts.js';
-import { createExercise, DIRECTION_NAMES, judgeAttempt, TRAINERS } from './index.js';
+import { createExercise, DIRECTION_NAMES, GOOD_SCORE, judgeAttempt, TRAINERS } from './index.js';
 
 const OPTIONS = { seed: 7, level: 3 };
 
@@ -57,6 +58,24 @@ describe('judgeAttempt', () => {
     const judgement = judgeAttempt(exercise, drawIdealAttempt(exercise, { reverse: true }));
     assert.equal(DIRECTION_NAMES[judgement.direction], 'down');
   });
+
+  it('points to the arrow after a line drawn backwards', () => {
+    const exercise = createExercise('dotToDot', OPTIONS);
+    const { message } = judgeAttempt(exercise, drawIdealAttempt(exercise, { reverse: true }));
+    assert.match(message, /follow the arrow/);
+  });
+
+  for (const [deviceName, hand] of Object.entries(HANDS)) {
+    it(`counts a careful attempt as good at level 1 with the device ${deviceName}`, () => {
+      for (const { id } of TRAINERS) {
+        for (let seed = 0; seed < 10; seed++) {
+          const exercise = createExercise(id, { seed, level: 1 });
+          const { score } = judgeAttempt(exercise, drawIdealAttempt(exercise, { ...hand, seed }));
+          assert.ok(score >= GOOD_SCORE, `${id}, seed ${seed} scored ${score}`);
+        }
+      }
+    });
+  }
 
   it('scores a hesitant line below a steady one', () => {
     const exercise = createExercise('dotToDot', OPTIONS);

@@ -29,7 +29,10 @@ function judgeStrokes(state, strokes, time) {
     round,
     phase: 'judged',
     lastAdvice: round.judgement.mistakeId ? round.judgement.message : null,
-    drawnAttempts: [...state.drawnAttempts, { strokes, score: round.judgement.score }],
+    drawnAttempts: [
+      ...state.drawnAttempts,
+      { strokes, marks: round.exercise.marks, score: round.judgement.score },
+    ],
     result: createRoundResult(round, {
       id: state.resultId,
       finishedAt: new Date(time).toISOString(),

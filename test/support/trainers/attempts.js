@@ -9,10 +9,16 @@ import { tracePolyline } from '../simulatedHand.js';
 
 const STEADY_HAND = { speed: 1000, sampleRate: 60, noise: 1.5, jitter: 0.4 };
 
+/** Returns the arc length at each of `points` as a fraction of the whole. */
+export function getLengthFractions(points) {
+  const lengths = getCumulativeLengths(points);
+  return lengths.map((length) => length / lengths.at(-1));
+}
+
 /** Copies the pressure profile of `ideal`, if it has one, onto `points` by arc length. */
 function copyPressure(points, ideal) {
   if (ideal[0].p === undefined) return points;
-  const samples = samplePolyline(ideal, getCumulativeLengths(ideal), getCumulativeLengths(points));
+  const samples = samplePolyline(ideal, getLengthFractions(ideal), getLengthFractions(points));
   return points.map((point, index) => ({ ...point, p: samples[index].p }));
 }
 

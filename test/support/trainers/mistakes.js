@@ -1,7 +1,6 @@
 import {
   clamp,
   getBounds,
-  getCumulativeLengths,
   getDistance,
   interpolate,
   interpolatePoint,
@@ -13,15 +12,16 @@ import {
   toRadians,
   wrapAngle,
 } from '../../../core/src/trainers/analysis/frames.js';
+import { getLengthFractions } from './attempts.js';
 
 // A mistake is a function `({exercise, points, index, side}) => points` that distorts stroke `index`
 // of a good attempt. `side` is 1 or -1 and selects the way of a mistake that can go either way.
 
 /** Maps each point through `transform(localPoint, lengthFraction)` in `frame`, keeping t and p. */
 function warpPoints(points, frame, transform) {
-  const lengths = getCumulativeLengths(points);
+  const fractions = getLengthFractions(points);
   const localPoints = toLocalPoints(points, frame).map((point, index) => {
-    const { x = point.x, y = point.y } = transform(point, lengths[index] / lengths.at(-1));
+    const { x = point.x, y = point.y } = transform(point, fractions[index]);
     return { x, y };
   });
   return toCanvasPoints(localPoints, frame).map(({ x, y }, index) => {
@@ -130,8 +130,8 @@ export const MISTAKES = {
         x: Math.min(x, 0.7 * target.radius),
       })),
     gap: ({ points }) => {
-      const lengths = getCumulativeLengths(points);
-      return points.filter((_point, index) => lengths[index] < 0.9 * lengths.at(-1));
+      const fractions = getLengthFractions(points);
+      return points.filter((_point, index) => fractions[index] < 0.9);
     },
     tooSmall: ({ exercise, points }) => stretchPoints(points, exercise.target.center, 0.8, 0.8),
   },

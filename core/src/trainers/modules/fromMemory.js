@@ -80,7 +80,7 @@ export const fromMemory = {
   generate,
   measure,
   advice: {
-    stretched: 'Compare its width with its height while you look.',
+    stretched: 'Compare width with height as you look.',
     tilted: 'Check one edge against the side of the paper.',
     offShape: 'Some of the outline changed. Count the corners while you look.',
     open: 'The outline is still open. Finish where you began.',

@@ -1,5 +1,12 @@
 import { findMaxBy, getBounds, interpolatePoint } from '../../geometry/index.js';
-import { movePoint, toDegrees, toLocalPoints, toRadians, wrapAngle } from '../analysis/frames.js';
+import {
+  getHeading,
+  movePoint,
+  toDegrees,
+  toLocalPoints,
+  toRadians,
+  wrapAngle,
+} from '../analysis/frames.js';
 import { fitLine } from '../analysis/lineFit.js';
 import { getRootMeanSquare } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
@@ -139,7 +146,14 @@ function isHabit(bias, recentAttempts) {
   return repeatCount >= 2 && !biases.includes(HABITS[bias].oppositeBias);
 }
 
-function measure({ target }, [points], recentAttempts) {
+/** A copied length lies on top of its ideal, so a tick shows where the ideal ends. */
+function createOverlay(task, [start, end]) {
+  const endTicks =
+    task === 'length' ? [createTick(end, getHeading(start, end), TICK_HALF_LENGTH)] : [];
+  return [[start, end], ...endTicks].map((points) => createPathMark('ideal', points));
+}
+
+function measure({ target, idealStrokes: [ideal] }, [points], recentAttempts) {
   const line = fitLine(points);
   const [estimate, ...placement] = MEASURE_BY_TASK[target.task](line, target);
   const bias = estimate.severity >= MIN_BIAS_SEVERITY ? estimate.mistakeId : undefined;
@@ -154,6 +168,7 @@ function measure({ target }, [points], recentAttempts) {
         createDeviation('tiny', Math.max(0, MIN_MARK_LENGTH - line.length), 8),
       ]),
     ],
+    marks: createOverlay(target.task, ideal),
     bias,
   };
 }

@@ -52,9 +52,10 @@ const LEVELS = [
 function createProjection(random, isHorizonVisible) {
   const shift = random.nextFloat(-70, 70);
   const [spread, y, depths] = isHorizonVisible
-    ? [430, -random.nextFloat(300, 360), [0.7, 1]]
+    ? [440, -random.nextFloat(190, 240), [0.8, 1.1]]
     : [950, -random.nextFloat(480, 600), [0.38, 0.5]];
-  const [downY, downDepth] = isHorizonVisible ? [40000, 0.009] : [1500, 0.36];
+  // A very distant third vanishing point keeps the verticals parallel: two-point perspective.
+  const [downY, downDepth] = isHorizonVisible ? [40000, 0.0072] : [1500, 0.36];
   return [
     { x: shift - spread, y, depth: random.nextFloat(...depths) },
     { x: shift + spread, y, depth: random.nextFloat(...depths) },
@@ -179,9 +180,9 @@ export const perspectiveBoxes = {
   generate,
   measure,
   advice: {
-    diverging: 'It spreads away from its partners. They should close in as they go back.',
-    tooParallel: 'It runs too parallel to its partners. Tip it towards them.',
-    overConverging: 'It closes in too soon. Aim further into the distance.',
+    diverging: 'Matching edges spread apart. They should close in.',
+    tooParallel: 'Matching edges run too parallel. Tip them together.',
+    overConverging: 'Matching edges close in too soon. Aim further away.',
     missedCorner: 'Some edges miss their corners. Spot the far corner before you draw.',
     crooked: 'Some edges bend. Draw each in one quick, straight stroke.',
   },

@@ -1,3 +1,4 @@
+import { getPointWidth } from '../../drawing/index.js';
 import {
   clamp,
   findMaxBy,
@@ -43,10 +44,11 @@ const INTERVAL_COUNT = 40;
 const END_SAMPLE_COUNT = 3;
 /** Number of samples over which a change of pressure is measured. */
 const CHANGE_SPAN = 3;
-const PRESSURE_RANGE = [0.15, 0.85];
-const RIBBON_HALF_WIDTH = 48;
+const PRESSURE_RANGE = [0.1, 0.9];
+/** The ribbon is exactly the ink of an ideal stroke with this brush. */
+const BRUSH = { width: 110, hasPressure: true };
 /** Pens differ in sensitivity, so the drawn range may be scaled by a gain within these bounds. */
-const GAIN_RANGE = [0.75, 1.5];
+const GAIN_RANGE = [0.8, 1.7];
 
 function generate({ random, level, heading }) {
   const profile = PROFILES[random.pickItem(PROFILE_IDS_BY_LEVEL[level - 1])];
@@ -60,7 +62,7 @@ function generate({ random, level, heading }) {
     INTERVAL_COUNT,
   );
   const createEdge = (side) =>
-    localLine.map(({ x, p }) => ({ x, y: side * p * RIBBON_HALF_WIDTH }));
+    localLine.map((point) => ({ x: point.x, y: (side * getPointWidth(BRUSH, point)) / 2 }));
   const localRibbon = [...createEdge(-1), ...createEdge(1).reverse()];
   const frame = placeFrame(random, localRibbon, heading);
   const ribbon = toCanvasPoints(localRibbon, frame);
@@ -70,10 +72,10 @@ function generate({ random, level, heading }) {
   }));
   return {
     title: profile.title,
-    instruction: 'Draw along the ribbon. Press harder where it is wider.',
+    instruction: 'Fill the ribbon in one stroke. Press harder where it is wider.',
     marks: [createPolygonMark('area', ribbon), createPathMark('hint', line), createArrowMark(line)],
     idealStrokes: [line],
-    brushWidth: 40,
+    brushWidth: BRUSH.width,
     target: { ribbon },
   };
 }
@@ -109,10 +111,10 @@ function measure({ idealStrokes: [line], target: { ribbon } }, [points]) {
   return {
     metrics: [
       createMetric('Weight', 'Heavy and light in the right places.', [
-        createDeviation(contrast < 0.5 ? 'flat' : 'mistimed', mismatch, 0.4),
+        createDeviation(contrast < 0.5 ? 'flat' : 'mistimed', mismatch, 0.35),
       ]),
-      createMetric('Taper', 'A gentle touch.', [
-        createDeviation('abruptTaper', excessChange, 0.16, {
+      createMetric('Taper', 'No sudden jumps.', [
+        createDeviation('abruptTaper', excessChange, 0.14, {
           spot: trimEnds(samples)[steepest.index],
         }),
       ]),

@@ -1,10 +1,10 @@
 import { DIRECTION_NAMES } from '@sureline/core/trainers';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../styles';
+import { colors, spacing } from '../../styles';
 import { CompassChart } from '../charts';
 import { AppText, Icon, Surface } from '../ui';
 
-export function describeCompass({ strongest, weakest }) {
+function describeCompass({ strongest, weakest }) {
   if (strongest === null) return 'A round of Dot to dot shows which directions come easily.';
   const strength = `Strongest going ${DIRECTION_NAMES[strongest]}.`;
   if (weakest === null) return `${strength} No direction lags behind.`;
@@ -24,7 +24,7 @@ export function CompassCard({ compass, title = 'Stroke compass', size = 'small',
     >
       <CompassChart
         compass={compass}
-        size={isLarge ? 240 : 100}
+        size={isLarge ? 240 : 92}
         variant={isLarge ? 'labelled' : 'plain'}
       />
       <View style={!isLarge && styles.rowText}>
@@ -40,4 +40,7 @@ export function CompassCard({ compass, title = 'Stroke compass', size = 'small',
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center' }, rowText: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingHorizontal: spacing.md },
+  rowText: { flex: 1 },
+});

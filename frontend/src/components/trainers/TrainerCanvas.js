@@ -1,10 +1,22 @@
 import { getHalo } from '@sureline/core';
 import { formatPolylinePath } from '@sureline/core/geometry';
 import { useMemo } from 'react';
+import { tones } from '../../styles';
 import { createScoreMark, DEFAULT_TOOL, DrawingCanvas } from '../canvas';
 import { getSessionMarks, toCanvasMarks } from './trainerMarks';
 
 const SCORE_POSITION = { x: 915, y: 60 };
+const COMBO_LABEL = {
+  x: 150,
+  y: 60,
+  fill: tones.orange.background,
+  color: tones.orange.foreground,
+};
+
+function createResultLabels({ judgement: { score }, combo }) {
+  const scoreLabel = createScoreMark(SCORE_POSITION, score, getHalo(score));
+  return combo > 1 ? [scoreLabel, { ...COMBO_LABEL, text: `${combo} in a row` }] : [scoreLabel];
+}
 
 function buildExampleProps(example) {
   const answerMarks = example.idealStrokes.map((points) => ({
@@ -25,9 +37,7 @@ export function TrainerCanvas({ ref, session, example }) {
   const { phase, round, strokes, addStroke } = session;
   const marks = useMemo(() => {
     const canvasMarks = toCanvasMarks(getSessionMarks({ phase, round }), round.helpStrength);
-    if (phase !== 'judged') return canvasMarks;
-    const { score } = round.judgement;
-    return [...canvasMarks, createScoreMark(SCORE_POSITION, score, getHalo(score))];
+    return phase === 'judged' ? [...canvasMarks, ...createResultLabels(round)] : canvasMarks;
   }, [phase, round]);
   const exampleProps = useMemo(() => example && buildExampleProps(example), [example]);
 

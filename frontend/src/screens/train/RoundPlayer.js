@@ -93,7 +93,7 @@ export function RoundPlayer({ trainerId, introduction, progress, ...buttonProps 
             {isLandscape && button}
           </>
         }
-        footerHeight={isCompact ? 156 : 190}
+        footerHeight={isCompact ? 176 : 210}
       >
         <TrainerCanvas ref={canvasRef} session={session} example={example} />
       </CanvasLayout>

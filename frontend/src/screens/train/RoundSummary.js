@@ -6,12 +6,19 @@ import {
 } from '@sureline/core/trainers';
 import { AppButton, TipCard } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
 import { AttemptGrid } from './AttemptGrid';
 import { ResultFigures } from './FigureRow';
 import { SkillChangeList } from './SkillChangeList';
 import { SummaryScreen } from './SummaryScreen';
 
 const MAX_COLUMN_COUNT = 5;
+
+/** Gives a square block beside the figures on a landscape tablet, and otherwise even rows. */
+function getColumnCount(attemptCount, { isTablet, isLandscape }) {
+  if (isTablet && isLandscape) return Math.ceil(Math.sqrt(attemptCount));
+  return Math.ceil(attemptCount / Math.ceil(attemptCount / MAX_COLUMN_COUNT));
+}
 
 function getBanner({ isPersonalBest, isLevelUp, level }) {
   if (isLevelUp) return { icon: 'trending-up', headline: `On to level ${level}!` };
@@ -31,7 +38,7 @@ export function RoundSummary({ result, drawnAttempts, earlierHistory, onRestart 
   const { trainerId, attempts } = result;
   const summary = summarizeResults(earlierHistory, [result]);
   const advice = getRepeatedMistakeAdvice(trainerId, attempts);
-  const rowCount = Math.ceil(attempts.length / MAX_COLUMN_COUNT);
+  const columnCount = getColumnCount(attempts.length, useLayout());
   return (
     <SummaryScreen
       title={getTrainerInfo(trainerId).title}
@@ -51,10 +58,7 @@ export function RoundSummary({ result, drawnAttempts, earlierHistory, onRestart 
         </>
       }
     >
-      <AttemptGrid
-        drawnAttempts={drawnAttempts}
-        columnCount={Math.ceil(attempts.length / rowCount)}
-      />
+      <AttemptGrid drawnAttempts={drawnAttempts} columnCount={columnCount} />
     </SummaryScreen>
   );
 }

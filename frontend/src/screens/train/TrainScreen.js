@@ -32,7 +32,7 @@ export function TrainScreen({ navigation }) {
         </View>
       </View>
       <Section title="Trainers">
-        <Grid columnCount={getColumnCount(isTablet ? 160 : 135)}>
+        <Grid columnCount={getColumnCount(isTablet ? 230 : 135)}>
           {TRAINERS.map((trainer) => (
             <TrainerCard
               key={trainer.id}

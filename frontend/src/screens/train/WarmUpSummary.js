@@ -2,6 +2,7 @@ import { summarizeResults } from '@sureline/core/trainers';
 import { CompassCard } from '../../components/trainers';
 import { AppButton, Section } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLayout } from '../../hooks/useLayout';
 import { ResultFigures } from './FigureRow';
 import { SkillChangeList } from './SkillChangeList';
 import { SummaryScreen } from './SummaryScreen';
@@ -9,6 +10,7 @@ import { SummaryScreen } from './SummaryScreen';
 /** `earlierHistory` is the trainer history from before the warm-up. */
 export function WarmUpSummary({ results, earlierHistory }) {
   const goBack = useGoBack();
+  const { isTablet } = useLayout();
   const summary = summarizeResults(earlierHistory, results);
   return (
     <SummaryScreen
@@ -19,7 +21,11 @@ export function WarmUpSummary({ results, earlierHistory }) {
       overview={
         <>
           <ResultFigures {...summary} />
-          <CompassCard compass={summary.compass} title="Your stroke compass" />
+          <CompassCard
+            compass={summary.compass}
+            title="Your stroke compass"
+            size={isTablet ? 'large' : 'small'}
+          />
         </>
       }
       actions={<AppButton title="Done" onPress={goBack} />}
