@@ -1,11 +1,7 @@
 import { isLessonFree } from '@sureline/core/access';
 import { CHILD_TOLERANCE_SCALE } from '@sureline/core/family';
-import {
-  buildRaceLesson,
-  getRaceSteps,
-  isOfferedForRace,
-  scaleTolerance,
-} from '@sureline/core/rooms';
+import { scaleTolerance } from '@sureline/core/lessons';
+import { buildRaceLesson, getRaceSteps, isOfferedForRace } from '@sureline/core/rooms';
 import { findUser } from '../accounts/users.js';
 import { assertCanOpenLesson } from '../courses/access.js';
 import { getCatalogue } from '../courses/catalogue.js';

@@ -6,4 +6,3 @@ export * from './roomClient.js';
 export * from './schemas.js';
 export * from './sendEvent.js';
 export * from './strokeLog.js';
-export * from './tolerance.js';

@@ -1,5 +1,6 @@
 import { scoreStep } from '@sureline/core';
 import { sortLayers } from '@sureline/core/drawing';
+import { scaleTolerance } from '@sureline/core/lessons';
 import { useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { createLessonStore } from '../stores/lessonStore';
@@ -9,11 +10,6 @@ import { getStepIndex, getStepStrokes } from '../stores/lessonWork';
 const DRAWN_COVERAGE = 80;
 
 export const MAX_GHOST_PATHS = 4;
-
-function scaleTolerance(lesson, scale) {
-  const steps = lesson.steps.map((step) => ({ ...step, tolerancePx: step.tolerancePx * scale }));
-  return { ...lesson, steps };
-}
 
 function evaluateStep(drawing, step, feedbackByStrokeId) {
   const stepStrokes = getStepStrokes(drawing, step);
