@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { scoreLesson, scoreStep } from '@sureline/core';
+import { CATEGORY_IDS } from '@sureline/core/lessons';
 import { traceStep } from '../../../test/support/simulatedHand.js';
 import { CONTENT_DIRECTORY } from './index.js';
 import { checkLibrary } from './tools/checkLibrary.js';
@@ -21,6 +22,39 @@ function traceLesson(lesson, toleranceCount) {
 
 test('the content check finds no problem', () => {
   assert.deepEqual(problems, []);
+});
+
+describe('the whole library', { skip: Boolean(courseIds) }, () => {
+  const calmLessons = courses.flatMap((course) =>
+    course.lessons.filter((lesson) => course.isCalm || lesson.isCalm),
+  );
+
+  for (const category of CATEGORY_IDS) {
+    test(`${category} has a course of five or more lessons at each level`, () => {
+      const levels = courses
+        .filter((course) => course.category === category && course.audience === 'general')
+        .filter((course) => course.lessons.length >= 5)
+        .map((course) => course.level);
+      assert.deepEqual(new Set(levels), new Set([1, 2, 3, 4, 5]));
+    });
+  }
+
+  test('at least 15 lessons are calm', () => {
+    assert.ok(calmLessons.length >= 15);
+  });
+
+  test('three calm lessons are free', () => {
+    assert.equal(calmLessons.filter((lesson) => lesson.isFree).length, 3);
+  });
+
+  test('each skill level has one starting course', () => {
+    const skillLevels = courses.flatMap((course) => course.startFor ?? []);
+    assert.deepEqual(skillLevels.sort(), ['experienced', 'new', 'some']);
+  });
+
+  test("one children's course is free", () => {
+    assert.equal(courses.filter(({ audience, isFree }) => audience === 'kids' && isFree).length, 1);
+  });
 });
 
 for (const lesson of courses.flatMap((course) => course.lessons)) {
