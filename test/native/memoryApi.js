@@ -38,10 +38,15 @@ export function createErrorHandler(status, code, message = code) {
 export function startMemoryApi({ user = createUser(), courses = [], dailyLessonId, vendors } = {}) {
   const session = { token: 'memory-token', user };
   const progressByLessonId = {};
+  const profileChanges = {};
   const requests = [];
   const routes = {
     'POST /auth/signin': () => session,
-    'GET /me': () => user,
+    'POST /auth/signout': () => undefined,
+    'GET /auth/options': () => ({ mailEnabled: true }),
+    'GET /me': () => ({ ...user, ...profileChanges }),
+    'PATCH /me': ({ body }) => ({ ...user, ...Object.assign(profileChanges, body) }),
+    'DELETE /me': () => undefined,
     'GET /courses': () => courses,
     'GET /daily': ({ config }) => ({
       date: config.params.date,
@@ -53,6 +58,7 @@ export function startMemoryApi({ user = createUser(), courses = [], dailyLessonI
       progressByLessonId[body.lessonId] = mergeProgress(progressByLessonId[body.lessonId], body);
       return progressByLessonId[body.lessonId];
     },
+    'GET /artworks': () => ({ artworks: [], nextCursor: null, totalCount: 0 }),
     'POST /artworks': ({ body }) => ({ ...JSON.parse(body.get('metadata')), userId: user.id }),
   };
   for (const lesson of courses.flatMap((course) => course.lessons)) {
@@ -64,7 +70,7 @@ export function startMemoryApi({ user = createUser(), courses = [], dailyLessonI
   apiClient.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    requests.push({ route, body });
+    requests.push({ route, body, authorization: config.headers.Authorization });
     const handleRequest = routes[route] ?? createErrorHandler(404, 'not_found');
     return { status: 200, headers: {}, config, data: await handleRequest({ config, body }) };
   };

@@ -48,7 +48,7 @@ export function DrawingCanvas({
             ghostPaths={ghostPaths}
             tool={{ ...DEFAULT_TOOL, ...tool }}
             authorId={user?.id}
-            pressureEnabled={pressureEnabled ?? user?.pressureEnabled}
+            pressureEnabled={pressureEnabled ?? user?.pressureEnabled ?? true}
             disabled={disabled}
             {...canvasProps}
           />

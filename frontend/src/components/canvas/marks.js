@@ -1,9 +1,16 @@
 import { buildInkShape } from '@sureline/core/drawing';
 import { flattenPath, getPointAtLength, getPolylineLength } from '@sureline/core/geometry';
+import { colord, extend } from 'colord';
+import mixPlugin from 'colord/plugins/mix';
 import { colors, tones } from '../../styles';
 import { canvasColors } from '../../styles/canvasColors';
 
+extend([mixPlugin]);
+
 const HALO_MARGIN = 44;
+const SOLID_HALO_OPACITY = 0.88;
+const LIGHT_INK_BRIGHTNESS = 0.75;
+const CASING_WIDTH = 7;
 const ARROW_DISTANCE = 70;
 const ARROW_ARM_LENGTH = 22;
 const ARROW_ARM_RADIANS = 0.65;
@@ -25,6 +32,23 @@ export function createHaloMark(stroke, halo) {
   const width = stroke.kind === 'fill' ? HALO_MARGIN / 2 : stroke.width + HALO_MARGIN;
   const centerline = { points: stroke.points, color: glow, width, hasPressure: false };
   return { ...buildInkShape(centerline, 0, stroke.points.length), opacity };
+}
+
+/** Returns a near-opaque halo, for ink on fills whose colour would change a translucent one. */
+export function createSolidHaloMark(stroke, halo) {
+  const { glow, opacity } = HALO_STYLES[halo];
+  const isLightInk = colord(stroke.color).brightness() > LIGHT_INK_BRIGHTNESS;
+  const color = isLightInk
+    ? glow
+    : colord(colors.paper)
+        .mix(glow, opacity / SOLID_HALO_OPACITY)
+        .toHex();
+  return { ...createHaloMark(stroke, halo), stroke: color, opacity: SOLID_HALO_OPACITY };
+}
+
+/** Returns `mark` on a paper-coloured border, which keeps it visible on any fill. */
+export function addCasing(mark) {
+  return [{ ...mark, stroke: colors.paper, width: (mark.width ?? 0) + CASING_WIDTH }, mark];
 }
 
 /** Returns a pill in the colour of `halo` that shows `score`, centred on `position`. */
@@ -60,7 +84,12 @@ export function createStartMarks(path) {
   );
   return [
     dot,
-    { path: `M${left}L${tip.x} ${tip.y}L${right}`, stroke: colors.blue, width: 7, isOverInk: true },
+    ...addCasing({
+      path: `M${left}L${tip.x} ${tip.y}L${right}`,
+      stroke: colors.blue,
+      width: 7,
+      isOverInk: true,
+    }),
   ];
 }
 

@@ -14,7 +14,11 @@ export function LessonCanvas({ session, showsScore = !session.lesson.isCalm, dis
   const marks = useMemo(() => {
     if (!step.scored) return undefined;
     return [
-      ...createFeedbackMarks(attempts, { strokes: drawing.strokes, showsScore }),
+      ...createFeedbackMarks(attempts, {
+        strokes: drawing.strokes,
+        nextGuidePath: step.guidePaths[remainingGuideIndexes[0]],
+        showsScore,
+      }),
       ...createStepMarks(step, remainingGuideIndexes),
     ];
   }, [attempts, drawing.strokes, remainingGuideIndexes, showsScore, step]);

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, pressedStyle, radii, sizes, spacing } from '../../styles';
 import { AppButton, AppText, Dialog, Picture, Surface, confirmAction } from '../ui';
+
+const MIN_CARD_WIDTH = 150;
+const MAX_CARD_WIDTH = 300;
+/** Height of the app bar, step header and coach card that share the screen with ReferenceCard. */
+const OTHER_CONTENT_HEIGHT = 500;
 
 const RESTART_CONFIRMATION = {
   title: 'Start again?',
@@ -44,8 +50,10 @@ export function ReferenceButton({ lesson, onRestart }) {
 
 /** The finished picture at a size to draw from, for the `aside` of CanvasLayout. */
 export function ReferenceCard({ lesson }) {
+  const maxWidth = Math.min(MAX_CARD_WIDTH, useLayout().height - OTHER_CONTENT_HEIGHT);
+  if (maxWidth < MIN_CARD_WIDTH) return null;
   return (
-    <Surface style={styles.card}>
+    <Surface style={[styles.card, { maxWidth }]}>
       <Picture
         shapes={lesson.picture}
         label={`The finished picture: ${lesson.title}`}
@@ -62,5 +70,5 @@ const styles = StyleSheet.create({
   button: { width: sizes.childTarget, padding: spacing.xs },
   thumbnail: { borderRadius: radii.control, overflow: 'hidden' },
   picture: { borderRadius: radii.control, overflow: 'hidden', backgroundColor: colors.paper },
-  card: { width: '100%', maxWidth: 300, alignSelf: 'center', padding: spacing.sm },
+  card: { width: '100%', alignSelf: 'center', padding: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import { countPoints } from '@sureline/core/drawing';
 import {
   CANVAS_SIZE,
   clamp,
@@ -10,9 +9,11 @@ import {
 } from '@sureline/core/geometry';
 import { canvasColors } from '../../styles/canvasColors';
 import {
+  addCasing,
   createGuideMark,
   createHaloMark,
   createScoreMark,
+  createSolidHaloMark,
   createSpotMark,
   createStartMarks,
 } from '../canvas';
@@ -24,7 +25,9 @@ const WAYPOINT_SPACING = 130;
 const SCORE_DISTANCE = 105;
 const SCORE_EDGE_MARGIN = 65;
 const SCORE_ANGLES = [-1, 0, -2, -3, 4, 1, 3, 2].map((eighth) => (eighth * Math.PI) / 4);
-const MAX_OBSTACLE_POINTS = 300;
+const MAX_OBSTACLE_POINTS = 100;
+const MAX_OBSTACLE_STROKES = 30;
+const OBSTACLE_SPACING = 10;
 
 function createWaypointMarks(path, opacity) {
   return flattenPath(path)
@@ -37,9 +40,11 @@ function createLineMarks(step, remainingIndexes) {
     const opacity =
       GUIDE_OPACITIES[step.guideStyle] *
       (remainingIndexes.includes(index) ? 1 : DRAWN_GUIDE_OPACITY);
-    return step.guideStyle === 'dots'
-      ? createWaypointMarks(path, opacity)
-      : createGuideMark(path, opacity);
+    const marks =
+      step.guideStyle === 'dots'
+        ? createWaypointMarks(path, opacity)
+        : [createGuideMark(path, opacity)];
+    return marks.flatMap(addCasing);
   });
 }
 
@@ -47,13 +52,13 @@ function createLineMarks(step, remainingIndexes) {
 function createRegionMarks(step, remainingIndexes) {
   return remainingIndexes.flatMap((index) => {
     const path = step.guidePaths[index];
+    const outline = createGuideMark(path);
     const isNext = index === remainingIndexes[0];
     return [
       { path, fill: step.guideColors[index], opacity: REGION_TINT_OPACITY },
-      {
-        ...createGuideMark(path),
-        ...(isNext && { stroke: canvasColors.nextRegion, isOverInk: true }),
-      },
+      ...(isNext
+        ? [{ ...outline, stroke: canvasColors.nextRegion, isOverInk: true }]
+        : addCasing(outline)),
     ];
   });
 }
@@ -67,15 +72,13 @@ export function createStepMarks(step, remainingIndexes) {
   return [...createGuideMarks(step, remainingIndexes), ...startMarks];
 }
 
-/** Returns the position near the point `end` that is farthest from the ink of `strokes`. */
-function findScorePosition(strokes, end) {
-  const stride = Math.ceil(countPoints(strokes) / MAX_OBSTACLE_POINTS);
-  const obstacles = [];
-  for (const { points } of strokes) {
-    for (let index = 0; index < points.length; index += stride) {
-      if (getDistance(points[index], end) < 2 * SCORE_DISTANCE) obstacles.push(points[index]);
-    }
-  }
+/** Returns the position near the point `end` that is farthest from `polylines`. */
+function findScorePosition(polylines, end) {
+  const nearbyPoints = polylines
+    .flat()
+    .filter((point) => getDistance(point, end) < 2 * SCORE_DISTANCE);
+  const stride = Math.ceil(nearbyPoints.length / MAX_OBSTACLE_POINTS);
+  const obstacles = nearbyPoints.filter((_point, index) => index % stride === 0);
   const keepInside = (value) => clamp(value, SCORE_EDGE_MARGIN, CANVAS_SIZE - SCORE_EDGE_MARGIN);
   const candidates = SCORE_ANGLES.map((angle) => ({
     x: keepInside(end.x + Math.cos(angle) * SCORE_DISTANCE),
@@ -87,17 +90,26 @@ function findScorePosition(strokes, end) {
 }
 
 /** Returns the halos of `attempts`, and the spot and score of the last one. */
-export function createFeedbackMarks(attempts, { strokes, showsScore }) {
+export function createFeedbackMarks(attempts, { strokes, nextGuidePath, showsScore }) {
   if (attempts.length === 0) return [];
   const { stroke, feedback } = attempts.at(-1);
+  const createHalo = strokes.some(({ kind }) => kind === 'fill')
+    ? createSolidHaloMark
+    : createHaloMark;
   // A halo tints the colour beneath it, so only the last lasso keeps one.
-  const haloAttempts = stroke.kind === 'fill' ? attempts.slice(-1) : attempts;
-  const marks = haloAttempts.map((attempt) =>
-    createHaloMark(attempt.stroke, attempt.feedback.halo),
-  );
+  const marks =
+    stroke.kind === 'fill'
+      ? [createHaloMark(stroke, feedback.halo)]
+      : attempts.map((attempt) => createHalo(attempt.stroke, attempt.feedback.halo));
   if (feedback.spot) marks.push(createSpotMark(feedback.spot, feedback.halo));
   if (showsScore) {
-    const position = findScorePosition(strokes, stroke.points.at(-1));
+    const obstacles = [
+      ...strokes.slice(-MAX_OBSTACLE_STROKES).map(({ points }) => points),
+      ...flattenPath(nextGuidePath ?? '').map((points) =>
+        resamplePolyline(points, OBSTACLE_SPACING),
+      ),
+    ];
+    const position = findScorePosition(obstacles, stroke.points.at(-1));
     marks.push(createScoreMark(position, feedback.score, feedback.halo));
   }
   return marks;

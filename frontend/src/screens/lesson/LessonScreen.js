@@ -37,7 +37,7 @@ function LessonPlayer({ loaded, onFinished }) {
     >
       <CanvasLayout
         header={<StepHeader session={session} />}
-        aside={!isCompact && <ReferenceCard lesson={lesson} />}
+        aside={<ReferenceCard lesson={lesson} />}
         footer={<CoachCard session={session} action={action} />}
         footerHeight={isCompact ? 100 : 136}
         toolbar={<LessonToolbar session={session} />}

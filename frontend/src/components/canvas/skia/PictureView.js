@@ -7,9 +7,10 @@ import { recordPicture } from './paint';
 
 const EMPTY_PICTURE = recordPicture(() => {});
 
-/** Shows the shared value `picture` (an SkPicture or null) through the shared value `viewport`. */
-export const PictureView = memo(function PictureView({ picture, viewport, size }) {
+/** Shows `picture`, then `overlay` if given, through `viewport`. All three are shared values. */
+export const PictureView = memo(function PictureView({ picture, overlay, viewport, size }) {
   const currentPicture = useDerivedValue(() => picture.get() ?? EMPTY_PICTURE);
+  const currentOverlay = useDerivedValue(() => overlay?.get() ?? EMPTY_PICTURE);
   const transform = useDerivedValue(() => {
     const { zoom, x, y } = viewport.get();
     return [{ scale: size / CANVAS_SIZE }, { translateX: x }, { translateY: y }, { scale: zoom }];
@@ -18,6 +19,7 @@ export const PictureView = memo(function PictureView({ picture, viewport, size }
     <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
       <Group transform={transform}>
         <Picture picture={currentPicture} />
+        <Picture picture={currentOverlay} />
       </Group>
     </Canvas>
   );

@@ -6,40 +6,40 @@ import { createWebGlRenderer } from './webGlRenderer.web';
 let nextListenerId = 1;
 
 /**
- * Shows the shared value `picture` (an SkPicture or null) through the shared value `viewport`.
+ * Shows `picture`, then `overlay` if given, through `viewport`. All three are shared values.
  *
  * Skia's own web view is not used because it never frees its GPU context or per-frame objects, and
  * it presents sRGB values as Display P3, so the screen would not match the exported PNG.
  */
-export const PictureView = memo(function PictureView({ picture, viewport, size }) {
+export const PictureView = memo(function PictureView({ picture, overlay, viewport, size }) {
   const pixelSize = Math.round(size * useWindowDimensions().scale);
   const containerRef = useRef(null);
   const rendererRef = useRef(null);
 
   useLayoutEffect(() => {
+    const sharedPictures = [picture, overlay].filter(Boolean);
     const renderer = createWebGlRenderer(containerRef.current, (canvas, surfaceSize) => {
-      if (!picture.get()) return;
       const { zoom, x, y } = viewport.get();
       canvas.scale(surfaceSize / CANVAS_SIZE, surfaceSize / CANVAS_SIZE);
       canvas.translate(x, y);
       canvas.scale(zoom, zoom);
-      canvas.drawPicture(picture.get().ref);
+      for (const shared of sharedPictures) if (shared.get()) canvas.drawPicture(shared.get().ref);
     });
     rendererRef.current = renderer;
     // Reanimated numbers its own listeners with positive ids.
     const listenerId = -nextListenerId++;
-    picture.addListener(listenerId, renderer.render);
+    for (const shared of sharedPictures) shared.addListener(listenerId, renderer.render);
     viewport.addListener(listenerId, renderer.requestRender);
     return () => {
-      picture.removeListener(listenerId);
+      for (const shared of sharedPictures) shared.removeListener(listenerId);
       viewport.removeListener(listenerId);
       renderer.dispose();
     };
-  }, [picture, viewport]);
+  }, [picture, overlay, viewport]);
 
   useLayoutEffect(() => {
     rendererRef.current.resize(pixelSize);
-  }, [picture, viewport, pixelSize]);
+  }, [picture, overlay, viewport, pixelSize]);
 
   return <View ref={containerRef} style={StyleSheet.absoluteFill} />;
 });

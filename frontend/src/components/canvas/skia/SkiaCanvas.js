@@ -13,7 +13,7 @@ import { GhostPen } from './GhostPen';
 import { createGuideCues } from './guideCues';
 import { PictureView } from './PictureView';
 import { ResetZoomButton } from './ResetZoomButton';
-import { useDrawingPicture } from './useDrawingPicture';
+import { useDrawingPictures } from './useDrawingPictures';
 import { useLiveScene } from './useLiveScene';
 import { useRemoteInk } from './useRemoteInk';
 
@@ -47,7 +47,12 @@ export function SkiaCanvas({
 }) {
   const viewport = useSharedValue(DEFAULT_VIEWPORT);
   const shapeMarks = useMemo(() => marks.filter((mark) => !isLabel(mark)), [marks]);
-  const drawingPicture = useDrawingPicture({ strokes, layers, backdrop, marks: shapeMarks });
+  const { basePicture, recentPicture } = useDrawingPictures({
+    strokes,
+    layers,
+    backdrop,
+    marks: shapeMarks,
+  });
   const scene = useLiveScene();
   const cues = useMemo(() => createGuideCues(scene), [scene]);
   const { pens, appendLiveInk, removeLiveInk } = useRemoteInk(scene, strokes);
@@ -120,8 +125,9 @@ export function SkiaCanvas({
         aria-label={`Drawing canvas, ${strokes.length} ${strokes.length === 1 ? 'stroke' : 'strokes'}`}
         style={styles.surface}
       >
-        <PictureView picture={drawingPicture} {...view} />
-        <PictureView picture={scene.picture} {...view} />
+        <PictureView picture={basePicture} {...view} />
+        <PictureView picture={recentPicture} overlay={scene.chunksPicture} {...view} />
+        <PictureView picture={scene.tipPicture} {...view} />
         {marks.filter(isLabel).map((mark, index) => (
           <MarkLabel key={index} mark={mark} {...view} />
         ))}

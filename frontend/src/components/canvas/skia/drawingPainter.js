@@ -15,6 +15,10 @@ export function createDrawingPainter() {
     return strokePictures.get(stroke);
   }
 
+  function paintStrokes(canvas, strokes) {
+    for (const stroke of strokes) canvas.drawPicture(getStrokePicture(stroke));
+  }
+
   function paintPass(canvas, { strokes, opacity }) {
     if (strokes.length === 0) return;
     const needsLayer = opacity < 1 || strokes.some((stroke) => stroke.kind === 'erase');
@@ -24,13 +28,13 @@ export function createDrawingPainter() {
       canvas.saveLayer(layerPaint);
       layerPaint.dispose();
     }
-    for (const stroke of strokes) canvas.drawPicture(getStrokePicture(stroke));
+    paintStrokes(canvas, strokes);
     if (needsLayer) canvas.restore();
   }
 
-  /** Paints paper, `backdrop` and `drawing`. Marks go above all fills, so colour never hides them. */
-  function paintDrawing(canvas, drawing, { backdrop = [], marks = [] } = {}) {
-    const passes = getPaintPasses(drawing);
+  /** Paints paper, `backdrop` and strokes. `marks` go above all fills, so no colour hides them. */
+  function paintScene(canvas, { strokes, layers, backdrop = [], marks = [] }) {
+    const passes = getPaintPasses({ strokes, layers });
     const topInkPass = passes.pop();
     canvas.drawColor(Skia.Color(PAPER_COLOR));
     for (const shape of backdrop) paintMark(canvas, shape);
@@ -50,5 +54,5 @@ export function createDrawingPainter() {
     }
   }
 
-  return { paintDrawing, pruneCache };
+  return { paintScene, paintStrokes, pruneCache };
 }

@@ -10,7 +10,7 @@ export function renderPng(drawing) {
   const surface = Skia.Surface.Make(IMAGE_SIZE, IMAGE_SIZE);
   const canvas = surface.getCanvas();
   canvas.scale(IMAGE_SIZE / CANVAS_SIZE, IMAGE_SIZE / CANVAS_SIZE);
-  painter.paintDrawing(canvas, drawing);
+  painter.paintScene(canvas, drawing);
   const image = surface.makeImageSnapshot();
   const pngBytes = image.encodeToBytes();
   image.dispose();

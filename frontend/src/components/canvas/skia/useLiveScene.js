@@ -11,31 +11,61 @@ const PREVIEW_STYLES = {
   fill: { color: colors.primary, width: 4 },
 };
 
-function paintInk(canvas, { stroke, chunkPictures }) {
+/** Records the chunks that `ink` has completed since the last frame, and returns its tail Shape. */
+function advanceInk({ stroke, chunkPictures }) {
   'worklet';
   const preview = { ...stroke, ...PREVIEW_STYLES[stroke.kind] };
   const { chunks, tail } = buildLiveInk(preview, chunkPictures.length);
   for (const chunk of chunks) chunkPictures.push(recordMark(chunk));
-  for (const chunkPicture of chunkPictures) canvas.drawPicture(chunkPicture);
-  paintMark(canvas, tail);
+  return tail;
 }
 
-function recordScene({ marks, inks }) {
+/** Sets `sharedPicture` to `pictures` followed by `marks`, and releases its previous value. */
+function replacePicture(sharedPicture, pictures, marks) {
   'worklet';
-  if (Object.keys(marks).length + Object.keys(inks).length === 0) return null;
-  return recordPicture((canvas) => {
-    for (const mark of Object.values(marks)) paintMark(canvas, mark);
-    for (const ink of Object.values(inks)) paintInk(canvas, ink);
-  });
+  const previous = sharedPicture.get();
+  const paint = (canvas) => {
+    for (const picture of pictures) canvas.drawPicture(picture);
+    for (const mark of marks) paintMark(canvas, mark);
+  };
+  sharedPicture.set(pictures.length + marks.length > 0 ? recordPicture(paint) : null);
+  if (previous) releasePicture(previous);
+}
+
+function recordFrame(state, chunksPicture, tipPicture) {
+  'worklet';
+  const inks = Object.values(state.inks);
+  const countChunks = () => inks.reduce((total, ink) => total + ink.chunkPictures.length, 0);
+  const previousChunkCount = countChunks();
+  const tails = inks.map((ink) => advanceInk(ink));
+  if (state.hasRemovedInk || countChunks() > previousChunkCount) {
+    replacePicture(
+      chunksPicture,
+      inks.flatMap((ink) => ink.chunkPictures),
+      [],
+    );
+    state.hasRemovedInk = false;
+  }
+  // The two views can present a frame apart, so the last chunk is painted in both.
+  const lastChunks = inks.flatMap((ink) => ink.chunkPictures.slice(-1));
+  replacePicture(tipPicture, lastChunks, [...tails, ...Object.values(state.marks)]);
 }
 
 /**
- * Holds everything that changes while a pen moves, and records it to the shared value `picture` at
- * most once a frame. The returned functions are worklets, and none of them renders React.
+ * Holds everything that changes while a pen moves, as two shared SkPictures. `tipPicture` has the
+ * cues and the end of each stroke, and is recorded at most once a frame. `chunksPicture` has the
+ * rest, and changes only when a chunk is completed. The returned functions are worklets, and none
+ * of them renders React.
  */
 export function useLiveScene() {
-  const state = useSharedValue({ marks: {}, inks: {}, isFrameRequested: false });
-  const picture = useSharedValue(null);
+  const state = useSharedValue({
+    marks: {},
+    inks: {},
+    hasRemovedInk: false,
+    isFrameRequested: false,
+  });
+  const chunksPicture = useSharedValue(null);
+  const tipPicture = useSharedValue(null);
 
   const scene = useMemo(() => {
     const requestFrame = () => {
@@ -43,10 +73,8 @@ export function useLiveScene() {
       if (state.get().isFrameRequested) return;
       state.get().isFrameRequested = true;
       requestAnimationFrame(() => {
-        const previous = picture.get();
         state.get().isFrameRequested = false;
-        picture.set(recordScene(state.get()));
-        if (previous) releasePicture(previous);
+        recordFrame(state.get(), chunksPicture, tipPicture);
       });
     };
 
@@ -78,6 +106,7 @@ export function useLiveScene() {
       const { inks } = state.get();
       for (const chunkPicture of inks[key]?.chunkPictures ?? []) releasePicture(chunkPicture);
       delete inks[key];
+      state.get().hasRemovedInk = true;
       requestFrame();
     };
 
@@ -87,8 +116,8 @@ export function useLiveScene() {
       for (const key of Object.keys(state.get().marks)) setMark(key, null);
     };
 
-    return { picture, setMark, setInk, appendInk, removeInk, clearScene };
-  }, [picture, state]);
+    return { chunksPicture, tipPicture, setMark, setInk, appendInk, removeInk, clearScene };
+  }, [chunksPicture, tipPicture, state]);
 
   useEffect(() => () => scheduleOnUI(scene.clearScene), [scene]);
   return scene;
