@@ -14,6 +14,7 @@ const ERRORS = {
   canvas_full: [409, 'This picture is full. Save it and start a new canvas.'],
   lesson_not_raceable: [400, 'This lesson has no lines to race.'],
   race_not_started: [409, 'The race hasn’t started yet.'],
+  race_over: [409, 'That race is over.'],
   race_not_finished: [409, 'Finish this race first.'],
   step_out_of_order: [409, 'The steps have to be drawn in order.'],
 };

@@ -1,31 +1,20 @@
-import { getRoomChannel, getSeat } from './channels.js';
+import { liveInkSchema } from '@sureline/core/rooms';
+import { getRoomChannel } from './channels.js';
 import { SHARED_CANVAS_TYPES } from './strokes.js';
 
-const BATCH_EVENT = 'rooms:liveInk';
-const BATCH_INTERVAL_MS = 40;
-
 /**
- * Returns the handler of `stroke:live`. Live ink is not stored. It goes to this process's sockets
- * at once and to other processes in batches, because each adapter broadcast costs a query.
+ * Relays the points of an unfinished stroke. Live ink is neither stored nor acknowledged. It is
+ * dropped if invalid, and while queries wait for a connection, so that strokes go first under load.
  */
-export function createLiveInkHandler({ io }) {
-  let batch = [];
-
-  function publishBatch() {
-    io.serverSideEmit(BATCH_EVENT, JSON.stringify(batch));
-    batch = [];
-  }
-
-  io.on(BATCH_EVENT, (batchJson) => {
-    for (const { channel, ink } of JSON.parse(batchJson))
-      io.local.to(channel).emit('stroke:live', ink);
-  });
-
-  return (_context, socket, payload) => {
-    const channel = getRoomChannel(getSeat(socket, SHARED_CANVAS_TYPES).roomId);
-    const ink = { ...payload, authorId: socket.data.user.id };
-    socket.local.to(channel).emit('stroke:live', ink);
-    if (batch.length === 0) setTimeout(publishBatch, BATCH_INTERVAL_MS).unref();
-    batch.push({ channel, ink });
-  };
+export function relayLiveInk({ pool, relayEvent }, socket, input) {
+  const { seat, user } = socket.data;
+  if (!SHARED_CANVAS_TYPES.includes(seat?.type) || pool.waitingCount > 0) return;
+  const { data: ink } = liveInkSchema.safeParse(input);
+  if (ink)
+    relayEvent(
+      getRoomChannel(seat.roomId),
+      'stroke:live',
+      { ...ink, authorId: user.id },
+      socket.id,
+    );
 }

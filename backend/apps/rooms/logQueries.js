@@ -15,6 +15,7 @@ const APPEND_STROKE_QUERY = {
       WHERE id = $1 AND sequence < ${MAX_LOG_ENTRIES} AND stroke_count < ${MAX_DRAWING_STROKES}
         AND point_count + $6 <= ${MAX_DRAWING_POINTS}
         AND EXISTS (SELECT 1 FROM room_members WHERE room_id = $1 AND user_id = $2 AND socket_id = $3)
+        AND NOT EXISTS (SELECT 1 FROM room_log WHERE room_id = $1 AND stroke_id = $4)
       RETURNING sequence
     )
     INSERT INTO room_log (room_id, sequence, stroke_id, author_id, stroke, point_count)

@@ -9,7 +9,8 @@ const ROOM_QUERY = `
     ceil(greatest(0, extract(epoch FROM starts_at - clock_timestamp())) * 1000)::int AS "startsInMs",
     (SELECT coalesce(json_agg(json_build_object(
        'id', user_id, 'name', name, 'status', status, 'seat', seat, 'socketId', socket_id,
-       'saveSequence', save_sequence, 'isReady', is_ready, 'stepResults', step_results
+       'saveSequence', save_sequence, 'isReady', is_ready, 'stepResults', step_results,
+       'avatar', (SELECT avatar FROM users WHERE users.id = user_id AND kind = 'child')
      ) ORDER BY seated_at, name), '[]') FROM room_members WHERE room_id = rooms.id) AS members
   FROM rooms`;
 

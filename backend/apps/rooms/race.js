@@ -35,12 +35,13 @@ async function loadRaceSteps(client, room, socket) {
 }
 
 /** Scores the racer's next step. A repeat of an earlier step changes nothing. */
-export async function completeRaceStep(context, socket, { index, strokes }) {
+export async function completeRaceStep(context, socket, { index, round, strokes }) {
   const updatedRoom = await updateSocketRoom(
     context,
     socket,
     ['race'],
     async (client, room, member) => {
+      if (round !== undefined && round !== room.round) throw createRoomError('race_over');
       if (!member.stepResults || room.startsInMs > 0) throw createRoomError('race_not_started');
       if (index < member.stepResults.length) return;
       const steps = await loadRaceSteps(client, room, socket);

@@ -58,6 +58,14 @@ test('a step during the countdown is refused', async () => {
   );
 });
 
+test('a step of another round is refused', async () => {
+  const { peers, strokes } = await startRace();
+  assert.equal(
+    await peers[0].getErrorCode('race:step', { round: 0, index: 0, strokes }),
+    'race_over',
+  );
+});
+
 test('a step out of order is refused', async () => {
   const { peers, strokes } = await startRace();
   assert.equal(

@@ -11,6 +11,7 @@ export const getHostId = (room) => getSeatedMembers(room)[0]?.id ?? null;
 export function buildMemberRecord({
   id,
   name,
+  avatar,
   seat,
   status,
   socketId,
@@ -21,6 +22,7 @@ export function buildMemberRecord({
   return {
     id,
     name,
+    avatar,
     color: SEAT_COLORS[seat] ?? null,
     status,
     isConnected: socketId !== null,

@@ -60,6 +60,7 @@ export function createRoutes(context) {
     {
       method: 'get',
       path: '/rooms/race-lessons',
+      isCacheable: true,
       async handler({ response }) {
         const catalogue = await getCatalogue(pool);
         const body = await catalogue.getGzippedJson('raceLessons', () =>

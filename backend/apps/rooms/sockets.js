@@ -2,7 +2,6 @@ import {
   addStrokeSchema,
   createRoomSchema,
   joinRoomSchema,
-  liveInkSchema,
   memberSchema,
   raceStepSchema,
   readLogSchema,
@@ -23,14 +22,16 @@ import { readSocketRoom } from './channels.js';
 import { resendInvitation } from './invitations.js';
 import { createRoom, joinRoom, leaveRoom, markDisconnected, quickJoinRoom } from './joining.js';
 import { EVENT_RATES } from './limits.js';
-import { createLiveInkHandler } from './liveInk.js';
+import { relayLiveInk } from './liveInk.js';
 import { blockMember, removeMember, reportMember } from './moderation.js';
 import { EVICTION_EVENT, verifyRoomSeats } from './presence.js';
 import { completeRaceStep, requestRematch } from './race.js';
 import { buildRoomRecord } from './records.js';
+import { createRelay } from './relay.js';
 import { addStroke, readLog, requestSave, undoStroke } from './strokes.js';
 
 const unparsedPayloadSchema = z.unknown();
+const ignoreRejection = () => {};
 
 async function resendRoomState(context, socket) {
   const { room } = await readSocketRoom(context, socket);
@@ -38,30 +39,22 @@ async function resendRoomState(context, socket) {
 }
 
 /** `handler` is `(context, socket, payload)`, and `rate` is a key of EVENT_RATES. */
-function listEvents(context) {
-  return [
-    { name: 'room:create', schema: createRoomSchema, handler: createRoom },
-    { name: 'room:join', schema: joinRoomSchema, handler: joinRoom },
-    { name: 'room:quickJoin', schema: seatRequestSchema, handler: quickJoinRoom, access: 'adult' },
-    { name: 'room:leave', handler: leaveRoom },
-    { name: 'room:refresh', handler: resendRoomState },
-    { name: 'room:log', schema: readLogSchema, handler: readLog, rate: 'logPage' },
-    { name: 'room:save', handler: requestSave },
-    { name: 'room:remove', schema: memberSchema, handler: removeMember, access: 'adultOrGuest' },
-    { name: 'room:block', schema: memberSchema, handler: blockMember },
-    { name: 'room:report', schema: reportSchema, handler: reportMember },
-    { name: 'stroke:add', schema: addStrokeSchema, handler: addStroke, rate: 'stroke' },
-    { name: 'stroke:undo', schema: undoStrokeSchema, handler: undoStroke, rate: 'stroke' },
-    {
-      name: 'stroke:live',
-      schema: liveInkSchema,
-      handler: createLiveInkHandler(context),
-      rate: 'liveInk',
-    },
-    { name: 'race:step', schema: raceStepSchema, handler: completeRaceStep },
-    { name: 'race:rematch', schema: rematchSchema, handler: requestRematch },
-  ];
-}
+const EVENTS = [
+  { name: 'room:create', schema: createRoomSchema, handler: createRoom },
+  { name: 'room:join', schema: joinRoomSchema, handler: joinRoom },
+  { name: 'room:quickJoin', schema: seatRequestSchema, handler: quickJoinRoom, access: 'adult' },
+  { name: 'room:leave', handler: leaveRoom },
+  { name: 'room:refresh', handler: resendRoomState },
+  { name: 'room:log', schema: readLogSchema, handler: readLog, rate: 'logPage' },
+  { name: 'room:save', handler: requestSave },
+  { name: 'room:remove', schema: memberSchema, handler: removeMember, access: 'adultOrGuest' },
+  { name: 'room:block', schema: memberSchema, handler: blockMember },
+  { name: 'room:report', schema: reportSchema, handler: reportMember },
+  { name: 'stroke:add', schema: addStrokeSchema, handler: addStroke, rate: 'stroke' },
+  { name: 'stroke:undo', schema: undoStrokeSchema, handler: undoStroke, rate: 'stroke' },
+  { name: 'race:step', schema: raceStepSchema, handler: completeRaceStep },
+  { name: 'race:rematch', schema: rematchSchema, handler: requestRematch },
+];
 
 /** Reports a refusal as an event too, for clients that pass no acknowledgement callback. */
 function emitRefusal(socket, eventName, apiError) {
@@ -69,9 +62,9 @@ function emitRefusal(socket, eventName, apiError) {
   socket.emit(name, { event: eventName, ...apiError.toJSON() });
 }
 
-export function attachSockets(context) {
-  const { io, logger, runTask } = context;
-  const events = listEvents(context);
+export function attachSockets(serverContext) {
+  const { io, logger, runTask } = serverContext;
+  const context = { ...serverContext, relayEvent: createRelay(io) };
   const limiters = Object.fromEntries(
     Object.entries(EVENT_RATES).map(([rate, options]) => [rate, new RateLimiterMemory(options)]),
   );
@@ -103,7 +96,7 @@ export function attachSockets(context) {
       }
     }
 
-    for (const event of events) {
+    for (const event of EVENTS) {
       handleEvent(context, socket, {
         name: event.name,
         access: 'anyUser',
@@ -111,6 +104,11 @@ export function attachSockets(context) {
         handler: ({ payload }) => runEvent(event, payload),
       });
     }
+    socket.on('stroke:live', (input) =>
+      limiters.liveInk
+        .consume(user.id)
+        .then(() => relayLiveInk(context, socket, input), ignoreRejection),
+    );
     socket.on('disconnect', () =>
       runTask('markDisconnected', () => runInOrder(() => markDisconnected(context, socket))),
     );

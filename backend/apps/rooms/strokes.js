@@ -14,14 +14,14 @@ export const SHARED_CANVAS_TYPES = ['canvas', 'public'];
 
 /** Acknowledges a stroke only once it is committed. A repeat returns the first one's sequence. */
 export async function addStroke(context, socket, payload) {
-  const { pool, io } = context;
+  const { pool, relayEvent } = context;
   const { roomId, color } = getSeat(socket, SHARED_CANVAS_TYPES);
   const authorId = socket.data.user.id;
   const stroke = { ...payload.stroke, color, layerId: MAIN_LAYER_ID };
 
   const sequence = await appendStroke(pool, { roomId, authorId, socketId: socket.id, stroke });
   if (sequence !== null) {
-    io.to(getRoomChannel(roomId)).emit('stroke:added', {
+    relayEvent(getRoomChannel(roomId), 'stroke:added', {
       sequence,
       stroke: { ...stroke, authorId },
     });
@@ -36,7 +36,7 @@ export async function addStroke(context, socket, payload) {
 }
 
 export async function undoStroke(context, socket, { strokeId }) {
-  const { pool, io } = context;
+  const { pool, relayEvent } = context;
   const { room, member } = await readSocketRoom(context, socket, SHARED_CANVAS_TYPES);
   const addedEntry = await findStrokeEntry(pool, room.id, strokeId);
   if (addedEntry?.authorId !== member.id) throw createRoomError('not_your_stroke');
@@ -44,7 +44,7 @@ export async function undoStroke(context, socket, { strokeId }) {
   const [entry] = await transaction(pool, (client) =>
     removeStrokes(client, { roomId: room.id, authorId: member.id, strokeId }),
   );
-  if (entry) io.to(getRoomChannel(room.id)).emit('stroke:removed', entry);
+  if (entry) relayEvent(getRoomChannel(room.id), 'stroke:removed', entry);
 }
 
 export async function readLog(context, socket, { afterSequence }) {

@@ -141,6 +141,20 @@ test('events beyond the rate limit are refused for that user only', async () => 
   assert.equal(await peers[1].getErrorCode('room:refresh'), undefined);
 });
 
+test('live ink is relayed only if it is valid and from a seated member', async () => {
+  const { peers } = await openRoom({ sessions: Array.from({ length: 3 }) });
+  const [viewer, member, formerMember] = peers;
+  await formerMember.sendEvent('room:leave');
+  formerMember.socket.emit('stroke:live', buildStroke());
+  await formerMember.sendEvent('room:refresh');
+
+  for (const ink of [null, buildStroke({ pointCount: 201 }), buildStroke({ id: 'valid' })])
+    member.socket.emit('stroke:live', ink);
+
+  await viewer.waitForEvent('stroke:live', ({ id }) => id === 'valid');
+  assert.equal(viewer.listEvents('stroke:live').length, 1);
+});
+
 test('malformed events are refused and change nothing', async () => {
   const { room, peers } = await openRoom();
   await addStroke(peers[0]);
@@ -153,7 +167,6 @@ test('malformed events are refused and change nothing', async () => {
     'room:report',
     'stroke:add',
     'stroke:undo',
-    'stroke:live',
     'race:step',
     'race:rematch',
   ];
@@ -190,7 +203,6 @@ test('events from a stranger or a former member are refused and change nothing',
   await peers[1].sendEvent('room:leave');
   const expected = await readStoredRoom(room);
   const payload = {
-    ...buildStroke(),
     stroke: buildStroke(),
     strokeId,
     code,
@@ -204,7 +216,6 @@ test('events from a stranger or a former member are refused and change nothing',
   const eventNames = [
     'stroke:add',
     'stroke:undo',
-    'stroke:live',
     'room:log',
     'room:refresh',
     'room:save',

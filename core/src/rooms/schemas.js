@@ -47,6 +47,7 @@ export const liveInkSchema = roomStrokeSchema.omit({ kind: true }).extend({
 /** The client's `score` is dropped, because the server scores `strokes` itself. */
 export const raceStepSchema = z.object({
   index: z.int32().min(0),
+  round: z.int32().optional(),
   strokes: z
     .array(roomStrokeSchema.pick({ kind: true, points: true }))
     .max(MAX_RACE_STEP_STROKES)

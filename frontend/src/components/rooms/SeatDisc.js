@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles';
+import { Avatar } from '../family/Avatar';
 import { AppText, Icon } from '../ui';
 
 const DIAMETERS = { small: 26, medium: 36, large: 64 };
+const AVATAR_SCALE = 0.78;
 const TEXT_VARIANTS = { small: 'caption', medium: 'strong', large: 'title' };
 
-/** A member's initial, or `icon`, on their ink colour. A member with no colour yet is an outline. */
+/** A member's avatar or initial, or `icon`, on their ink colour. A member with no colour yet is an outline. */
 export function SeatDisc({ member, icon, size = 'medium' }) {
   const diameter = DIAMETERS[size];
   const fill = member?.color;
@@ -20,7 +22,10 @@ export function SeatDisc({ member, icon, size = 'medium' }) {
       ]}
     >
       {icon && <Icon name={icon} size={diameter / 2} color={color} />}
-      {!icon && member && (
+      {!icon && member?.avatar && (
+        <Avatar avatarId={member.avatar} size={diameter * AVATAR_SCALE} />
+      )}
+      {!icon && member && !member.avatar && (
         <AppText variant={TEXT_VARIANTS[size]} color={color} allowFontScaling={false}>
           {[...member.name][0].toUpperCase()}
         </AppText>

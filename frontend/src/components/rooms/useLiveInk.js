@@ -1,3 +1,4 @@
+import { MAX_STROKE_POINTS } from '@sureline/core/drawing';
 import { createLiveInkSender } from '@sureline/core/rooms';
 import { useEffect, useMemo, useRef } from 'react';
 
@@ -17,21 +18,28 @@ export function useLiveInk({ socket, room, status, blockedUserIds }, canvasRef) 
   }, [blockedUserIds, room.members]);
 
   useEffect(() => {
-    const timersByStrokeId = new Map();
+    /** Each author has at most one unfinished stroke: `{id, pointCount, timer}`. */
+    const strokesByAuthorId = new Map();
     const finishedStrokeIds = new Set();
 
-    function removeInk(strokeId) {
-      timersByStrokeId.delete(strokeId);
-      canvasRef.current?.removeLiveInk(strokeId);
+    function removeInk(authorId) {
+      canvasRef.current?.removeLiveInk(strokesByAuthorId.get(authorId)?.id);
+      strokesByAuthorId.delete(authorId);
     }
 
-    function handleLiveInk(ink) {
-      const author = visibleMembersRef.current.find(({ id }) => id === ink.authorId);
+    function handleLiveInk({ authorId, ...ink }) {
+      const author = visibleMembersRef.current.find(({ id }) => id === authorId);
       // Between server processes, live ink can arrive after its finished stroke.
       if (!author || finishedStrokeIds.has(ink.id)) return;
-      clearTimeout(timersByStrokeId.get(ink.id));
-      if (ink.points.length === 0) return removeInk(ink.id);
-      timersByStrokeId.set(ink.id, setTimeout(removeInk, STALE_INK_TIMEOUT_MS, ink.id));
+      const previous = strokesByAuthorId.get(authorId);
+      clearTimeout(previous?.timer);
+      const isContinuation = previous?.id === ink.id && ink.points.length > 0;
+      if (!isContinuation) removeInk(authorId);
+
+      const pointCount = (isContinuation ? previous.pointCount : 0) + ink.points.length;
+      const timer = setTimeout(removeInk, STALE_INK_TIMEOUT_MS, authorId);
+      strokesByAuthorId.set(authorId, { id: ink.id, pointCount, timer });
+      if (pointCount > MAX_STROKE_POINTS) return;
       canvasRef.current?.appendLiveInk({ ...ink, color: author.color, label: author.name });
     }
 
@@ -40,7 +48,7 @@ export function useLiveInk({ socket, room, status, blockedUserIds }, canvasRef) 
     socket.on('stroke:live', handleLiveInk).on('stroke:added', handleStroke);
     return () => {
       socket.off('stroke:live', handleLiveInk).off('stroke:added', handleStroke);
-      timersByStrokeId.forEach((timer) => clearTimeout(timer));
+      strokesByAuthorId.forEach(({ timer }) => clearTimeout(timer));
     };
   }, [canvasRef, socket]);
 

@@ -1,11 +1,13 @@
 import { getStars } from '@sureline/core';
 import { getRaceSteps } from '@sureline/core/rooms';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDeviceQuery } from '../../../hooks/useDeviceQuery';
+import { spacing } from '../../../styles';
 import { openDraftStorage } from '../../../sync/lessonDrafts';
 import { DrawingPreview } from '../../canvas';
 import { Celebration } from '../../child';
-import { LoadingView, Picture } from '../../ui';
+import { IconDisc, LoadingView, Picture } from '../../ui';
 import { RoomFrame } from '../RoomFrame';
 import { RaceLobby } from './RaceLobby';
 import { RacePlayer } from './RacePlayer';
@@ -87,6 +89,11 @@ function RaceRound({ session }) {
       onPlay={requestRematch}
     >
       {picture}
+      {room.winnerId === ownMember.id && (
+        <View accessible role="img" aria-label="You won!" style={styles.trophy}>
+          <IconDisc icon="trophy" tone="amber" size="large" />
+        </View>
+      )}
     </Celebration>
   );
 }
@@ -96,3 +103,7 @@ export function Race({ session }) {
   if (!session.ownMember.progress) return <RaceLobby session={session} />;
   return <RaceRound key={session.room.round} session={session} />;
 }
+
+const styles = StyleSheet.create({
+  trophy: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

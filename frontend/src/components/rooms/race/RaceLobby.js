@@ -10,6 +10,8 @@ import { SeatDisc } from '../SeatDisc';
 import { WaitingForChildCard } from '../WaitingForChildCard';
 import { findOpponent } from './racers';
 
+const MAX_PICTURE_SIZE = 400;
+
 function RacerBadge({ member, name }) {
   return (
     <View style={styles.racer}>
@@ -49,16 +51,25 @@ function WaitingCard({ session }) {
 /** The screen before a round: the wait for an opponent, then the countdown of `secondsLeft`. */
 export function RaceLobby({ session, secondsLeft }) {
   const { lesson, ownMember, isChild } = session;
-  const { height } = useLayout();
+  const { height, isTablet } = useLayout();
   const opponent = findOpponent(session);
   const childPrompt = isChild ? getChildPrompt(secondsLeft) : null;
   useSpokenText(childPrompt);
   const adultHeading = secondsLeft ? 'Get ready!' : 'Waiting for an opponent';
 
   return (
-    <RoomFrame session={session} variant="form" title={lesson.title}>
+    <RoomFrame
+      session={session}
+      variant="form"
+      title={lesson.title}
+      contentStyle={(isTablet || isChild) && styles.centered}
+    >
       <GradientView gradient="doodling" style={styles.art}>
-        <Picture shapes={lesson.picture} size={Math.min(300, height * 0.28)} label={lesson.title} />
+        <Picture
+          shapes={lesson.picture}
+          size={Math.min(MAX_PICTURE_SIZE, height * (isTablet || isChild ? 0.36 : 0.28))}
+          label={lesson.title}
+        />
       </GradientView>
       <AppText role="heading" aria-level={2} variant="title" centered>
         {childPrompt ?? adultHeading}
@@ -97,6 +108,7 @@ export function RaceLobby({ session, secondsLeft }) {
 
 const styles = StyleSheet.create({
   art: { alignItems: 'center', padding: spacing.sm, borderRadius: radii.card },
+  centered: { justifyContent: 'center' },
   racers: { flexDirection: 'row' },
   racer: { flex: 1, alignItems: 'center', gap: spacing.sm },
   countdown: { width: 72, height: 64, alignItems: 'center', justifyContent: 'center' },

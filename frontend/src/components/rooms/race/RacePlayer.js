@@ -28,15 +28,15 @@ const SKIP_CONFIRMATION = {
 };
 
 /** Sends each completed step that the server does not have yet, those of a resumed draft too. */
-function useStepSubmission({ ownMember, submitEvent }, { lesson, work }) {
+function useStepSubmission({ room: { round }, ownMember, submitEvent }, { lesson, work }) {
   const submittedCountRef = useRef(ownMember.progress.stepCount);
   useEffect(() => {
     while (submittedCountRef.current < work.stepResults.length) {
       const index = submittedCountRef.current++;
       const strokes = selectRaceStrokes(getStepStrokes(work.drawing, lesson.steps[index]));
-      submitEvent('race:step', { index, score: work.stepResults[index].score, strokes });
+      submitEvent('race:step', { round, index, score: work.stepResults[index].score, strokes });
     }
-  }, [lesson, submitEvent, work]);
+  }, [lesson, round, submitEvent, work]);
 }
 
 /** Plays one round. The last scored step saves the picture and progress, then calls `onFinished`. */

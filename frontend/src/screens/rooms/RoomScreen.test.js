@@ -1,0 +1,124 @@
+import {
+  RECONNECT_TIMEOUT_MS,
+  addStrokeSchema,
+  liveInkSchema,
+  raceStepSchema,
+} from '@sureline/core/rooms';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
+import { createUser, startMemoryApi } from '../../../../test/native/memoryApi';
+import { startMemoryRooms } from '../../../../test/native/memoryRooms';
+import { renderRoutes } from '../../../../test/native/renderRoutes';
+import { createLesson } from '../../../../test/native/sampleLibrary';
+import { tracePath } from '../../../../test/support/simulatedHand';
+import { roomRoutes } from '../../navigation/routes/roomRoutes';
+
+jest.mock('socket.io-client', () => require('../../../../test/native/memoryRooms'));
+jest.useFakeTimers();
+
+const GUIDE_PATH = 'M100 500L900 500';
+const POINTS = tracePath(GUIDE_PATH, { speed: 2000, sampleRate: 30 });
+
+async function openRoom({ user = createUser(), lesson } = {}) {
+  const { session, requests } = startMemoryApi({ user });
+  const server = startMemoryRooms({ user, lesson });
+  await renderRoutes(roomRoutes, { session, name: 'Room', params: { code: server.room.code } });
+  await layOutCanvas();
+  return { server, requests };
+}
+
+const pressButton = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Waits until one artwork is uploaded for each of `strokeCounts`. */
+function expectUploads(requests, strokeCounts) {
+  return waitFor(() => {
+    const uploads = requests.filter(({ route }) => route === 'POST /artworks');
+    expect(uploads.map(({ body }) => JSON.parse(body.get('drawing')).strokes.length)).toEqual(
+      strokeCounts,
+    );
+  });
+}
+
+async function drawWhileDisconnected(server, durationMs) {
+  await act(async () => server.setReachable(false));
+  await drawGesture(POINTS);
+  await advanceTime(durationMs);
+}
+
+test('a gesture is sent as live ink and then as a stroke', async () => {
+  const { server } = await openRoom();
+  await drawGesture(POINTS);
+  const { stroke } = addStrokeSchema.parse(server.listEvents('stroke:add')[0]);
+  expect(liveInkSchema.parse(server.listEvents('stroke:live')[0]).id).toBe(stroke.id);
+});
+
+test('Invite opens the share sheet with the code and the link', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await openRoom();
+  await pressButton('Invite');
+  expect(share.mock.calls[0][0].message).toMatch(/CDF 234.*\/app\/join\/CDF234$/);
+});
+
+test('a stroke drawn while reconnecting is sent once', async () => {
+  const { server } = await openRoom();
+  await drawWhileDisconnected(server, RECONNECT_TIMEOUT_MS - 2000);
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+
+  await act(async () => server.setReachable(true));
+  await advanceTime(5000);
+
+  expect(server.listEvents('stroke:add')).toHaveLength(1);
+  expect(screen.queryByText('Session ended')).toBeNull();
+});
+
+test('after the reconnect timeout the session ends, and the picture can be saved', async () => {
+  const { server, requests } = await openRoom();
+  await drawWhileDisconnected(server, RECONNECT_TIMEOUT_MS);
+  expect(screen.getByText('Session ended')).toBeOnTheScreen();
+
+  await pressButton('Save');
+
+  await expectUploads(requests, [1]);
+});
+
+test('Rejoin sends what an ended session had buffered', async () => {
+  const { server } = await openRoom();
+  await drawWhileDisconnected(server, RECONNECT_TIMEOUT_MS);
+  await act(async () => server.setReachable(true));
+  expect(server.listEvents('stroke:add')).toHaveLength(0);
+
+  await pressButton('Rejoin');
+
+  await waitFor(() => expect(server.listEvents('stroke:add')).toHaveLength(1));
+});
+
+test('a child sees no invitation, code or number', async () => {
+  await openRoom({ user: createUser({ kind: 'child' }) });
+  expect(screen.queryByText(/Invite|CDF|\d/)).toBeNull();
+});
+
+test('a child’s picture is saved when the room ends', async () => {
+  const { server, requests } = await openRoom({ user: createUser({ kind: 'child' }) });
+  await drawGesture(POINTS);
+  await act(async () => server.broadcastEvent('room:ended', { reason: 'closed' }));
+  await expectUploads(requests, [1]);
+});
+
+test('a race step is sent with its strokes', async () => {
+  const { server } = await openRoom({ lesson: createLesson([{ guidePaths: [GUIDE_PATH] }]) });
+  await drawGesture(POINTS);
+  await pressButton('Next');
+  await screen.findByText('Rematch');
+  expect(raceStepSchema.parse(server.listEvents('race:step')[0]).strokes).toHaveLength(1);
+});
+
+test('a racer whose session ended can finish and keep the picture', async () => {
+  const { server, requests } = await openRoom({
+    lesson: createLesson([{ guidePaths: [GUIDE_PATH] }]),
+  });
+  await drawWhileDisconnected(server, RECONNECT_TIMEOUT_MS);
+  await pressButton('Next');
+  await expectUploads(requests, [1]);
+});
