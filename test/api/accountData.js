@@ -3,6 +3,7 @@ import { AVATAR_IDS } from '@sureline/core/family';
 import pg from 'pg';
 import { queryRows } from '../../backend/database/pool.js';
 import { getUtcDate } from '../../backend/utcDate.js';
+import { createTestClass } from '../support/classroom.js';
 import {
   SAMPLE_DRAWING,
   buildArtworkForm,
@@ -50,7 +51,15 @@ export async function createPopulatedAccount(server) {
   });
   const child = await send('post', `/children/${childId}/sessions`);
 
-  for (const session of [adult, child]) await saveSampleWork(server, session);
+  const { pupils, signInPupil, assignWork } = await createTestClass(server, {
+    teacher: adult,
+    name: PRIVATE_TEXT,
+    pupilNames: [PRIVATE_TEXT],
+  });
+  await assignWork('lesson', 'free-1');
+  const pupil = await signInPupil(pupils[0]);
+
+  for (const session of [adult, child, pupil]) await saveSampleWork(server, session);
   return { adult, child };
 }
 

@@ -7,8 +7,8 @@ import { lessonIdSchema } from '../progress/index.js';
 export const MAX_TILE_SHAPES = 300;
 export const MAX_TILE_PATH_CHARACTERS = 30_000;
 
-/** In canvas units, which is under half a pixel on a tile. */
-const SIMPLIFY_TOLERANCE = 2;
+/** In canvas units, which is under half a pixel on an enlarged tile. */
+const SIMPLIFY_TOLERANCE = 1.2;
 
 const pathsByStroke = new WeakMap();
 

@@ -5,6 +5,8 @@ import { emitRequest, openSocket } from '../api/socket';
 import { getClassQueryKey } from './useClasses';
 
 const CLOCK_INTERVAL_MS = 5000;
+/** Tiles that arrive within this interval are rendered together. */
+const BATCH_INTERVAL_MS = 100;
 const WATCH_RETRY_DELAY_MS = 2000;
 
 /** Events can arrive out of order, so a tile replaces only a lower version of itself. */
@@ -27,17 +29,23 @@ function useTiles(classId) {
     const socket = openSocket();
     const refreshClass = () =>
       queryClient.invalidateQueries({ queryKey: getClassQueryKey(classId), exact: true });
-    // Holds the tiles that arrive while a snapshot is in flight.
-    let bufferedTiles = null;
+    const pendingTiles = [];
+    let isLoadingSnapshot = false;
     let retryTimer;
+
+    // A snapshot replaces every tile, so tiles that arrive before it are applied after it.
+    function applyPendingTiles() {
+      if (isLoadingSnapshot || pendingTiles.length === 0) return;
+      const tiles = pendingTiles.splice(0);
+      setTilesByPupilId((current) => mergeTiles(current, tiles));
+    }
 
     async function watchBoard() {
       clearTimeout(retryTimer);
-      const tilesSinceRequest = [];
-      bufferedTiles = tilesSinceRequest;
+      isLoadingSnapshot = true;
       try {
         const { tiles } = await emitRequest(socket, 'board:watch', { classId });
-        setTilesByPupilId(mergeTiles({}, [...tiles, ...tilesSinceRequest]));
+        setTilesByPupilId(mergeTiles({}, tiles));
         setConnection('live');
         refreshClass();
       } catch (error) {
@@ -45,7 +53,7 @@ function useTiles(classId) {
         if (!error.isRefusal && socket.connected)
           retryTimer = setTimeout(watchBoard, WATCH_RETRY_DELAY_MS);
       }
-      bufferedTiles = null;
+      isLoadingSnapshot = false;
     }
 
     socket.on('connect', watchBoard);
@@ -53,11 +61,10 @@ function useTiles(classId) {
     socket.on('class:changed', refreshClass);
     socket.on('disconnect', () => setConnection('lost'));
     socket.on('connect_error', () => setConnection('lost'));
-    socket.on('board:tile', (tile) => {
-      bufferedTiles?.push(tile);
-      setTilesByPupilId((current) => mergeTiles(current, [tile]));
-    });
+    socket.on('board:tile', (tile) => pendingTiles.push(tile));
+    const batchTimer = setInterval(applyPendingTiles, BATCH_INTERVAL_MS);
     return () => {
+      clearInterval(batchTimer);
       clearTimeout(retryTimer);
       socket.disconnect();
     };

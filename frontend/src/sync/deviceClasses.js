@@ -7,7 +7,7 @@ import { createRecordStore } from './recordStore';
 
 /**
  * The classes whose pupils have signed in here, each `{ userId, createdAt, roster, isStartScreen }`.
- * `userId` is the teacher's.
+ * `userId` is the teacher's. With `isStartScreen`, the device opens on the roster instead of Welcome.
  */
 const deviceClasses = createRecordStore('class/', ({ roster }) => roster.id);
 
@@ -26,10 +26,9 @@ export function findDeviceRoster(code) {
   return roster?.pupils.length > 0 ? roster : undefined;
 }
 
-/** The code of the class that this device opens on while nobody is signed in, or undefined. */
-export function useStartClassCode() {
-  const latestClass = deviceClasses.useStore(({ records }) => records.at(-1));
-  return latestClass?.isStartScreen ? latestClass.roster.code : undefined;
+/** The record of the class that used this device last, or undefined. */
+export function useLatestDeviceClass() {
+  return deviceClasses.useStore(({ records }) => records.at(-1));
 }
 
 export function saveStartClass(roster, teacherId) {

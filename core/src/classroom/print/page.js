@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-// The content box of 180 by 250 mm fits both A4 and US Letter.
+// The content box of 180 by 255 mm fits both A4 and US Letter.
 const BASE_CSS = `
   @page { margin: 12mm }
   * { box-sizing: border-box; margin: 0; padding: 0 }

@@ -14,7 +14,7 @@ const CSS = `
   .page { display: grid; grid-template-columns: 90mm 90mm; grid-auto-rows: 61mm }
   .card {
     display: flex; flex-direction: column; justify-content: space-between;
-    padding: 4.5mm; border: 0.2mm dashed #adb5bd; margin: -0.1mm;
+    padding: 4.5mm; border: 0.2mm dashed #adb5bd;
   }
   header, .credentials, ol { display: flex; align-items: center; gap: 2.5mm }
   .avatar { flex: 0 0 15mm; border-radius: 50%; overflow: hidden }
@@ -24,7 +24,7 @@ const CSS = `
   .credentials { justify-content: space-between; text-align: center }
   ol { list-style: none; gap: 1.5mm }
   li { width: 17.5mm; padding: 1.5mm 1mm; border: 0.3mm solid #dee2e6; border-radius: 3mm; font-size: 7.5pt }
-  .code { width: 21mm; font-size: 11pt; font-weight: 700; white-space: nowrap }
+  .code { width: 21mm; font-size: 10pt; font-weight: 700; white-space: nowrap }
   .code svg { padding: 1mm }`;
 
 function formatPasswordPicture(pictureId, index) {

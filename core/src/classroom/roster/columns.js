@@ -24,6 +24,9 @@ function getHeaderKind(cell) {
   );
 }
 
+/** Returns whether `cell` is a value such as a gender or an attendance mark. */
+export const isCategory = (cell) => CATEGORY_PATTERN.test(cell);
+
 export const isHeaderCell = (cell) => getHeaderKind(cell) !== undefined;
 
 const listValues = (rows, columnIndex) => rows.map(({ cells }) => cells[columnIndex] ?? '');
@@ -55,7 +58,7 @@ export function findNamedColumns(header, rows) {
   // Beside one part of the name, "Name" is the other part.
   if (first !== undefined) return { preferred, first, last: last ?? full };
   if (last !== undefined) return { preferred, first: full ?? preferred, last };
-  return { preferred, full: full ?? preferred };
+  return full === undefined ? { full: preferred } : { preferred, full };
 }
 
 /** Returns the column indexes `{first, last}` or `{full}` of a table without a header. */
@@ -65,11 +68,7 @@ export function inferColumns(rows) {
     (index) => {
       const values = listValues(rows, index);
       const isConstant = index > 0 && values.length > 3 && new Set(values).size === 1;
-      return (
-        isMajority(values, isName) &&
-        !isConstant &&
-        !values.filter(Boolean).every((value) => CATEGORY_PATTERN.test(value))
-      );
+      return isMajority(values, isName) && !isConstant && !values.filter(Boolean).every(isCategory);
     },
   );
   const hasFullNames = isMajority(listValues(rows, first), (value) => value.includes(' '));

@@ -15,9 +15,9 @@ const isUpperCase = (text) => text !== text.toLowerCase() && text === text.toUpp
 /** Splits "Ada King", "King, Ada" or "KING Ada" into `[firstName, surname]`. */
 export function splitFullName(fullName) {
   const [beforeComma, afterComma] = fullName.split(',').map((part) => part.trim());
-  if (afterComma) return [afterComma, beforeComma];
-  const words = beforeComma.split(' ');
-  if (words.length === 1) return [beforeComma, ''];
+  if (afterComma && isName(afterComma)) return [afterComma, beforeComma];
+  const words = beforeComma.split(' ').filter(isName);
+  if (words.length === 1) return [words[0], ''];
   const [firstWord] = words;
   const firstMixedCaseWord = words.find((word) => !isUpperCase(word));
   const hasUpperCaseSurname =

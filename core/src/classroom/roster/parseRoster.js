@@ -1,4 +1,10 @@
-import { findHeaderIndex, findNamedColumns, inferColumns, isHeaderCell } from './columns.js';
+import {
+  findHeaderIndex,
+  findNamedColumns,
+  inferColumns,
+  isCategory,
+  isHeaderCell,
+} from './columns.js';
 import { numberDuplicateNames } from './displayNames.js';
 import { formatPupilName, isHeading, isName, splitFullName } from './names.js';
 import { readRows } from './readRows.js';
@@ -20,36 +26,46 @@ const createFailure = (error) => ({ pupils: [], skippedLines: [], canSwapNames: 
 /** A single line of three or more cells is a list of names. */
 function transposeSingleRow(rows) {
   const cells = rows.length === 1 ? rows[0].cells.filter(Boolean) : [];
-  return cells.length > 2 && cells.every(isName)
+  return cells.length > 2 && cells.every(isName) && !cells.some(isHeaderCell)
     ? cells.map((cell) => ({ text: cell, cells: [cell] }))
     : rows;
 }
 
+/** Rejoins a "King, Ada" that the delimiter has split. */
+function joinTypedName(row) {
+  const isNamePart = (cell) => isName(cell) && !isHeaderCell(cell) && !isCategory(cell);
+  return TYPED_COMMA_PATTERN.test(row.text) &&
+    row.cells.every((cell) => isNamePart(cell) && !cell.includes(','))
+    ? { ...row, cells: [row.cells.join(', ')] }
+    : row;
+}
+
+const listValues = ({ cells }) => cells.filter(Boolean);
+
+/** Returns whether only the first of `rows` has a single value. */
+function hasTitleRow(rows) {
+  return (
+    rows.length > 2 && rows.every((row, index) => (listValues(row).length === 1) === (index === 0))
+  );
+}
+
 function findColumns(rows, header) {
   if (header) return findNamedColumns(header, rows);
-  const dataRows = rows.filter(({ cells }) => !isHeading(cells.find(Boolean)));
-  const isSurnameFirst =
-    dataRows.filter(({ text }) => TYPED_COMMA_PATTERN.test(text)).length > dataRows.length / 2;
-  const columns = inferColumns(dataRows);
-  return isSurnameFirst && columns.full === undefined
-    ? { first: columns.last, last: columns.first }
-    : columns;
+  return inferColumns(rows.filter((row) => row.cells.length > 1 && !isHeading(listValues(row)[0])));
 }
 
 /** Returns `[firstName, surname]`, or null if the row is not a pupil. */
-function readNameParts({ cells }, columns) {
-  const values = cells.filter(Boolean);
-  // A line that lacks the delimiter holds the whole name in its only cell.
-  const fullName = cells.length === 1 ? cells[0] : cells[columns.full];
-  const [preferred, first, last] = [columns.preferred, columns.first, columns.last].map((index) =>
-    isName(cells[index] ?? '') ? cells[index] : '',
+function readNameParts(row, columns) {
+  const readName = (index) => (isName(row.cells[index] ?? '') ? row.cells[index] : '');
+  const [preferredName, firstName, surname] = [columns.preferred, columns.first, columns.last].map(
+    readName,
   );
-  const text = fullName ?? `${first} ${last}`.trim();
-  const isLabel = values[0].endsWith(':');
-  if (!isName(text) || isHeading(text) || isLabel || isHeaderCell(fullName ?? first)) return null;
-  // With no surname beside it, a first-name cell may hold the whole name.
-  const [firstName, surname] = fullName || !last ? splitFullName(text) : [first, last];
-  return preferred || firstName ? [preferred || firstName, surname] : null;
+  // A line without the delimiter holds the whole name in its only cell.
+  const name = readName(row.cells.length === 1 ? 0 : columns.full) || firstName || preferredName;
+  if (!name || isHeading(name) || isHeaderCell(name) || listValues(row)[0].endsWith(':'))
+    return null;
+  const nameParts = surname && row.cells.length > 1 ? [name, surname] : splitFullName(name);
+  return [preferredName || nameParts[0], nameParts[1]];
 }
 
 /**
@@ -66,14 +82,15 @@ function readNameParts({ cells }, columns) {
 export function parseRoster(text, { takenNames = [], swapsNames = false } = {}) {
   if (text.length > MAX_ROSTER_LENGTH) return createFailure(ROSTER_TOO_LONG_MESSAGE);
   if (text.includes('\0') || text.includes('\ufffd')) return createFailure(ROSTER_NOT_TEXT_MESSAGE);
-  const rows = transposeSingleRow(readRows(text));
+  const rows = transposeSingleRow(readRows(text)).map(joinTypedName);
   if (rows.length > MAX_ROSTER_ROWS || rows.some(({ cells }) => cells.length > MAX_ROSTER_COLUMNS))
     return createFailure(ROSTER_TOO_LONG_MESSAGE);
 
   const headerIndex = findHeaderIndex(rows);
   const columns = findColumns(rows.slice(headerIndex + 1), rows[headerIndex]);
+  const firstPupilIndex = Math.max(headerIndex + 1, hasTitleRow(rows) ? 1 : 0);
   const rowParts = rows.map((row, index) =>
-    index > headerIndex ? readNameParts(row, columns) : null,
+    index >= firstPupilIndex ? readNameParts(row, columns) : null,
   );
   const nameParts = rowParts
     .filter(Boolean)

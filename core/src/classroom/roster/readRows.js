@@ -4,7 +4,8 @@ import { findMaxBy } from '../../geometry/index.js';
 const DELIMITERS = ['\t', ';', '|', ','];
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const LIST_MARKER_PATTERN = /^(\d+[.):]?\s+|\d+[.)]|[-*•–]\s*)(?=\p{L})/u;
-const NOTE_PATTERN = /\([^()]*\)|<[^<>]*>|\*/g;
+const NOTE_PATTERN = /\([^()]*\)|<[^<>]*>|\*|\p{So}\ufe0f?\u200d?/gu;
+const TRAILING_DATE_PATTERN = / [-–]? ?\d{1,4}[ ./-]\w{1,9}[ ./-]\d{2,4}$/;
 
 function cleanCell(cell) {
   return cell
@@ -14,7 +15,8 @@ function cleanCell(cell) {
     .replace(NOTE_PATTERN, '')
     .replace(/["“”]/g, '')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(TRAILING_DATE_PATTERN, '');
 }
 
 /**
@@ -30,7 +32,7 @@ function pickDelimiter(lines) {
 /** Returns the rows of `text` that are not empty, each as `{text, cells}`. */
 export function readRows(text) {
   const lines = text
-    .normalize('NFC')
+    .normalize('NFKC')
     .split(/[\r\n\u2028\v]+/)
     .filter((line) => line.trim());
   const delimiter = pickDelimiter(lines);

@@ -5,7 +5,7 @@ import { colors, spacing } from '../../styles';
 import { AppButton, IconButton } from '../ui';
 
 const LABEL = 'Next pupil';
-const ICON = 'people-circle';
+const ICON = 'people';
 
 /** Returns to the class's names. The pupil's session stays stored, so their outbox keeps sending. */
 export function NextPupilButton() {

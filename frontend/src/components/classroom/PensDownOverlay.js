@@ -22,15 +22,15 @@ export function PensDownOverlay({ avatarId }) {
     >
       <View style={styles.picture}>
         <Avatar avatarId={avatarId} size={avatarSize} />
-        <View style={styles.hand}>
-          <Icon name="hand-left" size={avatarSize * 0.28} color={colors.text} />
+        <View style={[styles.hand, { width: avatarSize * 0.42 }]}>
+          <Icon name="hand-left" size={avatarSize * 0.24} color={colors.text} />
         </View>
       </View>
       <AppText variant="display" color={colors.textOnColor} centered>
         Pens down
       </AppText>
       <AppText variant="heading" color={colors.textOnColor} centered>
-        Look at your teacher. Your picture is safe.
+        {'Look at your teacher.\nYour picture is safe.'}
       </AppText>
     </GradientView>
   );
@@ -43,7 +43,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: -spacing.xl,
     bottom: -spacing.sm,
-    padding: spacing.lg,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 4,
     borderColor: colors.surface,

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
-import { colors, pressedStyle, spacing } from '../../styles';
+import { colors, pressedStyle, sizes, spacing } from '../../styles';
 import { Avatar } from '../family/Avatar';
 import { AppText, Stars, Surface, Tag } from '../ui';
 import { formatDueDate } from './formatting';
 
-const HEADER_HEIGHT = 84;
+const HEADER_HEIGHT = 64;
 const ROW_HEIGHT = 48;
-const MIN_COLUMN_WIDTH = 112;
+const MIN_COLUMN_WIDTH = 96;
 
 function describeResult({ status, score, doneCount, totalCount }, isOverdue) {
   if (status === 'completed') return `Scored ${score}`;
@@ -38,82 +38,144 @@ function ResultMark({ result, isOverdue }) {
   );
 }
 
-function AssignmentColumn({ assignment, columnIndex, rows, today }) {
+function GridHeader({ assignments, today, nameWidth, tableWidth, scrollX }) {
+  return (
+    <Surface variant="flush" style={[styles.row, styles.header]}>
+      <View style={[styles.headerCell, styles.names, { width: nameWidth }]}>
+        <AppText variant="label">Pupil</AppText>
+      </View>
+      <View style={[styles.fill, styles.clipped]}>
+        <Animated.View
+          style={[
+            styles.row,
+            {
+              flexGrow: 1,
+              width: tableWidth,
+              transform: [{ translateX: Animated.multiply(scrollX, -1) }],
+            },
+          ]}
+        >
+          {assignments.map(({ id, title, dueDate }) => (
+            <View key={id} style={[styles.headerCell, styles.fill]}>
+              <AppText variant="label" numberOfLines={2} centered>
+                {title}
+              </AppText>
+              <AppText variant="caption" muted centered>
+                {formatDueDate(dueDate, today)}
+              </AppText>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+    </Surface>
+  );
+}
+
+function NameCell({ pupil: { id, avatar, displayName } }) {
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Child', { childId: id })}
+      style={({ pressed }) => [styles.cell, pressed && pressedStyle]}
+    >
+      <Avatar avatarId={avatar} size={32} />
+      <AppText variant="label" color={colors.primary} numberOfLines={1} style={styles.fill}>
+        {displayName}
+      </AppText>
+    </Pressable>
+  );
+}
+
+function ResultCell({ pupil, assignment, result, today }) {
   const isOverdue = assignment.dueDate < today;
   return (
-    <View style={styles.column}>
-      <View style={styles.header}>
-        <AppText variant="label" numberOfLines={2} centered>
-          {assignment.title}
-        </AppText>
-        <AppText variant="caption" numberOfLines={2} muted centered>
-          {formatDueDate(assignment.dueDate, today)}
-        </AppText>
-      </View>
-      {rows.map(({ pupil, results }) => (
-        <View
-          key={pupil.id}
-          accessible
-          role="img"
-          aria-label={`${pupil.displayName}, ${assignment.title}: ${describeResult(results[columnIndex], isOverdue)}`}
-          style={[styles.cell, styles.resultCell]}
-        >
-          <ResultMark result={results[columnIndex]} isOverdue={isOverdue} />
-        </View>
-      ))}
+    <View
+      accessible
+      role="img"
+      aria-label={`${pupil.displayName}, ${assignment.title}: ${describeResult(result, isOverdue)}`}
+      style={[styles.cell, styles.resultCell]}
+    >
+      <ResultMark result={result} isOverdue={isOverdue} />
     </View>
   );
 }
 
-/** Pupils by assignments. The names stay in view while the assignments scroll sideways. */
-export const ProgressGrid = memo(function ProgressGrid({ assignments, rows }) {
-  const navigation = useNavigation();
+/**
+ * A scrolling page of pupils by assignments, between the nodes `header` and `footer`. The names and
+ * the assignments' titles stay in view.
+ */
+export function ProgressGrid({ assignments, rows, header, footer }) {
   const today = useToday();
+  const [scrollX] = useState(() => new Animated.Value(0));
   const { isTablet, contentWidth } = useLayout();
-  const nameWidth = isTablet ? 200 : 132;
+  const nameWidth = isTablet ? 200 : 124;
   const tableWidth = Math.max(contentWidth - nameWidth, assignments.length * MIN_COLUMN_WIDTH);
 
   return (
-    <Surface variant="flush" style={styles.grid}>
-      <View style={[styles.names, { width: nameWidth }]}>
-        <View style={[styles.header, styles.nameHeader]}>
-          <AppText variant="label">Pupil</AppText>
-        </View>
-        {rows.map(({ pupil }) => (
-          <Pressable
-            key={pupil.id}
-            role="button"
-            onPress={() => navigation.navigate('Child', { childId: pupil.id })}
-            style={({ pressed }) => [styles.cell, pressed && pressedStyle]}
-          >
-            <Avatar avatarId={pupil.avatar} size={32} />
-            <AppText variant="label" color={colors.primary} numberOfLines={1} style={styles.column}>
-              {pupil.displayName}
-            </AppText>
-          </Pressable>
-        ))}
+    <ScrollView
+      stickyHeaderIndices={[1]}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
+      <View style={styles.pageHeader}>{header}</View>
+      <View>
+        <GridHeader
+          assignments={assignments}
+          today={today}
+          nameWidth={nameWidth}
+          tableWidth={tableWidth}
+          scrollX={scrollX}
+        />
       </View>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={{ width: tableWidth }}>
-        {assignments.map((assignment, index) => (
-          <AssignmentColumn
-            key={assignment.id}
-            assignment={assignment}
-            columnIndex={index}
-            rows={rows}
-            today={today}
-          />
-        ))}
-      </ScrollView>
-    </Surface>
+      <Surface variant="flush" style={[styles.row, styles.body]}>
+        <View style={[styles.names, { width: nameWidth }]}>
+          {rows.map(({ pupil }) => (
+            <NameCell key={pupil.id} pupil={pupil} />
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          tabIndex={0}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => scrollX.setValue(nativeEvent.contentOffset.x)}
+          contentContainerStyle={{ width: tableWidth }}
+        >
+          {assignments.map((assignment, index) => (
+            <View key={assignment.id} style={styles.fill}>
+              {rows.map(({ pupil, results }) => (
+                <ResultCell
+                  key={pupil.id}
+                  pupil={pupil}
+                  assignment={assignment}
+                  result={results[index]}
+                  today={today}
+                />
+              ))}
+            </View>
+          ))}
+        </ScrollView>
+      </Surface>
+      {footer}
+    </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row' },
+  page: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    padding: spacing.lg,
+  },
+  pageHeader: { gap: spacing.md, marginBottom: spacing.md },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  clipped: { overflow: 'hidden' },
+  header: { minHeight: HEADER_HEIGHT, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  body: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   names: { borderRightWidth: 1, borderColor: colors.border },
-  column: { flex: 1 },
-  header: { height: HEADER_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  nameHeader: { paddingHorizontal: spacing.md },
+  headerCell: { justifyContent: 'center', padding: spacing.sm },
   cell: {
     height: ROW_HEIGHT,
     flexDirection: 'row',
@@ -123,5 +185,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.track,
   },
-  resultCell: { justifyContent: 'center' },
+  resultCell: { justifyContent: 'center', gap: spacing.xs, paddingHorizontal: 0 },
 });

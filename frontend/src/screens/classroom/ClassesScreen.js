@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { getSum } from '@sureline/core/geometry';
 import { formatJoinCode } from '@sureline/core/rooms';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../components/classroom';
+import { ArtworkTile } from '../../components/gallery';
 import {
   AppButton,
   AppText,
@@ -17,12 +19,14 @@ import {
   Surface,
   Tag,
 } from '../../components/ui';
-import { useClasses } from '../../hooks/useClasses';
+import { useArtWall, useClasses } from '../../hooks/useClasses';
 import { useLayout } from '../../hooks/useLayout';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { colors, sizes, spacing } from '../../styles';
 import { getTileGradient } from '../../styles/childColors';
 import { AvatarRow } from './AvatarRow';
+
+const MAX_PICTURE_ROWS = 3;
 
 const METRICS = [
   { field: 'pupilCount', label: 'pupils', icon: 'people', tone: 'blue' },
@@ -85,6 +89,34 @@ function ClassCard({ overview, gradient, onPress }) {
   );
 }
 
+/** One row of the class's art wall. */
+function LatestPictures({ overview: { id: classId, name } }) {
+  const navigation = useNavigation();
+  const columnCount = useLayout().getColumnCount(150);
+  const artworks = useArtWall(classId).data?.pages[0].artworks.slice(0, columnCount);
+  if (!artworks) return null;
+  return (
+    <Section
+      title={`New from ${name}`}
+      action={
+        <AppButton
+          title="See all"
+          aria-label={`Art wall of ${name}`}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Class', { classId, tab: 'art' })}
+        />
+      }
+    >
+      <Grid columnCount={columnCount}>
+        {artworks.map((artwork) => (
+          <ArtworkTile key={artwork.id} artwork={artwork} caption={artwork.authorName} />
+        ))}
+      </Grid>
+    </Section>
+  );
+}
+
 export function ClassesScreen({ navigation }) {
   const isGuest = useCurrentUser().kind === 'guest';
   const classesQuery = useClasses();
@@ -125,6 +157,12 @@ export function ClassesScreen({ navigation }) {
             ))}
           </Grid>
         </Section>
+        {classes
+          .filter(({ weekPictureCount }) => weekPictureCount > 0)
+          .slice(0, MAX_PICTURE_ROWS)
+          .map((overview) => (
+            <LatestPictures key={overview.id} overview={overview} />
+          ))}
       </>
     );
   }

@@ -4,7 +4,7 @@ import { PinDialog } from '../../components/family';
 import { Screen, TipCard } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { leaveStartClass, useStartClassCode } from '../../sync/deviceClasses';
+import { leaveStartClass, useLatestDeviceClass } from '../../sync/deviceClasses';
 import { getDisplacedAdultId } from '../../sync/pupilSignIn';
 import { WelcomeScreen } from '../account/WelcomeScreen';
 import { ClassSignIn } from './join/ClassSignIn';
@@ -16,7 +16,9 @@ export function JoinClassScreen({ route }) {
   const adultId = getDisplacedAdultId(user);
   // Joining a class leaves a family child's profile, which takes the adult's PIN.
   const [needsPin, setNeedsPin] = useState(user?.kind === 'child' && adultId !== null);
-  const code = route.params?.code && normalizeJoinCode(route.params.code);
+  const latestRoster = useLatestDeviceClass()?.roster;
+  const defaultCode = latestRoster?.pupils.length > 0 ? latestRoster.code : undefined;
+  const linkCode = route.params?.code && normalizeJoinCode(route.params.code);
 
   if (needsPin) {
     return (
@@ -32,14 +34,21 @@ export function JoinClassScreen({ route }) {
       message="When a pupil signs in, the grown-up is signed out. Nothing is lost."
     />
   );
-  return <ClassSignIn key={code} initialCode={code} notice={notice} onExit={goBack} />;
+  return (
+    <ClassSignIn
+      key={linkCode}
+      initialCode={linkCode ?? defaultCode}
+      notice={notice}
+      onExit={goBack}
+    />
+  );
 }
 
 /** The first screen while nobody is signed in: the class's names on a class tablet, or Welcome. */
 export function VisitorHomeScreen(screenProps) {
-  const code = useStartClassCode();
-  return code ? (
-    <ClassSignIn initialCode={code} onExit={leaveStartClass} />
+  const deviceClass = useLatestDeviceClass();
+  return deviceClass?.isStartScreen ? (
+    <ClassSignIn initialCode={deviceClass.roster.code} onExit={leaveStartClass} />
   ) : (
     <WelcomeScreen {...screenProps} />
   );

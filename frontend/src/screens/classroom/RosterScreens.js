@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { postClass, postPupils } from '../../api/classroomService';
 import { QueryView, Screen, showToast } from '../../components/ui';
 import { useClass, useClassMutation } from '../../hooks/useClasses';
@@ -18,6 +19,9 @@ export function NewClassScreen({ navigation }) {
 export function AddPupilsScreen({ navigation, route }) {
   const { classId } = route.params;
   const { mutateAsync } = useClassMutation(classId, postPupils);
+  const query = useClass(classId);
+  const pupils = query.data?.pupils;
+  const takenNames = useMemo(() => pupils?.map(({ displayName }) => displayName), [pupils]);
 
   function handleSaved() {
     showToast('Pupils added', { message: 'Tap a name to print their card.' });
@@ -26,13 +30,9 @@ export function AddPupilsScreen({ navigation, route }) {
 
   return (
     <Screen title="Add pupils" back="arrow">
-      <QueryView query={useClass(classId)}>
-        {({ pupils }) => (
-          <RosterForm
-            takenNames={pupils.map(({ displayName }) => displayName)}
-            saveRoster={mutateAsync}
-            onSaved={handleSaved}
-          />
+      <QueryView query={query}>
+        {() => (
+          <RosterForm takenNames={takenNames} saveRoster={mutateAsync} onSaved={handleSaved} />
         )}
       </QueryView>
     </Screen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { pickCurrentCourse } from '@sureline/core/curriculum';
 import { getTrainerInfo } from '@sureline/core/trainers';
 import { StyleSheet, View } from 'react-native';
+import { TeacherShortcut } from '../../components/classroom';
 import { ProfileSwitchButton } from '../../components/family';
 import { WarmUpCard } from '../../components/trainers';
 import { QueryView, Screen, Tag } from '../../components/ui';
@@ -104,6 +105,7 @@ export function HomeScreen() {
       <QueryView query={catalogueQuery}>
         {(catalogue) => (
           <>
+            <TeacherShortcut />
             <HomeCards catalogue={catalogue} hasWarmUpShortcut={!isExperienced} />
             <RelaxRow lessons={catalogue.lessons} />
           </>

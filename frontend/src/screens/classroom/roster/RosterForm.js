@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { addPupilsSchema, createClassSchema } from '@sureline/core/classroom';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ConsentCheckbox } from '../../../components/family';
@@ -53,13 +53,12 @@ export function RosterForm({ isNewClass = false, takenNames, saveRoster, onSaved
       navigation.dispatch(data.action);
   });
 
-  function submitRoster() {
-    form.setValue(
-      'pupilNames',
-      draft.pupils.map(({ displayName }) => displayName),
-    );
-    return form.submit();
-  }
+  const { setValue, clearErrors } = form;
+  useEffect(() => {
+    const pupilNames = draft.pupils.map(({ displayName }) => displayName);
+    setValue('pupilNames', pupilNames);
+    clearErrors('pupilNames');
+  }, [draft.pupils, setValue, clearErrors]);
 
   const previewWidth = isTablet ? contentWidth - INPUT_COLUMN_WIDTH - spacing.xl : contentWidth;
   const preview = (
@@ -73,7 +72,7 @@ export function RosterForm({ isNewClass = false, takenNames, saveRoster, onSaved
         )}
         <TextField
           label="Pupils"
-          hint="Surnames stay on this device. We keep first names and initials only."
+          hint="Only first names and initials leave this device."
           placeholder={'Paste from a spreadsheet, or type\none name on each line'}
           multiline
           autoCorrect={false}
@@ -100,7 +99,7 @@ export function RosterForm({ isNewClass = false, takenNames, saveRoster, onSaved
         <AppButton
           title={isNewClass ? 'Create class' : 'Add to the class'}
           loading={form.isSubmitting}
-          onPress={submitRoster}
+          onPress={form.submit}
         />
       </View>
       {isTablet && <View style={styles.previewColumn}>{preview}</View>}

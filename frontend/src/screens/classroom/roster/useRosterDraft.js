@@ -11,6 +11,15 @@ import { readPickedFile } from '../../../platform/readPickedFile';
 // Windows reports CSV files as Excel's type.
 const ROSTER_MIME_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-excel'];
 
+function applyCorrections(pupils, corrections) {
+  return pupils.flatMap((pupil) => {
+    const key = `${pupil.displayName}/${pupil.sourceName}`;
+    return corrections[key] === null
+      ? []
+      : { ...pupil, key, displayName: corrections[key] ?? pupil.displayName };
+  });
+}
+
 /**
  * The pasted or imported `text` of a roster, and the `pupils` read from it with the teacher's
  * corrections applied. A correction survives edits to other lines of `text`.
@@ -26,12 +35,7 @@ export function useRosterDraft(takenNames) {
     [text, takenNames, swapsNames],
   );
 
-  const pupils = roster.pupils.flatMap((pupil) => {
-    const key = `${pupil.displayName}/${pupil.sourceName}`;
-    return corrections[key] === null
-      ? []
-      : { ...pupil, key, displayName: corrections[key] ?? pupil.displayName };
-  });
+  const pupils = useMemo(() => applyCorrections(roster.pupils, corrections), [roster, corrections]);
 
   function changeText(nextText) {
     setText(nextText);

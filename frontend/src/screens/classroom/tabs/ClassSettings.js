@@ -17,7 +17,7 @@ import {
 } from '../../../components/ui';
 import { getClassQueryKey, useClassMutation } from '../../../hooks/useClasses';
 import { useCardPrinting } from '../../../hooks/usePrinting';
-import { eraseDeviceData } from '../../../sync/accountLifecycle';
+import { eraseChildData } from '../../../sync/familySync';
 import { updateCachedData } from '../../../sync/queryCache';
 
 const renameSchema = createClassSchema.pick({ name: true });
@@ -102,7 +102,7 @@ export function ClassSettings({ schoolClass }) {
       navigation.popTo('Classes');
       showToast(`${name} is deleted`);
       await updateCachedData(teacherId, getClassQueryKey(id), () => null);
-      for (const pupil of pupils) await eraseDeviceData(pupil.id);
+      for (const pupil of pupils) await eraseChildData(teacherId, pupil.id);
     } catch (error) {
       showErrorToast("We couldn't delete the class", error);
     }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { QueryView, StatusView } from '../../../components/ui';
 import { useClassProgress } from '../../../hooks/useClasses';
-import { TabPage } from './TabPage';
 
-/** Renders `children(progress)` as a tab's page once the class has an assignment. */
+/** Renders `children(progress)` once the class has an assignment. */
 export function ProgressLoader({ classId, children }) {
   const navigation = useNavigation();
   const emptyView = (
@@ -16,10 +15,8 @@ export function ProgressLoader({ classId, children }) {
     />
   );
   return (
-    <TabPage>
-      <QueryView query={useClassProgress(classId)}>
-        {(progress) => (progress.assignments.length > 0 ? children(progress) : emptyView)}
-      </QueryView>
-    </TabPage>
+    <QueryView query={useClassProgress(classId)}>
+      {(progress) => (progress.assignments.length > 0 ? children(progress) : emptyView)}
+    </QueryView>
   );
 }

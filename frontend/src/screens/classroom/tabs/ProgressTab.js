@@ -17,39 +17,42 @@ function exportProgress(className, progress) {
 
 export function ProgressTab({ schoolClass: { id, name } }) {
   const [columnLimit, setColumnLimit] = useState(COLUMN_PAGE_SIZE);
-  return (
-    <ProgressLoader classId={id}>
-      {(progress) => (
-        <>
-          {progress.commonFault && (
-            <CommonFaultCard classId={id} commonFault={progress.commonFault} />
-          )}
-          <Section
-            title="Best scores"
-            action={
-              <AppButton
-                title="Export CSV"
-                icon="download-outline"
-                variant="outline"
-                size="small"
-                onPress={() => exportProgress(name, progress)}
-              />
-            }
-          >
-            <ProgressGrid
-              assignments={progress.assignments.slice(0, columnLimit)}
-              rows={progress.rows}
-            />
-          </Section>
-          {progress.assignments.length > columnLimit && (
+
+  function renderGrid(progress) {
+    const { assignments, rows, commonFault } = progress;
+    const header = (
+      <>
+        {commonFault && <CommonFaultCard classId={id} commonFault={commonFault} />}
+        <Section
+          title="Best scores"
+          action={
             <AppButton
-              title="Show older assignments"
-              variant="text"
-              onPress={() => setColumnLimit(columnLimit + COLUMN_PAGE_SIZE)}
+              title="Export CSV"
+              icon="download-outline"
+              variant="outline"
+              size="small"
+              onPress={() => exportProgress(name, progress)}
             />
-          )}
-        </>
-      )}
-    </ProgressLoader>
-  );
+          }
+        />
+      </>
+    );
+    const footer = assignments.length > columnLimit && (
+      <AppButton
+        title="Show older assignments"
+        variant="text"
+        onPress={() => setColumnLimit(columnLimit + COLUMN_PAGE_SIZE)}
+      />
+    );
+    return (
+      <ProgressGrid
+        assignments={assignments.slice(0, columnLimit)}
+        rows={rows}
+        header={header}
+        footer={footer}
+      />
+    );
+  }
+
+  return <ProgressLoader classId={id}>{renderGrid}</ProgressLoader>;
 }
