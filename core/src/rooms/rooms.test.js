@@ -117,3 +117,12 @@ test('the strokes selected from an overfull step are accepted by the server’s 
   assert.ok(raceStepSchema.safeParse({ index: 0, strokes: selected }).success);
   assert.equal(selected.at(-1), strokes.at(-1));
 });
+
+test('validation of a step stops at its first invalid point', () => {
+  const strokes = Array(50).fill({ points: [POINT, ...Array(4000).fill({ x: 1, y: 2 })] });
+  const { issues } = raceStepSchema.safeParse({ index: 0, strokes }).error;
+  assert.deepEqual(
+    issues.map(({ path }) => path.join('.')),
+    ['strokes.0.points.1.t'],
+  );
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { countPoints, pointSchema, strokeSchema } from '../drawing/index.js';
+import { MAX_STROKE_POINTS, countPoints, pointSchema, strokeSchema } from '../drawing/index.js';
 import { lessonIdSchema } from '../progress/index.js';
+import { stopAtFirstInvalidItem } from '../validation/index.js';
 import { joinCodeSchema } from './codes.js';
 import {
   MAX_LIVE_INK_POINTS,
@@ -12,7 +13,8 @@ import {
 export const REPORT_REASONS = ['sexual', 'hateful', 'scribbling', 'other'];
 
 /** The server sets `color`, `layerId` and `authorId`, so those of the client are dropped. */
-const roomStrokeSchema = strokeSchema.pick({ id: true, points: true, width: true }).extend({
+const roomStrokeSchema = strokeSchema.pick({ id: true, width: true }).extend({
+  points: stopAtFirstInvalidItem(z.array(pointSchema).min(1).max(MAX_STROKE_POINTS)),
   kind: z.literal('ink').default('ink'),
   hasPressure: z.boolean().default(false),
 });
@@ -41,16 +43,16 @@ export const undoStrokeSchema = z.object({ strokeId: strokeSchema.shape.id });
 
 /** `points` are those added since the previous event. An empty list cancels the stroke. */
 export const liveInkSchema = roomStrokeSchema.omit({ kind: true }).extend({
-  points: z.array(pointSchema.omit({ t: true })).max(MAX_LIVE_INK_POINTS),
+  points: stopAtFirstInvalidItem(z.array(pointSchema.omit({ t: true })).max(MAX_LIVE_INK_POINTS)),
 });
 
 /** The client's `score` is dropped, because the server scores `strokes` itself. */
 export const raceStepSchema = z.object({
   index: z.int32().min(0),
   round: z.int32().optional(),
-  strokes: z
-    .array(roomStrokeSchema.pick({ kind: true, points: true }))
-    .max(MAX_RACE_STEP_STROKES)
+  strokes: stopAtFirstInvalidItem(
+    z.array(roomStrokeSchema.pick({ kind: true, points: true })).max(MAX_RACE_STEP_STROKES),
+  )
     .refine(
       (strokes) => countPoints(strokes) <= MAX_RACE_STEP_POINTS,
       `Expected at most ${MAX_RACE_STEP_POINTS} points in all.`,
