@@ -1,5 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 import { fetchArtworkPage } from '../api/artworkService';
 import { useCurrentUser } from '../stores/sessionStore';
 import { getArtworksQueryKey } from '../sync/artworkSync';
@@ -24,8 +24,8 @@ function mergeGallery(pages, uploadItems, deletionItems) {
 }
 
 /**
- * The loaded artworks of `ownerId` (default: the active user), newest first, as
- * `{ artworks, totalCount, query, loadMore }`. One that is still in the outbox has `isUnsent`.
+ * The loaded artworks of `ownerId` (default: the active user), newest first, and their
+ * `totalCount`. An artwork that is still in the outbox has `isUnsent`.
  */
 export function useArtworks(ownerId) {
   const activeUserId = useCurrentUser().id;
@@ -45,8 +45,14 @@ export function useArtworks(ownerId) {
   }, [pages, uploadItems, deletionItems, userId]);
 
   function loadMore() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
-  return { ...gallery, query, loadMore };
+  const queryClient = useQueryClient();
+  const refetchIfStale = useCallback(() => {
+    const filters = { queryKey: getArtworksQueryKey(userId), stale: true };
+    queryClient.refetchQueries(filters, { cancelRefetch: false });
+  }, [queryClient, userId]);
+
+  return { ...gallery, query, loadMore, refetchIfStale };
 }

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useArtworks } from '../../hooks/useArtworks';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLayout } from '../../hooks/useLayout';
@@ -20,7 +19,7 @@ function NextPageStatus({ query, onLoadMore }) {
     <AppButton
       title="Show older pictures"
       variant="text"
-      loading={query.isFetchingNextPage}
+      loading={query.isFetching}
       onPress={onLoadMore}
     />
   );
@@ -33,15 +32,9 @@ export function ArtworkGrid({
   emptyView = DEFAULT_EMPTY_VIEW,
   renderTile = (artwork) => <ArtworkTile artwork={artwork} />,
 }) {
-  const { artworks, query, loadMore } = useArtworks(ownerId);
+  const { artworks, query, loadMore, refetchIfStale } = useArtworks(ownerId);
   const { isTablet } = useLayout();
-  const { refetch } = query;
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
+  useFocusEffect(refetchIfStale);
 
   return (
     <GridList

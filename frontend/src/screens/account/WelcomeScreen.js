@@ -34,8 +34,8 @@ const AUDIENCES = [
     routeName: 'ClassIntro',
     icon: 'school',
     tone: 'green',
-    title: 'My class',
-    subtitle: 'For pupils and teachers',
+    title: 'Join my class',
+    subtitle: 'Or start one, if you teach',
   },
 ];
 

@@ -94,7 +94,7 @@ export function ArtworkScreen({ route }) {
 
   return (
     <Screen title={artwork.title} back="arrow">
-      <View style={[styles.page, hasSideColumn && styles.columns]}>
+      <View style={[styles.page, hasSideColumn && styles.columns, isChild && styles.centered]}>
         <Surface variant="flush">
           {drawing ? (
             <DrawingReplay
@@ -121,5 +121,6 @@ export function ArtworkScreen({ route }) {
 const styles = StyleSheet.create({
   page: { alignItems: 'center', gap: spacing.lg },
   columns: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   details: { gap: spacing.md },
 });
