@@ -139,6 +139,14 @@ test('a free class can join new groups repeatedly', async () => {
   assert.equal((await server.pool.query('SELECT 1 FROM multiplayer_usage')).rowCount, 0);
 });
 
+test('a pupil of another class cannot join a group, even with its code', async () => {
+  const { teacher, pupils, connectPupil, request } = await createConnectedClass();
+  await connectPupil(pupils[1]);
+  const [{ code }] = (await request('post', '/groups', {})).body.groups;
+  const { pupilSocket } = await createConnectedClass({ teacher });
+  assert.equal((await pupilSocket.emitWithAck('room:join', { code })).error.code, 'room_not_found');
+});
+
 test('groups need two connected pupils', async () => {
   const { request } = await createConnectedClass();
   assert.deepEqual(getOutcome(await request('post', '/groups', {})), [409, 'too_few_pupils']);

@@ -1,4 +1,8 @@
-import { classCodeSchema, createClassSchema, pupilSignInSchema } from '@sureline/core/classroom';
+import {
+  createClassSchema,
+  pupilSignInSchema,
+  rosterRequestSchema,
+} from '@sureline/core/classroom';
 import { createClass, getClassDetails, listClassOverviews } from './classes.js';
 import { createClassRoutes } from './classRoutes.js';
 import { listPupilAssignments } from './progress.js';
@@ -12,8 +16,8 @@ export function createRoutes(context) {
       method: 'post',
       path: '/auth/class',
       access: 'public',
-      body: classCodeSchema,
-      handler: ({ body, request }) => getSignInRoster(pool, body.code, request.ip),
+      body: rosterRequestSchema,
+      handler: ({ body, request }) => getSignInRoster(pool, body, request.ip),
     },
     {
       method: 'post',

@@ -9,7 +9,7 @@ import { createRateLimit } from '../../http/rateLimits.js';
 import { issueToken } from '../accounts/tokens.js';
 import { findUserProfile } from '../accounts/users.js';
 import { emitClassChanged } from './channels.js';
-import { CLASS_COLUMNS } from './classes.js';
+import { CLASS_COLUMNS, findClass } from './classes.js';
 import { listPupils, lockCredentials, saveFailures } from './pupils.js';
 
 export const WRONG_CODE_LIMIT = {
@@ -54,7 +54,10 @@ async function getOpenClass(pool, code, ipAddress) {
 }
 
 /** Returns what the sign-in screen shows to anyone who has the class's `code`. */
-export async function getSignInRoster(pool, code, ipAddress) {
+export async function getSignInRoster(pool, { code, classId }, ipAddress) {
+  // A class tablet erases its copies of the pupils' work on this error, and on no other.
+  if (classId && !(await findClass(pool, classId)))
+    throw new ApiError(410, 'class_deleted', SIGN_IN_MESSAGES.class_deleted);
   const { id, name } = await getOpenClass(pool, code, ipAddress);
   const pupils = (await listPupils(pool, id)).map((pupil) => ({
     id: pupil.id,

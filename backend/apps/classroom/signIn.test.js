@@ -108,6 +108,16 @@ test('a new code replaces the old one', async () => {
   assert.equal((await requestRoster(body.code)).status, 200);
 });
 
+test('a tablet can tell a deleted class from a changed code', async () => {
+  const { id: classId, code, request } = await createTestClass(server);
+  const requestKnownRoster = () =>
+    server.request('post', '/auth/class', { body: { code, classId } });
+  await request('post', '/code');
+  assert.deepEqual(getOutcome(await requestKnownRoster()), [404, 'class_not_found']);
+  await request('delete', '');
+  assert.deepEqual(getOutcome(await requestKnownRoster()), [410, 'class_deleted']);
+});
+
 test('closed sign-in hides the names and refuses passwords', async () => {
   const { code, pupils, request, requestSignIn } = await createTestClass(server);
   await request('patch', '', { isSignInOpen: false });

@@ -3,6 +3,7 @@ import { FAULTS } from '../coaching/index.js';
 import { MAX_BRUSH_WIDTH, PAPER_COLOR, colorSchema, getPaintPasses } from '../drawing/index.js';
 import { formatPolylinePath, getSum, simplifyPolyline } from '../geometry/index.js';
 import { lessonIdSchema } from '../progress/index.js';
+import { stopAtFirstInvalidItem } from '../validation/index.js';
 
 export const MAX_TILE_SHAPES = 300;
 export const MAX_TILE_PATH_CHARACTERS = 30_000;
@@ -66,13 +67,10 @@ const lessonReportSchema = z.object({
   stars: countSchema.max(3),
   missCount: countSchema,
   faults: z.partialRecord(z.enum(Object.keys(FAULTS)), countSchema),
-  shapes: z
-    .array(shapeSchema)
-    .max(MAX_TILE_SHAPES)
-    .refine(
-      (shapes) => countPathCharacters(shapes) <= MAX_TILE_PATH_CHARACTERS,
-      `Expected at most ${MAX_TILE_PATH_CHARACTERS} path characters.`,
-    ),
+  shapes: stopAtFirstInvalidItem(z.array(shapeSchema).max(MAX_TILE_SHAPES)).refine(
+    (shapes) => countPathCharacters(shapes) <= MAX_TILE_PATH_CHARACTERS,
+    `Expected at most ${MAX_TILE_PATH_CHARACTERS} path characters.`,
+  ),
 });
 
 /** A report without `lesson` keeps the pupil's previous lesson on the tile. */

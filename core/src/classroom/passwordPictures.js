@@ -66,7 +66,7 @@ export const PASSWORD_PICTURES = {
   fish: { name: 'Fish', shapes: FISH },
   umbrella: { name: 'Umbrella', shapes: UMBRELLA },
   flower: { name: 'Flower', shapes: FLOWER },
-  heart: { name: 'Heart', shapes: HEART },
+  heart: { name: 'Heart', shapes: [createOutlined(HEART[0].path, RED)] },
   boat: { name: 'Boat', shapes: BOAT },
   carrot: { name: 'Carrot', shapes: CARROT },
 };

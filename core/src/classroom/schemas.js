@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { childNameSchema, consentSchema } from '../family/index.js';
 import { lessonIdSchema, localDateSchema } from '../progress/index.js';
 import { joinCodeSchema } from '../rooms/index.js';
+import { stopAtFirstInvalidItem } from '../validation/index.js';
 import { PASSWORD_LENGTH, PASSWORD_PICTURE_IDS } from './passwordPictures.js';
 import { findDuplicateName } from './roster/displayNames.js';
 
@@ -19,14 +20,15 @@ export const classNameSchema = z
   .min(1, CLASS_NAME_MESSAGE)
   .max(MAX_CLASS_NAME_LENGTH, `Use at most ${MAX_CLASS_NAME_LENGTH} characters.`);
 
-export const pupilNamesSchema = z
-  .array(childNameSchema)
-  .min(1, 'Add at least one pupil.')
-  .max(MAX_PUPILS, `A class can have up to ${MAX_PUPILS} pupils.`)
-  .superRefine((names, context) => {
-    const name = findDuplicateName(names);
-    if (name) context.addIssue(`Two pupils are called “${name}”. Add a letter to one of them.`);
-  });
+export const pupilNamesSchema = stopAtFirstInvalidItem(
+  z
+    .array(childNameSchema)
+    .min(1, 'Add at least one pupil.')
+    .max(MAX_PUPILS, `A class can have up to ${MAX_PUPILS} pupils.`),
+).superRefine((names, context) => {
+  const name = findDuplicateName(names);
+  if (name) context.addIssue(`Two pupils are called “${name}”. Add a letter to one of them.`);
+});
 
 export const addPupilsSchema = z.object({
   pupilNames: pupilNamesSchema,
@@ -55,6 +57,9 @@ export const groupsSchema = z.object({
 });
 
 export const classCodeSchema = z.object({ code: joinCodeSchema });
+
+/** `classId` is the class that the device last knew by this code. */
+export const rosterRequestSchema = classCodeSchema.extend({ classId: z.uuid().optional() });
 
 export const pupilSignInSchema = classCodeSchema.extend({
   pupilId: z.uuid(),

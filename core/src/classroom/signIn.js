@@ -8,6 +8,7 @@ const FINAL_LOCKOUT_MS = 365 * millisecondsInDay;
 /** By error code. The server sends them, and a device that is offline shows the same ones. */
 export const SIGN_IN_MESSAGES = {
   class_not_found: 'We can’t find that class. Check the code with your teacher.',
+  class_deleted: 'This class has finished. Ask your teacher for a new code.',
   sign_in_closed: 'Sign-in is closed just now. Ask your teacher to open it.',
   needs_connection: 'This device needs the internet to sign you in. Ask your teacher.',
   wrong_pictures: 'Not quite. Look at your card and try again.',

@@ -6,7 +6,7 @@ const getClassPath = (classId) => `/classes/${encodeURIComponent(classId)}`;
 /** The link that opens the class’s sign-in, as in its QR code. */
 export const getClassLink = (code) => `${getServices().serverUrl}/app/class/${code}`;
 
-export const fetchSignInRoster = (code) => apiClient.post('/auth/class', { code });
+export const fetchSignInRoster = (fields) => apiClient.post('/auth/class', fields);
 
 export const createPupilSession = (credentials, config) =>
   apiClient.post('/auth/pupil', credentials, config);

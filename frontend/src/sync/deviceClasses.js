@@ -1,8 +1,6 @@
 import { fetchSignInRoster } from '../api/classroomService';
-import { activateUser, getSession, useSessionStore } from '../stores/sessionStore';
+import { activateUser, useSessionStore } from '../stores/sessionStore';
 import { eraseDeviceData } from './accountLifecycle';
-import { getOutboxItems } from './outbox';
-import { refreshProfile } from './profileSync';
 import { createRecordStore } from './recordStore';
 
 /**
@@ -57,34 +55,29 @@ async function applyRoster(roster) {
     const pupil = roster.pupils.find(({ id }) => id === devicePupil.userId);
     if (!pupil) await eraseDeviceData(devicePupil.userId);
     else if (pupil.passwordVersion > devicePupil.passwordVersion)
-      await devicePupils.removeRecord(devicePupil);
+      await devicePupils.saveRecord({
+        ...devicePupil,
+        passwordVersion: pupil.passwordVersion,
+        verifier: null,
+      });
   }
 }
 
-/**
- * A refused code may belong to a class that is closed, has a new code or was deleted. Only the
- * pupils whose tokens are revoked, and who have no unsent work, are erased.
- */
-async function applyRefusal(code) {
-  const record = findDeviceClass(code);
-  if (!record) return;
+/** Forgets the names behind a refused code. The pupils' work is erased only if their class is deleted. */
+async function applyRefusal(record, { code }) {
   await deviceClasses.saveRecord({ ...record, roster: { ...record.roster, pupils: [] } });
-  const pupilIds = listDevicePupils(record.roster.id).map(({ userId }) => userId);
-  // A 401 removes the stored session.
-  await Promise.allSettled(pupilIds.map(refreshProfile));
-  for (const pupilId of pupilIds) {
-    if (!getSession(pupilId) && getOutboxItems(pupilId).length === 0)
-      await eraseDeviceData(pupilId);
-  }
+  if (code !== 'class_deleted') return;
+  for (const { userId } of listDevicePupils(record.roster.id)) await eraseDeviceData(userId);
 }
 
 /** Resolves to the roster for `code`: the server's, or this device's while the server is unreachable. */
 export async function loadSignInRoster(code) {
   let roster;
   try {
-    roster = await fetchSignInRoster(code);
+    roster = await fetchSignInRoster({ code, classId: findDeviceClass(code)?.roster.id });
   } catch (error) {
-    if (error.isRefusal) await applyRefusal(code);
+    const record = findDeviceClass(code);
+    if (record && error.isRefusal) await applyRefusal(record, error);
     const deviceRoster = findDeviceRoster(code);
     if (!deviceRoster) throw error;
     return deviceRoster;

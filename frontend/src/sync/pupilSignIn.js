@@ -6,7 +6,7 @@ import { createId } from '../platform/createId';
 import { activateUser, getSession, startSession } from '../stores/sessionStore';
 import { signOut } from './accountLifecycle';
 import { devicePupils, saveStartClass } from './deviceClasses';
-import { isSignedIn } from './familySync';
+import { getFamilyAdultId, isSignedIn } from './familySync';
 
 /** A device that can check the password itself waits only this long for the server. */
 const FALLBACK_TIMEOUT_MS = 5000;
@@ -16,14 +16,10 @@ const formatSecret = (picturePassword) => picturePassword.join(' ');
 const createSignInError = (code) =>
   new ApiError({ status: 400, code, message: SIGN_IN_MESSAGES[code] });
 
+/** Returns the pupil's record if this device can sign them in offline. */
 function findDevicePupil(pupilId) {
-  return devicePupils.getRecords().find(({ userId }) => userId === pupilId && isSignedIn(pupilId));
-}
-
-/** Returns the id of the adult whom a pupil's sign-in signs out while `user` is active, or null. */
-export function getDisplacedAdultId(user) {
-  if (user?.kind === 'adult') return user.id;
-  return user?.kind === 'child' && !user.classId ? user.ownerId : null;
+  const record = devicePupils.getRecords().find(({ userId }) => userId === pupilId);
+  return record?.verifier && isSignedIn(pupilId) ? record : undefined;
 }
 
 async function recordFailure(devicePupil) {
@@ -65,7 +61,7 @@ async function startPupilSession(roster, { passwordVersion, ...session }, pictur
  */
 export async function signInPupil(roster, pupilId, picturePassword) {
   const devicePupil = findDevicePupil(pupilId);
-  const adultId = getDisplacedAdultId(getSession()?.user);
+  const adultId = getFamilyAdultId(getSession()?.user);
   // Signing a teacher out also revokes the stored tokens of their pupils.
   const reusablePupil = adultId ? undefined : devicePupil;
   let response;

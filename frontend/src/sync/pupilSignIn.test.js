@@ -99,6 +99,13 @@ test('a changed class code keeps the sessions that send queued work', async () =
   expect(isSignedIn(pupil.id)).toBe(true);
 });
 
+test('the pupils of a deleted class are erased from the device', async () => {
+  const { pupil, roster, routes } = await setUpClassDevice();
+  routes['POST /auth/class'] = createErrorHandler(410, 'class_deleted');
+  await expect(loadSignInRoster(roster.code)).rejects.toMatchObject({ code: 'class_deleted' });
+  expect(getSession(pupil.id)).toBeNull();
+});
+
 test('a pupil’s sign-in signs the adult out', async () => {
   const adult = createUser({ kind: 'adult' });
   await startSession({ token: 'adult-token', user: adult });

@@ -22,6 +22,7 @@ function PasswordSection({ schoolClass, pupil }) {
         <FormError message={reset.error?.message} />
         <AppButton
           title="Give new pictures"
+          variant="danger"
           loading={reset.isPending}
           onPress={() => reset.mutate(pupil.id, { onSuccess: () => setIsConfirming(false) })}
         />

@@ -5,7 +5,7 @@ import { Screen, TipCard } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { leaveStartClass, useLatestDeviceClass } from '../../sync/deviceClasses';
-import { getDisplacedAdultId } from '../../sync/pupilSignIn';
+import { getFamilyAdultId } from '../../sync/familySync';
 import { WelcomeScreen } from '../account/WelcomeScreen';
 import { ClassSignIn } from './join/ClassSignIn';
 
@@ -13,7 +13,7 @@ import { ClassSignIn } from './join/ClassSignIn';
 export function JoinClassScreen({ route }) {
   const user = useCurrentUser();
   const goBack = useGoBack();
-  const adultId = getDisplacedAdultId(user);
+  const adultId = getFamilyAdultId(user);
   // Joining a class leaves a family child's profile, which takes the adult's PIN.
   const [needsPin, setNeedsPin] = useState(user?.kind === 'child' && adultId !== null);
   const latestRoster = useLatestDeviceClass()?.roster;

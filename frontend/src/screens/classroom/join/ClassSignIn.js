@@ -1,6 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { AppButton, IconButton, LoadingView, Screen, StatusView } from '../../../components/ui';
+import {
+  AppButton,
+  ControlSizeContext,
+  IconButton,
+  LoadingView,
+  Screen,
+  StatusView,
+} from '../../../components/ui';
 import { findDeviceRoster, loadSignInRoster } from '../../../sync/deviceClasses';
 import { ClassCodeForm } from './ClassCodeForm';
 import { NamePicker } from './NamePicker';
@@ -53,7 +60,6 @@ export function ClassSignIn({ initialCode, notice, onExit }) {
           title="Type a different code"
           icon="keypad"
           variant="text"
-          size="large"
           onPress={() => setCode(undefined)}
         />
       </>
@@ -61,20 +67,21 @@ export function ClassSignIn({ initialCode, notice, onExit }) {
   }
 
   return (
-    <Screen
-      key={pupil?.id}
-      title={roster?.name ?? 'Join my class'}
-      left={
-        <IconButton
-          icon="arrow-back"
-          label="Back"
-          size="large"
-          onPress={pupil ? () => setPupilId(null) : onExit}
-        />
-      }
-    >
-      {!pupil && notice}
-      {renderStep()}
-    </Screen>
+    <ControlSizeContext value="large">
+      <Screen
+        key={pupil?.id}
+        title={roster?.name ?? 'Join my class'}
+        left={
+          <IconButton
+            icon="arrow-back"
+            label="Back"
+            onPress={pupil ? () => setPupilId(null) : onExit}
+          />
+        }
+      >
+        {!pupil && notice}
+        {renderStep()}
+      </Screen>
+    </ControlSizeContext>
   );
 }
