@@ -102,7 +102,11 @@ for (const [description, palmUpTime] of [
     const penEvents = createStrokeEvents(
       tracePath(LINE, { startTime: 200, speed: 900, sampleRate: 30 }),
     );
-    await sendPointerEvents(page, mergeEvents(palmEvents, penEvents));
+    const events = mergeEvents(palmEvents, penEvents);
+    const penDownIndex = events.indexOf(penEvents[0]);
+    await sendPointerEvents(page, events.slice(0, penDownIndex));
+    await page.clock.runFor(200);
+    await sendPointerEvents(page, events.slice(penDownIndex), { gapMs: 200 });
     await page.clock.runFor(1000);
     await page.clock.resume();
 

@@ -73,3 +73,14 @@ export async function fetchArtwork(server, { token }) {
   const image = await decodeImage(await fetchBody(artwork.imageUrl));
   return { ...artwork, image, drawing: await fetchBody(artwork.drawingUrl) };
 }
+
+/** Returns the index file of the page's stored lesson draft, or undefined if there is none. */
+export function readDraftIndex(page) {
+  return page.evaluate(async () => {
+    const waitForResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await waitForResult(indexedDB.open('sureline'));
+    const files = await waitForResult(database.transaction('files').objectStore('files').getAll());
+    return files.find((file) => file.strokeIds);
+  });
+}

@@ -90,6 +90,13 @@ describe('strokeSchema', () => {
     assert.deepEqual(strokeSchema.parse(stroke), stroke);
   });
 
+  test('reports only the first invalid point', () => {
+    const { error } = strokeSchema.safeParse(
+      createStroke({ points: Array(MAX_STROKE_POINTS).fill(null) }),
+    );
+    assert.equal(error.issues.length, 1);
+  });
+
   for (const [description, fields] of Object.entries(INVALID_FIELDS)) {
     test(`rejects ${description}`, () => {
       assert.equal(strokeSchema.safeParse(createStroke(fields)).success, false);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { stopAtFirstInvalidItem } from '../validation/index.js';
 import {
   MAX_BRUSH_WIDTH,
   MAX_COORDINATE,
@@ -29,7 +30,7 @@ export const pointSchema = z.object({
 export const strokeSchema = z.object({
   id: idSchema,
   kind: z.enum(['ink', 'erase', 'fill']),
-  points: z.array(pointSchema).min(1).max(MAX_STROKE_POINTS),
+  points: stopAtFirstInvalidItem(z.array(pointSchema).min(1).max(MAX_STROKE_POINTS)),
   width: z.number().min(MIN_BRUSH_WIDTH).max(MAX_BRUSH_WIDTH),
   color: colorSchema,
   hasPressure: z.boolean(),
@@ -48,12 +49,9 @@ export const layerSchema = z.object({
 });
 
 export const drawingSchema = z.object({
-  strokes: z
-    .array(strokeSchema)
-    .max(MAX_DRAWING_STROKES)
-    .refine(
-      (strokes) => countPoints(strokes) <= MAX_DRAWING_POINTS,
-      `Expected at most ${MAX_DRAWING_POINTS} points in all.`,
-    ),
-  layers: z.array(layerSchema).min(1).max(MAX_LAYERS),
+  strokes: stopAtFirstInvalidItem(z.array(strokeSchema).max(MAX_DRAWING_STROKES)).refine(
+    (strokes) => countPoints(strokes) <= MAX_DRAWING_POINTS,
+    `Expected at most ${MAX_DRAWING_POINTS} points in all.`,
+  ),
+  layers: stopAtFirstInvalidItem(z.array(layerSchema).min(1).max(MAX_LAYERS)),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_STROKE_POINTS, countPoints, pointSchema, strokeSchema } from '../drawing/index.js';
+import { countPoints, pointSchema, strokeSchema } from '../drawing/index.js';
 import { lessonIdSchema } from '../progress/index.js';
 import { stopAtFirstInvalidItem } from '../validation/index.js';
 import { joinCodeSchema } from './codes.js';
@@ -14,7 +14,6 @@ export const REPORT_REASONS = ['sexual', 'hateful', 'scribbling', 'other'];
 
 /** The server sets `color`, `layerId` and `authorId`, so those of the client are dropped. */
 const roomStrokeSchema = strokeSchema.pick({ id: true, width: true }).extend({
-  points: stopAtFirstInvalidItem(z.array(pointSchema).min(1).max(MAX_STROKE_POINTS)),
   kind: z.literal('ink').default('ink'),
   hasPressure: z.boolean().default(false),
 });

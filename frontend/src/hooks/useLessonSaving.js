@@ -29,51 +29,37 @@ export function useLessonSaving(session, { lesson, draft, draftStorage }, onFini
   const [userId] = useState(useCurrentUser()?.id);
   const dailyDate = useDailyDate(lesson.id, draft);
   const saved = useRef({ work, stepIndex, hasFailed: false });
-
-  useEffect(() => {
-    if (work === saved.current.work) return;
-    saved.current.work = work;
-    const writes = [
-      draftStorage.writeDraft({
-        lesson,
-        work,
-        attemptId,
-        dailyDate,
-        durationMs,
-        feedbackByStrokeId,
-      }),
-    ];
-    if (stepIndex > saved.current.stepIndex) {
-      saved.current.stepIndex = stepIndex;
-      writes.push(saveStartedLesson(userId, lesson.id, stepIndex));
-    }
-    Promise.all(writes).catch(() => {
-      if (!saved.current.hasFailed)
-        showErrorToast("Your drawing isn't being saved", STORAGE_ADVICE);
-      saved.current.hasFailed = true;
-    });
-  });
+  const attempt = { lesson, work, attemptId, durationMs, dailyDate };
 
   const { mutate, isPending, isSuccess } = useMutation({
     async mutationFn() {
       const pngBytes = await exportDrawingPng(work.drawing);
-      const result = await saveFinishedLesson(userId, {
-        lesson,
-        work,
-        attemptId,
-        durationMs,
-        dailyDate,
-        pngBytes,
-      });
+      const result = await saveFinishedLesson(userId, { ...attempt, pngBytes });
       await draftStorage.deleteDraft();
       return result;
     },
     gcTime: 0,
     onError: () => showErrorToast("We couldn't save your picture", STORAGE_ADVICE),
   });
+  const isFinishing = isPending || isSuccess;
+
+  useEffect(() => {
+    if (isFinishing || work === saved.current.work) return;
+    saved.current.work = work;
+    const writes = [draftStorage.writeDraft({ ...attempt, feedbackByStrokeId })];
+    if (stepIndex > saved.current.stepIndex) {
+      saved.current.stepIndex = stepIndex;
+      writes.push(saveStartedLesson(userId, lesson.id, stepIndex));
+    }
+    Promise.all(writes).catch(() => {
+      if (saved.current.hasFailed) return;
+      saved.current.hasFailed = true;
+      showErrorToast("Your drawing isn't being saved", STORAGE_ADVICE);
+    });
+  });
 
   return {
-    isFinishing: isPending || isSuccess,
+    isFinishing,
     finishLesson: () => mutate(undefined, { onSuccess: (result) => onFinished(result) }),
   };
 }

@@ -57,6 +57,8 @@ export function createLessonStore(lesson, { draft, canUndoSteps = true } = {}) {
       lastActionTime = Date.now();
       set({
         history,
+        // The server ignores a repeated id, so changed work must not reuse one that a failed save sent.
+        attemptId: createId(),
         tool: step === getStep(state.history.present) ? state.tool : createStepTool(step),
         durationMs: state.durationMs + Math.min(elapsedMs, MAX_IDLE_MS),
         hasTappedLasso: false,
@@ -106,6 +108,11 @@ export function createLessonStore(lesson, { draft, canUndoSteps = true } = {}) {
       setHistory(pushHistory(history, { ...history.present, drawing }));
     }
 
+    function restartLesson() {
+      const { history, tool } = createInitialState(createWork(lesson));
+      setHistory(history, { tool, durationMs: 0, feedbackByStrokeId: {} });
+    }
+
     return {
       ...createInitialState(draft?.work ?? createWork(lesson)),
       attemptId: draft?.attemptId ?? createId(),
@@ -118,8 +125,7 @@ export function createLessonStore(lesson, { draft, canUndoSteps = true } = {}) {
         editDrawing,
         undo: () => setHistory(undoHistory(get().history)),
         redo: () => setHistory(redoHistory(get().history)),
-        restartLesson: () =>
-          set({ ...createInitialState(createWork(lesson)), feedbackByStrokeId: {} }),
+        restartLesson,
       },
     };
   });

@@ -121,3 +121,18 @@ test('the strokes of a resumed step can be undone', () => {
   resumedPlayer.undo();
   expect(getStrokeIds(resumedPlayer)).toEqual([firstId]);
 });
+
+test('changed work gets a new attempt id', () => {
+  const store = createLessonStore(createLesson([]));
+  const { attemptId, actions } = store.getState();
+  actions.addStroke(createStroke());
+  expect(store.getState().attemptId).not.toBe(attemptId);
+});
+
+test('restarting clears the strokes and the completed steps', () => {
+  const player = startLesson([LINE_STEP]);
+  player.drawPath(LINE);
+  player.completeStep();
+  player.restartLesson();
+  expect(player.getWork()).toMatchObject({ drawing: { strokes: [] }, stepResults: [] });
+});

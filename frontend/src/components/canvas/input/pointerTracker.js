@@ -1,6 +1,6 @@
 import { getPinchViewport, startPinch } from './viewport';
 
-/** A touch that lands this soon after the pen lifts is the hand repositioning. */
+/** A touch that lands this soon after the pen lifts or hovers is the hand that holds it. */
 const PEN_COOLDOWN_MS = 300;
 /** A second finger starts a pinch only while the first finger's stroke is this recent or short. */
 const PINCH_WINDOW_MS = 250;
@@ -8,7 +8,7 @@ const PINCH_MAX_TRAVEL = 40;
 
 export function createPointerTracker() {
   'worklet';
-  return { drawingPointer: null, pinch: null, penUpTime: -Infinity };
+  return { drawingPointer: null, pinch: null, lastPenTime: -Infinity };
 }
 
 function startStroke(tracker, event) {
@@ -33,7 +33,7 @@ function handleDown(tracker, event, viewport) {
     return [];
   }
   if (!drawingPointer) {
-    return event.time - tracker.penUpTime < PEN_COOLDOWN_MS ? [] : [startStroke(tracker, event)];
+    return event.time - tracker.lastPenTime < PEN_COOLDOWN_MS ? [] : [startStroke(tracker, event)];
   }
   const isEstablished =
     event.time - drawingPointer.time > PINCH_WINDOW_MS && drawingPointer.travel > PINCH_MAX_TRAVEL;
@@ -71,7 +71,7 @@ function handleDrawingEvent(tracker, event) {
     return [{ type: 'extend' }];
   }
   tracker.drawingPointer = null;
-  if (pointer.pointerType === 'pen') tracker.penUpTime = event.time;
+  if (pointer.pointerType === 'pen') tracker.lastPenTime = event.time;
   if (event.phase === 'up') return [{ type: 'extend' }, { type: 'finish' }];
   // The system cancels a touch that it identifies as a palm. An interrupted pen keeps its ink.
   return [{ type: pointer.pointerType === 'touch' ? 'cancel' : 'finish' }];
@@ -88,5 +88,6 @@ export function trackPointer(tracker, event, viewport) {
   'worklet';
   if (event.phase === 'down') return handleDown(tracker, event, viewport);
   if (tracker.drawingPointer?.id === event.id) return handleDrawingEvent(tracker, event);
+  if (event.pointerType === 'pen' && event.phase === 'move') tracker.lastPenTime = event.time;
   return tracker.pinch ? handlePinchEvent(tracker, event) : [];
 }
