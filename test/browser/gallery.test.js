@@ -27,7 +27,7 @@ async function openOldestArtwork(page) {
   await getButton(page, 'Replay the drawing').waitFor();
 }
 
-test('the next page loads when the end of the grid is in view', async () => {
+test('the next page loads when the end of the grid is near', async () => {
   const { page } = await openGallery(PAGE_SIZE + 1, { viewport: { width: 1180, height: 1400 } });
   await getOldestTile(page).locator('img').waitFor();
 });

@@ -48,6 +48,7 @@ export function ArtworkGrid({
         query.hasNextPage ? <NextPageStatus query={query} onLoadMore={loadMore} /> : null
       }
       onEndReached={loadMore}
+      onEndReachedThreshold={1}
     />
   );
 }
