@@ -13,7 +13,7 @@ import {
 export const REPORT_REASONS = ['sexual', 'hateful', 'scribbling', 'other'];
 
 /** The server sets `color`, `layerId` and `authorId`, so those of the client are dropped. */
-const roomStrokeSchema = strokeSchema.pick({ id: true, width: true }).extend({
+const roomStrokeSchema = strokeSchema.pick({ id: true, points: true, width: true }).extend({
   kind: z.literal('ink').default('ink'),
   hasPressure: z.boolean().default(false),
 });
