@@ -27,6 +27,11 @@ export function createRateLimit(pool, { name, limit, windowSeconds }) {
         throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection) : rejection;
       }
     },
+    /** Throws a 429 if `key` has no uses left, without counting one. */
+    async assertAvailable(key) {
+      const usage = await limiter.get(hashKey(key));
+      if (usage?.remainingPoints === 0) throw createRateLimitError(usage);
+    },
     refund: (key) => limiter.reward(hashKey(key)),
     reset: (key) => limiter.delete(hashKey(key)),
   };

@@ -59,6 +59,8 @@ export async function createPopulatedAccount(server) {
   await assignWork('lesson', 'free-1');
   const pupil = await signInPupil(pupils[0]);
 
+  await send('post', '/rooms/invitations', { childId, type: 'canvas' });
+
   for (const session of [adult, child, pupil]) await saveSampleWork(server, session);
   return { adult, child };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { startServerWithCourses } from '../support/content.js';
-import { buildStroke, createRoomHelpers, waitUntil } from '../support/rooms.js';
+import { buildStroke, createRoomHelpers, deliverLiveInk, waitUntil } from '../support/rooms.js';
 import { spawnServer } from '../support/spawnServer.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 
@@ -98,9 +98,9 @@ test('live ink crosses between processes', async () => {
   await guest.sendEvent('room:join', { code: room.code });
   const ink = { id: 'live', width: 8, hasPressure: false, points: [{ x: 1, y: 2 }] };
 
-  host.socket.emit('stroke:live', ink);
+  await deliverLiveInk(host, guest, ink);
 
-  assert.deepEqual(await guest.waitForEvent('stroke:live'), { ...ink, authorId: host.user.id });
+  assert.deepEqual(guest.listEvents('stroke:live')[0], { ...ink, authorId: host.user.id });
 });
 
 test('cutting a process’s database connections mid-drawing loses no stroke', () =>

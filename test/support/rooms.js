@@ -20,6 +20,14 @@ export function buildStroke({ pointCount = 3, ...fields } = {}) {
   return { id: randomUUID(), points, width: 8, color: '#000000', layerId: 'main', ...fields };
 }
 
+/** Repeats `ink` until the peer `receiver` has any live ink, because a busy server drops it. */
+export function deliverLiveInk(sender, receiver, ink) {
+  return waitUntil(() => {
+    sender.socket.emit('stroke:live', ink);
+    return receiver.listEvents('stroke:live').length > 0;
+  });
+}
+
 /** Returns factories of room clients for `server`. `closeClients()` disconnects all of them. */
 export function createRoomHelpers(server) {
   const closeFunctions = [];

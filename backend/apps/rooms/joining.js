@@ -69,9 +69,9 @@ export async function createRoom(context, socket, request) {
 export async function joinRoom(context, socket, request) {
   const room = await findRoomByCode(context.pool, request.code);
   const attemptJoin = () =>
-    enterRoom(context, socket, request, (client) => room && lockRoom(client, room.id));
+    enterRoom(context, socket, request, (client) => lockRoom(client, room.id));
   const isMember = room && findMember(room, socket.data.user.id);
-  return isMember ? attemptJoin() : limitWrongCodes(context, socket, attemptJoin);
+  return isMember ? attemptJoin() : limitWrongCodes(context, socket, room, attemptJoin);
 }
 
 /** Joins the fullest public room that has a free seat, or opens a new one. */

@@ -156,6 +156,14 @@ test('a room ends at its maximum age', async () => {
   assert.deepEqual(await peers[1].waitForEvent('room:ended'), { reason: 'closed' });
 });
 
+test('wrong codes from many accounts are limited by their address', async (testContext) => {
+  testContext.after(() => server.pool.query('DELETE FROM rate_limits'));
+  const { code } = await openRoom();
+  await (await connectPeer()).sendEvent('room:join', { code: 'AAAAAA' });
+  await server.pool.query('UPDATE rate_limits SET points = $1', [LIMITS.wrongCodesPerIp.limit]);
+  assert.equal(await (await connectPeer()).getErrorCode('room:join', { code }), 'too_many_codes');
+});
+
 test('after too many wrong codes, only rejoining works', async () => {
   const [own, other] = [await openRoom(), await openRoom()];
   const [peer] = own.peers;

@@ -8,7 +8,7 @@ import { SHARED_CANVAS_TYPES } from './strokes.js';
  */
 export function relayLiveInk({ pool, relayEvent }, socket, input) {
   const { seat, user } = socket.data;
-  if (!SHARED_CANVAS_TYPES.includes(seat?.type) || pool.waitingCount > 0) return;
+  if (!SHARED_CANVAS_TYPES.includes(seat?.type) || pool.waitingCount > pool.idleCount) return;
   const { data: ink } = liveInkSchema.safeParse(input);
   if (ink)
     relayEvent(

@@ -27,7 +27,8 @@ function RacerBadge({ member, name }) {
   );
 }
 
-function getChildPrompt(secondsLeft) {
+function getChildPrompt({ status }, secondsLeft) {
+  if (status === 'ended') return 'All done! Press the house.';
   if (!secondsLeft) return 'Wait for the race to start.';
   return secondsLeft > 2 ? 'Ready…' : 'Steady…';
 }
@@ -53,7 +54,7 @@ export function RaceLobby({ session, secondsLeft }) {
   const { lesson, ownMember, isChild } = session;
   const { height, isTablet } = useLayout();
   const opponent = findOpponent(session);
-  const childPrompt = isChild ? getChildPrompt(secondsLeft) : null;
+  const childPrompt = isChild ? getChildPrompt(session, secondsLeft) : null;
   useSpokenText(childPrompt);
   const adultHeading = secondsLeft ? 'Get ready!' : 'Waiting for an opponent';
 

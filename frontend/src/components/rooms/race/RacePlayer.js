@@ -102,7 +102,7 @@ export function RacePlayer({ session, draft, draftStorage, onFinished }) {
       ) : (
         <CanvasLayout
           header={<StepHeader session={headerSession} />}
-          aside={!isCompact && <ReferenceCard lesson={lesson} />}
+          aside={<ReferenceCard lesson={lesson} />}
           footer={<CoachCard session={lessonSession} action={action} />}
           footerHeight={isCompact ? 100 : 124}
           toolbar={<LessonToolbar session={lessonSession} tools={RACE_TOOLS} />}
