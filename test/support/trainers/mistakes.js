@@ -1,61 +1,24 @@
-import {
-  clamp,
-  getBounds,
-  getDistance,
-  interpolate,
-  interpolatePoint,
-} from '@sureline/core/geometry';
+import { clamp, interpolate, interpolatePoint } from '@sureline/core/geometry';
 import {
   getHeading,
   toCanvasPoints,
-  toLocalPoints,
   toRadians,
   wrapAngle,
 } from '../../../core/src/trainers/analysis/frames.js';
-import { getLengthFractions } from './attempts.js';
+import {
+  CANVAS_FRAME,
+  getCenter,
+  getChordFrame,
+  getUprightFrame,
+  offsetPoints,
+  rotatePoints,
+  stretchPoints,
+  truncatePoints,
+  warpPoints,
+} from './distortions.js';
 
 // A mistake is a function `({exercise, points, index, side}) => points` that distorts stroke `index`
 // of a good attempt. `side` is 1 or -1 and selects the way of a mistake that can go either way.
-
-/** Maps each point through `transform(localPoint, lengthFraction)` in `frame`, keeping t and p. */
-function warpPoints(points, frame, transform) {
-  const fractions = getLengthFractions(points);
-  const localPoints = toLocalPoints(points, frame).map((point, index) => {
-    const { x = point.x, y = point.y } = transform(point, fractions[index]);
-    return { x, y };
-  });
-  return toCanvasPoints(localPoints, frame).map(({ x, y }, index) => {
-    const { t, p } = points[index];
-    return { x, y, t, p };
-  });
-}
-
-const CANVAS_FRAME = { x: 0, y: 0, angle: 0 };
-const getUprightFrame = ({ x, y }) => ({ x, y, angle: 0 });
-const getChordFrame = (points) => ({ ...points[0], angle: getHeading(points[0], points.at(-1)) });
-
-function getCenter(points) {
-  const { minX, minY, width, height } = getBounds(points);
-  return { x: minX + width / 2, y: minY + height / 2 };
-}
-
-const stretchPoints = (points, frame, scaleX, scaleY) =>
-  warpPoints(points, frame, ({ x, y }) => ({ x: x * scaleX, y: y * scaleY }));
-
-const rotatePoints = (points, pivot, angle) =>
-  warpPoints(
-    points,
-    getUprightFrame(pivot),
-    (point) => toCanvasPoints([point], { x: 0, y: 0, angle })[0],
-  );
-
-/** Moves each point sideways from the chord by `getOffset(lengthFraction, chordLength)`. */
-function offsetPoints(points, getOffset) {
-  const chordLength = getDistance(points[0], points.at(-1));
-  return warpPoints(points, getChordFrame(points), ({ y }, fraction) => ({
-    y: y + getOffset(fraction, chordLength),
-  }));
-}
 
 /** Turns the ellipse into a superellipse: pointed for `exponent` under 2, boxy above. */
 function createSuperellipse(exponent) {
@@ -70,7 +33,7 @@ function createSuperellipse(exponent) {
 }
 
 /** Turns each edge to the fraction `convergence` of its true angle to the matching near edge. */
-function createConvergence(convergence) {
+export function createConvergence(convergence) {
   return ({ exercise, points, index }) => {
     const { start, end, nearHeading } = exercise.target.edges[index];
     const trueAngle = wrapAngle(getHeading(start, end) - nearHeading);
@@ -129,10 +92,7 @@ export const MISTAKES = {
       warpPoints(points, { ...target.center, angle: side }, ({ x }) => ({
         x: Math.min(x, 0.7 * target.radius),
       })),
-    gap: ({ points }) => {
-      const fractions = getLengthFractions(points);
-      return points.filter((_point, index) => fractions[index] < 0.9);
-    },
+    gap: ({ points }) => truncatePoints(points, 0.9),
     tooSmall: ({ exercise, points }) => stretchPoints(points, exercise.target.center, 0.8, 0.8),
   },
   ellipses: {

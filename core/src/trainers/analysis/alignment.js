@@ -9,7 +9,7 @@ import { dividePolyline, getCentroid, getLastItem } from './sampling.js';
 
 const POINT_COUNT = 72;
 /** The search for the start point compares every MATCH_STRIDE-th point. */
-const MATCH_STRIDE = 4;
+const MATCH_STRIDE = 6;
 /** A larger rotation would match a symmetric shape with a different corner of itself. */
 const MAX_ROTATION = Math.PI / 4;
 const IDENTITY_MATRIX = [1, 0, 0, 1];

@@ -84,6 +84,7 @@ export function fitLoop(points) {
     meanRadius,
     phases,
     residuals,
+    turnSign: Math.sign(getSum(steps)),
     backtrack: travel === 0 ? 0 : 1 - sweep / travel,
     gapDegrees: Math.max(0, 360 - toDegrees(sweep)),
     gapSpot: interpolatePoint(samples[0], getLastItem(samples), 0.5),

@@ -17,6 +17,8 @@ const RADIUS_RANGE_BY_LEVEL = [
 const CURVATURE_ARM = 0.45;
 /** A stretch is flat when it has less than this share of the circle's curvature. */
 const FLAT_CURVATURE = 0.3;
+/** Flat stretches within this fraction of the radius belong to one side. */
+const FLAT_SIDE_REACH = 0.7;
 const OBVIOUS_ELONGATION = 0.22;
 /** Radial distance between the two ends, as a fraction of the radius. */
 const OBVIOUS_END_OFFSET = 0.12;
@@ -42,16 +44,21 @@ function generate({ random, level }) {
   };
 }
 
-/** Returns the middle of the flattest stretch of a fitted `loop`, or null if none is flat. */
-function findFlatSpot({ samples, sampleSpacing, meanRadius }) {
+/** Returns the flattest point of `loop`, or null if flat stretches are absent or spread all round. */
+function findFlatSpot({ samples, sampleSpacing, meanRadius, turnSign }) {
   const armCount = Math.max(1, Math.round((CURVATURE_ARM * meanRadius) / sampleSpacing));
   const expectedTurn = (armCount * sampleSpacing) / meanRadius;
   const stretches = samples.slice(armCount, -armCount).map((spot, index) => ({
     spot,
-    turn: Math.abs(getTurnAngle(samples[index], spot, samples[index + 2 * armCount])),
+    turn: turnSign * getTurnAngle(samples[index], spot, samples[index + 2 * armCount]),
   }));
-  const flattest = findMaxBy(stretches, ({ turn }) => -turn);
-  return flattest && flattest.turn < FLAT_CURVATURE * expectedTurn ? flattest.spot : null;
+  const flatStretches = stretches.filter(({ turn }) => turn < FLAT_CURVATURE * expectedTurn);
+  if (flatStretches.length === 0) return null;
+  const { spot } = findMaxBy(flatStretches, ({ turn }) => -turn);
+  const nearby = flatStretches.filter(
+    (other) => getDistance(other.spot, spot) < FLAT_SIDE_REACH * meanRadius,
+  );
+  return nearby.length > flatStretches.length / 2 ? spot : null;
 }
 
 /** Returns the most visible cause of a shape error, which then names all of it, or null. */

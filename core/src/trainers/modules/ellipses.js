@@ -26,7 +26,7 @@ const LEVELS = [
 const TITLE_BY_VARIANT = {
   frame: 'Fill the frame, around the axis',
   plane: 'Touch all four sides of the plane',
-  axis: 'Pass through the dots, around the axis',
+  axis: 'Swing through the three dots',
 };
 const AXIS_OVERHANG = 90;
 /** Half-widths of k·r and r/k keep the slanted sides of a trapezoid tangent to its ellipse. */
@@ -106,7 +106,7 @@ function measure({ target: { ellipse, corners } }, [points]) {
         }),
       ]),
       createMetric('Fit', 'A snug fit.', [
-        createDeviation(degreeError > 0 ? 'tooRound' : 'tooThin', degreeError, 9),
+        createDeviation(degreeError > 0 ? 'tooRound' : 'tooThin', degreeError, 8),
         createDeviation(clearance > 0 ? 'floating' : 'spilling', clearance, 45, { spot }),
       ]),
     ],

@@ -52,7 +52,7 @@ function measure({ target: { outline } }, [points]) {
   const alignment = alignOutline(outline, points);
   const { scale } = alignment;
   const tilt = Math.abs(toDegrees(alignment.rotation));
-  const distance = getOutlineDistance(alignment.drawn, alignment.fitted, 4);
+  const distance = getOutlineDistance(alignment.drawn, alignment.fitted, 3);
   return {
     metrics: [
       createMetric('Shape', 'Well remembered.', [

@@ -1,5 +1,5 @@
 import { getMean, getStandardDeviation, getSum } from '../../geometry/index.js';
-import { placeFrame, toCanvasPoints, toDegrees } from '../analysis/frames.js';
+import { placeFrame, toCanvasPoints, toDegrees, toRadians } from '../analysis/frames.js';
 import { fitTrend } from '../analysis/leastSquares.js';
 import { orientStroke } from '../analysis/lineFit.js';
 import {
@@ -89,7 +89,9 @@ function describePattern(points, height) {
       slant: toDegrees(Math.atan2(peak.x - (before.x + after.x) / 2, rise)),
     });
   }
-  const steps = points.slice(1).map((point, index) => point.x - points[index].x);
+  const shear = Math.tan(toRadians(getMean(repeats.map(({ slant }) => slant))));
+  const uprightXs = points.map(({ x, y }) => x + shear * y);
+  const steps = uprightXs.slice(1).map((x, index) => x - uprightXs[index]);
   const travel = Math.max(1, getSum(steps.map(Math.abs)));
   return { repeats, backtrack: -getSum(steps.filter((step) => step < 0)) / travel };
 }

@@ -28,6 +28,8 @@ const FIGURES = [
 const FIGURES_PER_LEVEL = 3;
 const AXIS_FRAME = { x: CANVAS_SIZE / 2, y: CANVAS_SIZE / 2, angle: 0 };
 const INTERVAL_COUNT = 48;
+/** Width or height is the cause when correcting both leaves at most this share of the distance. */
+const MAX_REMAINING_SHARE = 0.75;
 
 function generate({ random, level, isLeftHanded }) {
   const firstIndex = 2 * (level - 1);
@@ -54,6 +56,14 @@ function generate({ random, level, isLeftHanded }) {
   };
 }
 
+/** Undoes `widthError` and `heightError` in `samples`, keeping both ends on the axis in place. */
+function correctSamples(samples, widthError, heightError) {
+  return samples.map(({ x, y }, index) => ({
+    x: AXIS_FRAME.x + (x - AXIS_FRAME.x) / (1 + widthError),
+    y: y + heightError * (Math.PI / 2) * Math.sin((Math.PI * index) / INTERVAL_COUNT),
+  }));
+}
+
 function measure({ idealStrokes: [ideal], target: { reflection } }, [points]) {
   const samples = dividePolyline(
     orientStroke(points, ideal[0], getLastItem(ideal)),
@@ -68,12 +78,17 @@ function measure({ idealStrokes: [ideal], target: { reflection } }, [points]) {
 
   // A wrong width or height also moves the outline, and is then the more useful thing to name.
   const spot = findMaxBy(samples, (sample, index) => getDistance(sample, reflection[index]));
-  const outline = createDeviation('offShape', getOutlineDistance(samples, reflection, 4), 28);
+  const distance = getOutlineDistance(samples, reflection, 4);
+  const corrected = correctSamples(samples, widthError, heightError);
+  const isExplained =
+    getOutlineDistance(corrected, reflection, 4) <= MAX_REMAINING_SHARE * distance;
   const cause = findMaxBy([width, height], ({ severity }) => severity);
-  const { mistakeId } = cause.severity > 0.6 * outline.severity ? cause : outline;
+  const outline = createDeviation(isExplained ? cause.mistakeId : 'offShape', distance, 28, {
+    spot,
+  });
   return {
     metrics: [
-      createMetric('Match', 'A true reflection.', [{ ...outline, mistakeId, spot }]),
+      createMetric('Match', 'A true reflection.', [outline]),
       createMetric('Width', 'Both sides are equally wide.', [width]),
       createMetric('Height', 'Both sides sit level.', [height]),
     ],

@@ -73,6 +73,14 @@ function projectCorner(corner, projection) {
   };
 }
 
+function getInstruction({ isHorizonVisible, missing }) {
+  if (isHorizonVisible)
+    return 'From each big dot, aim at a vanishing point and stop at the corner.';
+  if (missing.includes(HIDDEN_EDGES[0]))
+    return 'Close the top, then draw the back of the base as if the box were glass.';
+  return 'Start from the big dots. Matching edges draw closer as they go away.';
+}
+
 function generate({ random, level }) {
   const { isHorizonVisible = false, maxRoll = 0, given, missing } = LEVELS[level - 1];
   const projection = createProjection(random, isHorizonVisible);
@@ -96,9 +104,7 @@ function generate({ random, level }) {
   ];
   return {
     title: `Add the ${edges.length} missing edges`,
-    instruction: isHorizonVisible
-      ? 'From each big dot, aim at a vanishing point and stop at the corner.'
-      : 'Start from the big dots. Matching edges draw closer as they go away.',
+    instruction: getInstruction(LEVELS[level - 1]),
     marks: [
       ...(isHorizonVisible ? horizonMarks : []),
       ...edges.map(({ start, end }) =>
