@@ -1,4 +1,4 @@
-import { findMaxBy, getBounds, getMean } from '../geometry/index.js';
+import { decimatePolyline, findMaxBy, getBounds, getMean } from '../geometry/index.js';
 import { createRandom } from '../random/index.js';
 import { measureConfidence } from '../scoring/index.js';
 import { getHeading } from './analysis/frames.js';
@@ -18,6 +18,8 @@ const MIN_MISTAKE_SEVERITY = 0.75;
 const UNRELATED_SCORE = 30;
 /** Maximum random offset from the centre of a direction's sector, in sectors. */
 const DIRECTION_JITTER = 0.4;
+/** Spacing at which a stroke's outline is read, wide enough that digitiser jitter is no corner. */
+const OUTLINE_SPACING = 12;
 
 /**
  * Creates the exercise of `trainerId` for `seed`. Equal arguments give an equal exercise.
@@ -59,7 +61,7 @@ const createIdealMarks = (exercise) =>
 
 /** There is no guide to trace, so the stroke's own outline shows where slowing down is natural. */
 function getStrokeConfidence(trainer, points) {
-  const guidePolylines = trainer.hasTurns ? [points] : [];
+  const guidePolylines = trainer.hasTurns ? [decimatePolyline(points, OUTLINE_SPACING)] : [];
   return measureConfidence(points, { guidePolylines }).confidence;
 }
 
