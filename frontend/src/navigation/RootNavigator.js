@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -40,11 +40,15 @@ export function RootNavigator() {
   const role = getRole(user);
   const isMotionReduced = useReducedMotion();
   // Only the first stack opens the launch URL. Later ones start at Main or at a deferred link.
-  const [nextInitialState, setNextInitialState] = useState(undefined);
-  const linking = useMemo(() => createLinking(role, setNextInitialState), [role]);
+  const nextInitialStateRef = useRef(undefined);
+  const linking = useMemo(
+    () => createLinking(role, (state) => (nextInitialStateRef.current = state)),
+    [role],
+  );
 
   function handleReady() {
-    setNextInitialState((state) => (role === 'visitor' && state ? state : MAIN_STATE));
+    if (role === 'visitor') nextInitialStateRef.current ??= MAIN_STATE;
+    else nextInitialStateRef.current = MAIN_STATE;
   }
 
   return (
@@ -53,7 +57,7 @@ export function RootNavigator() {
       theme={THEME}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
-      initialState={nextInitialState}
+      initialState={nextInitialStateRef.current}
       onReady={handleReady}
     >
       <Stack.Navigator

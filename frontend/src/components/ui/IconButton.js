@@ -12,7 +12,7 @@ const ICON_COLORS = {
   success: colors.textOnColor,
 };
 
-/** `label` is the spoken name. `selected` makes the button a toggle. */
+/** `label` is the spoken name. `selected` makes the button a toggle. `children` replace `icon`. */
 export function IconButton({
   icon,
   label,
@@ -22,6 +22,7 @@ export function IconButton({
   selected,
   disabled = false,
   style,
+  children,
   ...pressableProps
 }) {
   const defaultSize = useContext(ControlSizeContext);
@@ -44,11 +45,13 @@ export function IconButton({
       ]}
       {...pressableProps}
     >
-      <Icon
-        name={icon}
-        size={Math.round(diameter * 0.54)}
-        color={selected ? colors.primary : color}
-      />
+      {children ?? (
+        <Icon
+          name={icon}
+          size={Math.round(diameter * 0.54)}
+          color={selected ? colors.primary : color}
+        />
+      )}
     </Pressable>
   );
 }
