@@ -138,6 +138,7 @@ export function ClassesScreen({ navigation }) {
             <MetricCard
               key={field}
               value={getSum(classes.map((overview) => overview[field]))}
+              style={!isTablet && styles.narrowMetric}
               {...metric}
             />
           ))}
@@ -195,6 +196,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.lg,
   },
+  narrowMetric: { gap: spacing.sm, padding: spacing.md },
   centered: { alignSelf: 'center' },
   banner: {
     minHeight: 96,
