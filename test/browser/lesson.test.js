@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { PAPER_COLOR } from '@sureline/core/drawing';
 import { flattenPath, interpolatePoint } from '@sureline/core/geometry';
 import { formatPictureSvg } from '@sureline/core/lessons';
-import pWaitFor from 'p-wait-for';
 import {
   VIEWPORTS,
   assertAccessible,
@@ -19,8 +18,8 @@ import {
   openLesson,
   playLesson,
   playSteps,
-  readDraftIndex,
   readStepScore,
+  waitForDraftStrokes,
 } from '../support/lesson.js';
 import { decodeImage, getDifferenceRatio } from '../support/pixels.js';
 import { drawPath, getCanvas, waitForStrokeCount } from '../support/pointer.js';
@@ -120,9 +119,7 @@ test('a reload resumes mid-lesson with the ink and score in place', async () => 
   const expectedScore = await readStepScore(page);
   const expectedImage = await captureCanvas(page);
 
-  await pWaitFor(async () => (await readDraftIndex(page))?.strokeIds.length === 2, {
-    timeout: 60_000,
-  });
+  await waitForDraftStrokes(page, 2);
   await page.reload();
   await waitForStrokeCount(page, 2);
   await waitForText(page, lesson.steps[1].title);

@@ -3,7 +3,7 @@ import { getButton, waitForText } from './browser.js';
 import { decodeImage } from './pixels.js';
 import { drawPath, getCanvas, waitForFrames } from './pointer.js';
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+const POLLING = { interval: 100, timeout: 60_000 };
 
 /** The first lesson of the beginner course. It is free, and its first step is one straight line. */
 export const FIRST_LESSON_ID = 'little-sailboat';
@@ -65,22 +65,25 @@ export function getHaloAt(image, x, y) {
 export async function fetchArtwork(server, { token }) {
   const fetchBody = async (url) => (await server.request('GET', url, { token })).body;
   const fetchLatest = async () => (await fetchBody('/artworks')).artworks[0];
-  await pWaitFor(async () => Boolean(await fetchLatest()), {
-    interval: 100,
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  await pWaitFor(async () => Boolean(await fetchLatest()), POLLING);
   const artwork = await fetchLatest();
   const image = await decodeImage(await fetchBody(artwork.imageUrl));
   return { ...artwork, image, drawing: await fetchBody(artwork.drawingUrl) };
 }
 
-/** Returns the index file of the page's stored lesson draft, or undefined if there is none. */
-export function readDraftIndex(page) {
+function readStoredFiles(page) {
   return page.evaluate(async () => {
     const waitForResult = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await waitForResult(indexedDB.open('sureline'));
-    const files = await waitForResult(database.transaction('files').objectStore('files').getAll());
-    return files.find((file) => file.strokeIds);
+    return waitForResult(database.transaction('files').objectStore('files').getAll());
   });
+}
+
+/** Waits until the page's lesson draft is stored with `strokeCount` strokes, and returns them. */
+export async function waitForDraftStrokes(page, strokeCount) {
+  const findIndex = (files) => files.find((file) => file.strokeIds?.length === strokeCount);
+  await pWaitFor(async () => Boolean(findIndex(await readStoredFiles(page))), POLLING);
+  const files = await readStoredFiles(page);
+  return findIndex(files).strokeIds.map((strokeId) => files.find(({ id }) => id === strokeId));
 }

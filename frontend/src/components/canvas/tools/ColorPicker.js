@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../../styles';
 import { swatches } from '../../../styles/canvasColors';
-import { AppText, Icon } from '../../ui';
+import { AppText, Icon, IconButton } from '../../ui';
 import { StepSlider } from './StepSlider';
-import { ToolButton } from './ToolButton';
 
 extend([namesPlugin]);
 
@@ -32,7 +31,7 @@ function SwatchGroup({ title, options, value, size, onSelect }) {
       </AppText>
       <View style={styles.grid}>
         {options.map(({ name, color }) => (
-          <ToolButton
+          <IconButton
             key={color}
             label={name}
             size={size}
@@ -48,7 +47,7 @@ function SwatchGroup({ title, options, value, size, onSelect }) {
                 />
               )}
             </ColorSwatch>
-          </ToolButton>
+          </IconButton>
         ))}
       </View>
     </View>

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../../styles';
+import { colors, sizes, spacing } from '../../../styles';
 import { IconButton } from '../../ui';
 import { useCanvasLayout } from '../useCanvasLayout';
 import { BrushSizeIcon, BrushSizePanel, BrushSizeSlider } from './BrushSize';
 import { ColorPicker, ColorSwatch } from './ColorPicker';
 import { EraserIcon } from './EraserIcon';
-import { BUTTON_DIAMETERS, ToolButton } from './ToolButton';
 import { ToolPopover } from './ToolPopover';
 
+const BUTTON_DIAMETERS = { medium: sizes.target, large: sizes.childTarget };
 const SLIDER_BUTTON_COUNT = 2;
 const MIN_TRACK_WIDTH = 80;
 const POPOVER_TITLES = { size: 'Brush size', color: 'Colours', layers: 'Layers' };
@@ -36,12 +36,12 @@ function KindButtons({ tools, kind, size, onChange }) {
         />
       )}
       {tools.includes('eraser') && (
-        <ToolButton label="Eraser" {...getProps('erase')}>
+        <IconButton label="Eraser" {...getProps('erase')}>
           <EraserIcon
             size={size === 'large' ? 32 : 26}
             color={kind === 'erase' ? colors.primary : colors.text}
           />
-        </ToolButton>
+        </IconButton>
       )}
     </>
   );
@@ -89,18 +89,18 @@ export function Toolbar({
       {hasInlineSlider ? (
         <BrushSizeSlider {...sliderProps} />
       ) : (
-        <ToolButton
+        <IconButton
           label={`Brush size, ${tool.width}`}
           size={size}
           onPress={() => setPopover('size')}
         >
           <BrushSizeIcon width={tool.width} />
-        </ToolButton>
+        </IconButton>
       )}
       {tools.includes('color') && (
-        <ToolButton label="Colours" size={size} onPress={() => setPopover('color')}>
+        <IconButton label="Colours" size={size} onPress={() => setPopover('color')}>
           <ColorSwatch color={tool.color} diameter={size === 'large' ? 38 : 30} />
-        </ToolButton>
+        </IconButton>
       )}
       {tools.includes('layers') && (
         <IconButton
