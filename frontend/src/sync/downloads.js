@@ -35,9 +35,9 @@ export function readDownloadedLesson(userId, lessonId) {
 
 async function downloadLesson(userId, lessonId, { isAutomatic }) {
   const lesson = await fetchLesson(lessonId, userId);
-  // The user's data may have been erased during the request.
-  if (!getSession(userId)) return;
   await writeJsonFile(userId, getFileName(lessonId), lesson);
+  // The user's data may have been erased during the request or the write.
+  if (!getSession(userId)) return removeDownloads(userId, [lessonId]);
   await downloads.saveRecord({
     userId,
     lessonId,

@@ -1,7 +1,7 @@
 import { hashKey, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 import { deleteFile, readJsonFile, writeJsonFile } from '../platform/fileStore';
-import { useSessionStore } from '../stores/sessionStore';
+import { getSession, useSessionStore } from '../stores/sessionStore';
 
 const KEY_PREFIX = 'query';
 const STALE_TIME_MS = 30_000;
@@ -25,7 +25,10 @@ function createPersister(userId) {
     deserialize: (query) => query,
     storage: {
       getItem: (key) => readJsonFile(userId, getFileName(key)),
-      setItem: (key, query) => writeJsonFile(userId, getFileName(key), query),
+      async setItem(key, query) {
+        // The persister writes from a timer, which can fire after the user's data has been erased.
+        if (getSession(userId)) await writeJsonFile(userId, getFileName(key), query);
+      },
       removeItem: (key) => deleteFile(userId, getFileName(key)),
     },
   });

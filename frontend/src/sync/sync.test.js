@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { createErrorHandler, createUser, startMemoryApi } from '../../../test/native/memoryApi';
 import { createCourse, createLesson } from '../../../test/native/sampleLibrary';
 import { signIn } from '../api/accountService';
-import { listFileNames, readJsonFile, writeJsonFile } from '../platform/fileStore';
+import * as fileStore from '../platform/fileStore';
 import {
   addSession,
   getActiveUserId,
@@ -201,11 +201,21 @@ describe('deleting the account', () => {
     const otherUser = createUser();
     await addSession(child);
     await removeSession(child.user.id);
-    for (const { id } of [child.user, otherUser]) await writeJsonFile(id, 'draft.json', {});
+    for (const { id } of [child.user, otherUser])
+      await fileStore.writeJsonFile(id, 'draft.json', {});
     await deleteAccount(userId);
-    expect(await listFileNames(child.user.id)).toEqual([]);
-    expect(await listFileNames(otherUser.id)).toEqual(['draft.json']);
+    expect(await fileStore.listFileNames(child.user.id)).toEqual([]);
+    expect(await fileStore.listFileNames(otherUser.id)).toEqual(['draft.json']);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('leaves no trace of a download that was being written', async () => {
+    jest.spyOn(fileStore, 'writeJsonFile').mockImplementationOnce(async (...writeArguments) => {
+      await deleteAccount(userId);
+      await fileStore.writeJsonFile(...writeArguments);
+    });
+    await downloadLessons(userId, ['first']);
+    expect([listDownloadedIds(), await fileStore.listFileNames(userId)]).toEqual([[], []]);
   });
 
   test('erases nothing when the server fails', async () => {
@@ -232,14 +242,14 @@ describe("a guest's data", () => {
     guestId = getActiveUserId();
     await queueProgress('first', guestId);
     await downloadLessons(guestId, ['second']);
-    await writeJsonFile(guestId, 'draft.json', { strokeIds: [] });
+    await fileStore.writeJsonFile(guestId, 'draft.json', { strokeIds: [] });
   });
 
   test('moves to the account that the guest signs in to', async () => {
     await authenticate(signIn, CREDENTIALS);
     expect(listQueuedLessonIds()).toEqual(['first']);
     expect(listDownloadedIds()).toEqual(['second']);
-    expect(await readJsonFile(userId, 'draft.json')).toEqual({ strokeIds: [] });
+    expect(await fileStore.readJsonFile(userId, 'draft.json')).toEqual({ strokeIds: [] });
     expect(getSession(guestId)).toBeNull();
   });
 
