@@ -100,7 +100,7 @@ test('live ink crosses between processes', async () => {
 
   await deliverLiveInk(host, guest, ink);
 
-  assert.deepEqual(guest.listEvents('stroke:live')[0], { ...ink, authorId: host.user.id });
+  assert.deepEqual(guest.listEvents('stroke:live').flat()[0], { ...ink, authorId: host.user.id });
 });
 
 test('cutting a process’s database connections mid-drawing loses no stroke', () =>

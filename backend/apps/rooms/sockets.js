@@ -22,7 +22,7 @@ import { readSocketRoom } from './channels.js';
 import { resendInvitation } from './invitations.js';
 import { createRoom, joinRoom, leaveRoom, markDisconnected, quickJoinRoom } from './joining.js';
 import { EVENT_RATES } from './limits.js';
-import { relayLiveInk } from './liveInk.js';
+import { createLiveInkHandler } from './liveInk.js';
 import { blockMember, removeMember, reportMember } from './moderation.js';
 import { EVICTION_EVENT, verifyRoomSeats } from './presence.js';
 import { completeRaceStep, requestRematch } from './race.js';
@@ -65,6 +65,7 @@ function emitRefusal(socket, eventName, apiError) {
 export function attachSockets(serverContext) {
   const { io, logger, runTask } = serverContext;
   const context = { ...serverContext, relayEvent: createRelay(io) };
+  const handleLiveInk = createLiveInkHandler(context);
   const limiters = Object.fromEntries(
     Object.entries(EVENT_RATES).map(([rate, options]) => [rate, new RateLimiterMemory(options)]),
   );
@@ -105,9 +106,7 @@ export function attachSockets(serverContext) {
       });
     }
     socket.on('stroke:live', (input) =>
-      limiters.liveInk
-        .consume(user.id)
-        .then(() => relayLiveInk(context, socket, input), ignoreRejection),
+      limiters.liveInk.consume(user.id).then(() => handleLiveInk(socket, input), ignoreRejection),
     );
     socket.on('disconnect', () =>
       runTask('markDisconnected', () => runInOrder(() => markDisconnected(context, socket))),

@@ -153,7 +153,7 @@ test('live ink is relayed only if it is valid and from a seated member', async (
 
   await deliverLiveInk(member, viewer, buildStroke({ id: 'valid' }));
 
-  assert.equal(viewer.listEvents('stroke:live')[0].id, 'valid');
+  assert.equal(viewer.listEvents('stroke:live').flat()[0].id, 'valid');
 });
 
 test('malformed events are refused and change nothing', async () => {

@@ -6,7 +6,7 @@ export const SEAT_COLORS = ['#0b6bcb', '#c8500a', '#0f7d5c', '#a433a8'];
 /** How long a disconnected client buffers its events before its session ends. */
 export const RECONNECT_TIMEOUT_MS = 30_000;
 
-export const LIVE_INK_INTERVAL_MS = 80;
+export const LIVE_INK_INTERVAL_MS = 100;
 export const MAX_LIVE_INK_POINTS = 200;
 
 /** Adding a stroke and undoing it are one log entry each. */

@@ -9,13 +9,13 @@ const STALE_INK_TIMEOUT_MS = 6000;
  * Shows the other members' unfinished strokes on the canvas of `canvasRef`, and returns the
  * sender for the user's own.
  */
-export function useLiveInk({ socket, room, status, blockedUserIds }, canvasRef) {
+export function useLiveInk({ socket, room, ownMember, status, blockedUserIds }, canvasRef) {
   const visibleMembersRef = useRef([]);
   useEffect(() => {
     visibleMembersRef.current = room.members.filter(
-      ({ id, color }) => color && !blockedUserIds.includes(id),
+      ({ id, color }) => color && id !== ownMember.id && !blockedUserIds.includes(id),
     );
-  }, [blockedUserIds, room.members]);
+  }, [blockedUserIds, ownMember.id, room.members]);
 
   useEffect(() => {
     /** Each author has at most one unfinished stroke: `{id, pointCount, timer}`. */
@@ -27,7 +27,7 @@ export function useLiveInk({ socket, room, status, blockedUserIds }, canvasRef) 
       strokesByAuthorId.delete(authorId);
     }
 
-    function handleLiveInk({ authorId, ...ink }) {
+    function showInk({ authorId, ...ink }) {
       const author = visibleMembersRef.current.find(({ id }) => id === authorId);
       // Between server processes, live ink can arrive after its finished stroke.
       if (!author || finishedStrokeIds.has(ink.id)) return;
@@ -43,6 +43,7 @@ export function useLiveInk({ socket, room, status, blockedUserIds }, canvasRef) 
       canvasRef.current?.appendLiveInk({ ...ink, color: author.color, label: author.name });
     }
 
+    const handleLiveInk = (inks) => inks.forEach(showInk);
     const handleStroke = ({ stroke }) => finishedStrokeIds.add(stroke.id);
 
     socket.on('stroke:live', handleLiveInk).on('stroke:added', handleStroke);
