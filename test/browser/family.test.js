@@ -12,7 +12,7 @@ import {
 } from '../support/browser.js';
 import { playChildLesson } from '../support/childLesson.js';
 import { FAMILY_PIN, createFamily } from '../support/family.js';
-import { fetchLesson } from '../support/lesson.js';
+import { fetchLesson, openLesson } from '../support/lesson.js';
 import { buildArtworkForm } from '../support/records.js';
 import { drawPath, getCanvas, waitForFrames, waitForStrokeCount } from '../support/pointer.js';
 
@@ -60,6 +60,10 @@ function recordSpeech(page) {
   });
 }
 
+async function readStorage(page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
 async function countPictures(session) {
   return (await app.server.request('get', '/artworks', session)).body.totalCount;
 }
@@ -86,7 +90,7 @@ test('a parent adds a child, who finishes a lesson by pictures and icons', async
   await getButton(page, 'Play').click();
   await getCanvas(page).waitFor();
   await assertChildScreen(page);
-  await playChildLesson(page, lesson, { pointerType: 'touch', guideCount: 1, speed: 1800 });
+  await playChildLesson(page, lesson, { pointerType: 'touch', guideCount: 1, speed: 3000 });
   await page.getByRole('img', { name: 'New sticker' }).waitFor();
   await assertChildScreen(page);
   await getButton(page, 'My stickers').click();
@@ -102,11 +106,11 @@ test('a parent adds a child, who finishes a lesson by pictures and icons', async
 test('offline, profiles switch and each child keeps their own work', async () => {
   const { adult, children } = await createFamily(app.server, ['Robin', 'Wren']);
   const lesson = await fetchLesson(app.server, adult, LESSON_ID);
-  const page = await app.openPage({ session: adult });
+  // Opening a canvas loads its code, which a page without a service worker cannot do offline.
+  const { page } = await openLesson(app, { session: adult });
+  await getButton(page, 'Close').click();
   const downloadKeys = children.map(({ user }) => `download/${user.id}/${LESSON_ID}`);
   await page.waitForFunction((keys) => keys.every((key) => key in localStorage), downloadKeys);
-  await page.waitForFunction(() => 'CanvasKit' in globalThis);
-  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
 
   await selectProfile(page, 'Robin');
@@ -169,8 +173,6 @@ test('a parent exports a child’s data, then deletes it from the server and the
     body: await buildArtworkForm(),
   });
   const page = await app.openPage({ session: adult, path: '/app/family' });
-  const readStorage = async () =>
-    JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await getButton(page, /^Robin/).click();
   await getButton(page, /^Sample picture/)
     .locator('img')
@@ -179,7 +181,7 @@ test('a parent exports a child’s data, then deletes it from the server and the
   await getButton(page, /^Export everything/).click();
   const archive = await readFile(await (await downloadEvent).path());
   assert.ok(`pictures/${artwork.id}.png` in unzipSync(archive));
-  assert.ok((await readStorage()).includes(artwork.id));
+  assert.ok((await readStorage(page)).includes(artwork.id));
 
   await getButton(page, 'Delete profile').click();
   await getButton(page, 'Delete for good').click();
@@ -187,5 +189,20 @@ test('a parent exports a child’s data, then deletes it from the server and the
   await waitForText(page, 'A Sureline of their own');
   assert.equal((await app.server.request('get', '/me', child)).status, 401);
   const childPattern = new RegExp(`Robin|${child.user.id}|${artwork.id}`);
-  await waitFor(async () => !childPattern.test(await readStorage()), { timeout: 30_000 });
+  await waitFor(async () => !childPattern.test(await readStorage(page)), { timeout: 30_000 });
+});
+
+test('deleting the adult deletes their child, after saying so', async () => {
+  const { adult, child } = await createFamily(app.server);
+  const page = await app.openPage({ session: adult });
+  await getButton(page, "Who's drawing?").waitFor();
+  await openTab(page, 'Profile');
+  await getButton(page, 'Delete account').click();
+  await waitForText(page, /children's profiles/);
+
+  await getButton(page, 'Delete everything').click();
+
+  await waitForText(page, 'Your account has been deleted');
+  assert.equal((await app.server.request('get', '/me', child)).status, 401);
+  assert.ok(!(await readStorage(page)).includes(child.user.id));
 });
