@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { importLesson } from '../../backend/apps/library/index.js';
+import { importLesson } from '../../backend/apps/library/importLesson.js';
 
 export function formatLessonSvg(content, { viewBox = '0 0 1000 1000' } = {}) {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" data-focus="Lines"

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { acquireLock, transaction } from '../../database/pool.js';
-import { ContentError, importLesson, scanLibrary } from '../library/index.js';
+import { loadLessons, scanLibrary } from '../library/index.js';
 import { flagRemoved, readStoredLibrary, upsertCourse, upsertLesson } from './importQueries.js';
 
 /**
@@ -19,18 +19,20 @@ export async function syncLibrary(pool, contentDirectory) {
     const stored = await readStoredLibrary(client);
     const owningFiles = resolveLessonIds(courses, stored);
 
+    const readableCourses = courses.filter((course) => course.problems.length === 0);
+    const importResults = await loadLessons(
+      readableCourses.flatMap((course) => listChangedFiles(course, stored)),
+    );
+
     const syncedCourses = [];
     let importedCount = 0;
-    for (const course of courses.filter((candidate) => candidate.problems.length === 0)) {
-      let lessons;
-      try {
-        lessons = course.lessonFiles.map((file) =>
-          buildLesson(file, { course, stored, owningFiles }),
-        );
-      } catch (error) {
-        problems.push(...(error.problems ?? [`${course.id}: ${error.stack}`]));
-        continue;
-      }
+    for (const course of readableCourses) {
+      const lessons = course.lessonFiles.map((file) =>
+        buildLesson(file, { course, stored, owningFiles, importResults }),
+      );
+      const courseProblems = lessons.flatMap((lesson) => lesson.problems ?? []);
+      problems.push(...courseProblems);
+      if (courseProblems.length > 0) continue;
       await storeChanges(client, { course, lessons, stored });
       syncedCourses.push(course);
       importedCount += lessons.filter(({ content }) => content).length;
@@ -52,23 +54,31 @@ function resolveLessonIds(courses, stored) {
   return owningFiles;
 }
 
-/** Returns `{summary, content}`. `content` is undefined if the stored version is current. */
-function buildLesson(file, { course, stored, owningFiles }) {
-  const owningFile = owningFiles.get(file.id);
-  if (owningFile !== file) {
-    throw new ContentError(
-      `${file.filePath}: lesson id "${file.id}" is taken by ${owningFile.courseId}`,
+function listChangedFiles(course, stored) {
+  return course.lessonFiles.filter((file) => {
+    const storedSummary = stored.lessons.get(file.id);
+    // The stored isCalm includes the course's flag, so it is valid only while that flag is the same.
+    return (
+      storedSummary?.version !== file.version ||
+      stored.manifests.get(storedSummary.courseId).isCalm !== course.isCalm
     );
+  });
+}
+
+/** Returns `{summary, content}` or `{problems}`. `content` is undefined for an unchanged file. */
+function buildLesson(file, { course, stored, owningFiles, importResults }) {
+  const { id, filePath, order } = file;
+  const owningFile = owningFiles.get(id);
+  if (owningFile !== file) {
+    return { problems: [`${filePath}: lesson id "${id}" is taken by ${owningFile.courseId}`] };
+  }
+  if (!importResults.has(file)) {
+    return { summary: { ...stored.lessons.get(id), courseId: course.id, order } };
   }
 
-  // The stored isCalm includes the course's flag, so it is valid only while that flag is the same.
-  const storedSummary = stored.lessons.get(file.id);
-  const isCurrent =
-    storedSummary?.version === file.version &&
-    stored.manifests.get(storedSummary.courseId).isCalm === course.isCalm;
-  if (isCurrent) return { summary: { ...storedSummary, courseId: course.id, order: file.order } };
-
-  const { palette, backdrop, picture, steps, ...summary } = importLesson(file);
+  const { lesson, problems } = importResults.get(file);
+  if (problems) return { problems };
+  const { palette, backdrop, picture, steps, ...summary } = lesson;
   return {
     summary: { ...summary, isCalm: summary.isCalm || course.isCalm },
     content: { palette, backdrop, picture, steps },

@@ -1,3 +1,2 @@
-export { ContentError } from './ContentError.js';
-export { importLesson } from './importLesson.js';
+export { loadLessons, writeLessonBundle } from './lessonBundle.js';
 export { CONTENT_DIRECTORY, readLibrary, scanLibrary } from './readLibrary.js';

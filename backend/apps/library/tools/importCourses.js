@@ -1,5 +1,4 @@
-import { getProblems } from '../ContentError.js';
-import { importLesson } from '../importLesson.js';
+import { importLessons } from '../importLessons.js';
 import { scanLibrary } from '../readLibrary.js';
 
 /**
@@ -8,19 +7,16 @@ import { scanLibrary } from '../readLibrary.js';
  */
 export async function importCourses(contentDirectory, courseIds) {
   const { courses, problems } = await scanLibrary(contentDirectory, { courseIds });
-  const importIfValid = (lessonFile) => {
-    try {
-      return [{ ...lessonFile, ...importLesson(lessonFile) }];
-    } catch (error) {
-      problems.push(...getProblems(error));
-      return [];
-    }
-  };
+  const lessonFiles = courses.flatMap((course) => course.lessonFiles);
+  const results = await importLessons(lessonFiles);
+  const lessons = results.flatMap(({ lesson }, index) =>
+    lesson ? { ...lessonFiles[index], ...lesson } : [],
+  );
   return {
     courses: courses.map((course) => ({
       ...course,
-      lessons: course.lessonFiles.flatMap(importIfValid),
+      lessons: lessons.filter(({ courseId }) => courseId === course.id),
     })),
-    problems,
+    problems: [...problems, ...results.flatMap((result) => result.problems ?? [])],
   };
 }
