@@ -2,7 +2,7 @@ import { analyzeAttempts, analyzeStroke, getScoredKind } from '../scoring/analyz
 import { scoreStroke } from '../scoring/scoreStroke.js';
 import { getStepModel } from '../scoring/stepModel.js';
 import { diagnoseFill, diagnoseInk } from './diagnose.js';
-import { listPraiseTopics } from './praise.js';
+import { listFillTopics, listHeadlineTopics, listInkTopics } from './praise.js';
 import {
   FAULT_HEADLINES,
   FAULT_SENTENCES,
@@ -23,11 +23,12 @@ function describeFinding({ fault, variant, detail, spot }, halo, rotation) {
   };
 }
 
-function describePraise(topics, rotation) {
+function describePraise(topics, scores, rotation) {
+  const headlines = listHeadlineTopics(scores).flatMap((topic) => PRAISE_HEADLINES[topic]);
   const sentences = topics.flatMap((topic) => PRAISE_SENTENCES[topic]);
   return {
     fault: null,
-    headline: pickVariation(PRAISE_HEADLINES, rotation),
+    headline: pickVariation(headlines, rotation),
     message: pickVariation(sentences, rotation),
     spot: null,
   };
@@ -52,5 +53,6 @@ export function coachStroke(stroke, step, earlierStrokes = []) {
   const isFill = getScoredKind(step) === 'fill';
   const finding = isFill ? diagnoseFill(context) : diagnoseInk(context);
   if (finding) return { ...result, ...describeFinding(finding, result.halo, rotation) };
-  return { ...result, ...describePraise(isFill ? ['fill'] : listPraiseTopics(context), rotation) };
+  const topics = isFill ? listFillTopics(context) : listInkTopics(context);
+  return { ...result, ...describePraise(topics, result, rotation) };
 }

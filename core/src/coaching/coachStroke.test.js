@@ -5,6 +5,7 @@ import {
   CIRCLE,
   createStep,
   DOT,
+  drawFunction,
   drawPath,
   drawPiece,
   LINE,
@@ -18,7 +19,7 @@ import {
 import { traceStep } from '../../../test/support/simulatedHand.js';
 import { getDistance } from '../geometry/index.js';
 import { coachStroke, FAULTS } from './index.js';
-import { FAULT_SENTENCES } from './sentences.js';
+import { FAULT_SENTENCES, PRAISE_HEADLINES, PRAISE_SENTENCES } from './sentences.js';
 
 const SEED_COUNT = 60;
 const lineStep = createStep([LINE]);
@@ -171,4 +172,32 @@ test('the crossings of a star drawn slightly askew are no wobble', () => {
 test('a nearby corner that the stroke never reached is not called rounded', () => {
   const step = createStep(['M200 500H600L400 560Z']);
   assert.equal(coachStroke(drawPath('M200 500H600'), step).fault, null);
+});
+
+test('a line left at its last corner stops short', () => {
+  const step = createStep(['M200 500H700v60']);
+  assert.equal(coachStroke(drawPath('M200 500H700'), step).fault, 'stoppedShort');
+});
+
+test('a leaf left open near its point is unclosed', () => {
+  const leaf = 'M300 500Q450 400 600 500Q450 600 300 500';
+  assert.equal(coachStroke(drawPiece(leaf, 0, 0.94), createStep([leaf])).fault, 'unclosed');
+});
+
+describe('praise claims no more than the stroke shows', () => {
+  test('a loose green line is not called straight or exact', () => {
+    const stroke = drawFunction((fraction) => ({
+      x: 200 + 600 * fraction,
+      y: 500 + 12 * Math.cos(3 * Math.PI * fraction),
+    }));
+    const { headline, message } = coachStroke(stroke, lineStep);
+    assert.ok(PRAISE_HEADLINES.near.includes(headline), headline);
+    assert.ok(PRAISE_SENTENCES.near.includes(message), message);
+  });
+
+  test('a lasso that leaves a rim is not said to reach the edge', () => {
+    const step = createStep([SQUARE], { kind: 'fill' });
+    const { message } = coachStroke(drawPath('M308 308H592V592H308Z'), step);
+    assert.ok(PRAISE_SENTENCES.nearFill.includes(message), message);
+  });
 });

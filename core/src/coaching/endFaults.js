@@ -27,6 +27,16 @@ export function getDrawnShare({ analysis, earlierAttempts, tolerance }) {
   );
 }
 
+/** Returns the distance from either end of `curve` to the quarter of it at the other end. */
+export function getClosureGap(curve) {
+  const [start, end] = getEndpoints(curve);
+  const count = Math.ceil(curve.samples.length / 4);
+  return Math.min(
+    ...curve.samples.slice(-count).map((sample) => getDistance(sample, start)),
+    ...curve.samples.slice(0, count).map((sample) => getDistance(sample, end)),
+  );
+}
+
 /** Returns true when the pen lifted at a corner, or part of the way along a long contour. */
 function isDeliberateLift({ guide, curve }, drawnShare, tolerance) {
   if (guide.length >= MAX_SINGLE_STROKE_LENGTH && drawnShare < MAX_PIECE_SHARE) return true;
@@ -54,23 +64,38 @@ function measureOvershoots({ analysis, tolerance }, shift) {
   });
 }
 
+/** Returns the finding for a closed guide of which `missingLength` is undrawn. */
+function measureOpening({ analysis, earlierAttempts, tolerance }, missingLength, isDeliberate) {
+  const { guide, curve, spans } = analysis;
+  const [start, end] = getEndpoints(curve);
+  // Near a point or in a narrow shape, the undrawn part also lies alongside the ink.
+  const isOnlyStroke =
+    spans.length === 1 && earlierAttempts.every((other) => other.guide !== guide);
+  const visibleGap = isOnlyStroke ? Math.min(getClosureGap(curve), guide.length - curve.length) : 0;
+  return {
+    fault: 'unclosed',
+    variant: isDeliberate ? 'lastSide' : undefined,
+    severity: Math.max(missingLength, visibleGap) / getEndThreshold(tolerance),
+    spot: getDistance(start, end) <= tolerance ? interpolatePoint(start, end, 0.5) : end,
+  };
+}
+
 function measureShortfall(context, shift) {
   const { analysis, tolerance } = context;
   const { guide, curve } = analysis;
   const drawnShare = getDrawnShare(context);
-  if (drawnShare === 1 || isDeliberateLift(analysis, drawnShare, tolerance)) return [];
+  // The player moves on after a nearly whole stroke, so its gap is named even at a corner.
+  const isWhole = isWholeSpan(analysis.spans[0]);
+  const isDeliberate = isDeliberateLift(analysis, drawnShare, tolerance);
+  if (isDeliberate && !isWhole) return [];
 
   const missingLength = (1 - drawnShare) * guide.length;
+  if (guide.isClosed) return [measureOpening(context, missingLength, isDeliberate)];
+  if (missingLength === 0) return [];
+
   const threshold = getEndThreshold(tolerance);
   const [start, end] = getEndpoints(curve);
-  if (guide.isClosed) {
-    const isSmallGap = getDistance(start, end) <= tolerance;
-    const spot = isSmallGap ? interpolatePoint(start, end, 0.5) : end;
-    return [{ fault: 'unclosed', severity: missingLength / threshold, spot }];
-  }
-
   const getGap = (point) => Math.min(...getEndpoints(guide).map((tip) => getDistance(tip, point)));
-  const isWhole = isWholeSpan(analysis.spans[0]);
   const isLateStart = getGap(end) < (isWhole ? getGap(start) : threshold);
   const spot = isLateStart ? start : end;
   const gap = isWhole ? Math.min(missingLength, getGap(spot)) : missingLength;
@@ -80,7 +105,8 @@ function measureShortfall(context, shift) {
     spot,
   };
   if (isLateStart) return [{ ...finding, variant: 'lateStart' }];
-  return [drawnShare < MAX_PIECE_SHARE ? { ...finding, variant: 'unfinished' } : finding];
+  const isUnfinished = isDeliberate || drawnShare < MAX_PIECE_SHARE;
+  return [isUnfinished ? { ...finding, variant: 'unfinished' } : finding];
 }
 
 /** Lists the findings at the stroke's ends. `shift`, the whole stroke's drift, is discounted. */

@@ -56,7 +56,7 @@ export const FAULTS = {
     label: 'Rounded corner',
     classSummary: 'round off corners',
     metric: 'accuracy',
-    trainerId: 'perspectiveBoxes',
+    trainerId: 'dotToDot',
     tip: 'Slow down into each corner, then set off in the new direction.',
   },
   proportion: {

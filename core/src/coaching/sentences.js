@@ -5,25 +5,30 @@ export const FAULT_HEADLINES = {
   blue: ['Have another go?', 'Try that one again?', 'One more try?'],
 };
 
-/** Headlines for a stroke with no fault. */
-export const PRAISE_HEADLINES = ['Smooth and sure.', 'Lovely.', 'Spot on.', 'Beautifully done.'];
+/** Headlines for a stroke with no fault, by how good its measures are. */
+export const PRAISE_HEADLINES = {
+  near: ['That works.', 'Well done.'],
+  good: ['Lovely.', 'Very nice.'],
+  steady: ['Smooth and sure.'],
+  accurate: ['Spot on.', 'Beautifully done.'],
+};
 
 /** Sentences by fault id, or by a finding's `variant`. `{detail}` takes the finding's `detail`. */
 export const FAULT_SENTENCES = {
   wobble: [
     'It wobbles a little here, so try a quicker stroke.',
-    'A small wobble crept in, so draw from your shoulder.',
-    'Loosen your grip to smooth out this wobble.',
+    'A small wobble crept in, so look ahead and let it flow.',
+    'Relax your hand to smooth out this wobble.',
   ],
   bow: [
     'Your line bows {detail} in the middle.',
     'The ends are good, but the middle bows {detail}.',
-    'It bows {detail} here, so move your whole arm.',
+    'It bows {detail} here, so rehearse the line in the air.',
   ],
   drift: [
     'Good shape, but it drifted {detail} the guide.',
     'Your line drifted a little {detail} the guide.',
-    'It drifts {detail} the guide, so look just ahead of your pen.',
+    'It drifts {detail} the guide, so look a little way ahead.',
   ],
   tilt: [
     'It tilts away here, so aim for the far end.',
@@ -58,13 +63,14 @@ export const FAULT_SENTENCES = {
     'Next time, go a little further to close this gap.',
     'Meet your starting point to close the shape.',
   ],
+  lastSide: ['Nearly all the way round, so add the last bit to close it.'],
   roundedCorner: [
     'This corner came out round, so slow down into it.',
     'Go right into the point to keep this corner sharp.',
   ],
   hesitation: [
     'You paused here, so try it in one flowing move.',
-    'There was a little pause here, so keep your pen moving.',
+    'There was a little pause here, so keep the line moving.',
     'Plan the whole line first, and you won’t need this pause.',
   ],
   unevenSpeed: [
@@ -102,7 +108,7 @@ export const FAULT_SENTENCES = {
     'Watch the ghost pen, then follow it along the guide.',
   ],
   strayed: [
-    'It strays from the guide here, so look just ahead of your pen.',
+    'It strays from the guide here, so look a little way ahead.',
     'Stay a little closer to the guide here.',
   ],
   missedDot: ['Aim for the very middle of the dot.', 'Hover over the dot first, then tap.'],
@@ -112,7 +118,7 @@ export const FAULT_SENTENCES = {
   ],
   dab: [
     'That was just a dab, so keep going along the guide.',
-    'Keep your pen down and follow the guide all the way.',
+    'Follow the guide all the way before you lift.',
   ],
   touchUp: ['A touch-up is fine, and next time one stroke will do it.'],
   spill: [
@@ -126,6 +132,9 @@ export const FAULT_SENTENCES = {
 /** Sentences for a stroke with no fault, by what it did best. */
 export const PRAISE_SENTENCES = {
   dot: ['Right on the dot.', 'That dot landed just where it belongs.'],
+  nearDot: ['That dot sits close to its mark.'],
+  near: ['That stays near the guide all the way.', 'You kept close to the guide from end to end.'],
+  nearFill: ['The colour stays close to the edge.', 'That loop follows the shape well.'],
   fill: ['The colour fits the shape neatly.', 'Filled right up to the edge.'],
   piece: ['Clean so far, so carry on from here.', 'That part sits nicely, so keep going.'],
   completed: ['That joins up neatly with the rest.', 'That finishes the line cleanly.'],

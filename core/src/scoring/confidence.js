@@ -120,11 +120,12 @@ function findHesitations(frames, turns) {
   const arrival = [...frames].reverse().find(isAwayFrom(frames[frames.length - 1]));
   if (!departure || !arrival) return [];
 
+  const pivots = turns.filter(({ isGentle }) => !isGentle);
   return findPauses(frames)
     .filter(({ start, end }) => start.t >= departure.t && end.t <= arrival.t)
     .map(({ start, end }) => ({ x: start.x, y: start.y, durationMs: end.t - start.t }))
     .filter(
-      (pause) => pause.durationMs > TURN_HESITATION_MS || !isNearTurn(pause, turns, PIVOT_RADIUS),
+      (pause) => pause.durationMs > TURN_HESITATION_MS || !isNearTurn(pause, pivots, PIVOT_RADIUS),
     );
 }
 

@@ -75,3 +75,9 @@ test('only a long pause at a corner is a hesitation', () => {
       .hesitationCount;
   assert.deepEqual([400, 1000].map(countHesitations), [0, 1]);
 });
+
+test('a short pause in a rounded bend is a hesitation', () => {
+  const guidePaths = ['M200 200H470a30 30 0 0 1 30 30V500'];
+  const points = addPause(tracePath(guidePaths[0]), 0.5, 400);
+  assert.equal(measureConfidence(points, { guidePaths }).hesitationCount, 1);
+});

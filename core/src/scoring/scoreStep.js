@@ -1,4 +1,4 @@
-import { getMean, getSum, getWeightedMean } from '../geometry/index.js';
+import { clamp, getMean, getSum, getWeightedMean } from '../geometry/index.js';
 import { measureFill } from './analyzeFill.js';
 import { getMovementFactor } from './analyzeInk.js';
 import { analyzeAttempts, getScoredKind } from './analyzeStroke.js';
@@ -45,14 +45,27 @@ function measureGuideConfidence(guide, attempts, tolerance) {
   return Math.max(0, confidence - liftPenalty) * movementFactor;
 }
 
+/**
+ * Combines the `coverages` of the guides. Ink also covers a neighbouring guide, but only up to its
+ * own length, so one line does not stand for a whole patch of close hatching.
+ */
+function getStepCoverage(coverages, attempts, { guides, tolerance }) {
+  const weights = guides.map((guide) => getGuideWeight(guide, tolerance));
+  const ownCoverages = coverages.map(({ own }) => own);
+  const totalCoverages = coverages.map(({ total }) => total);
+  const inkWeight = getSum(attempts.map((attempt) => getAttemptWeight(attempt, tolerance)));
+  return clamp(
+    (100 * inkWeight) / Math.max(1, getSum(weights)),
+    getWeightedMean(ownCoverages, weights),
+    getWeightedMean(totalCoverages, weights),
+  );
+}
+
 function measureInkStep(attempts, model) {
   const { guides, tolerance } = model;
   const counted = selectInkAttempts(attempts, model);
   const coverages = guides.map((guide) => measureGuideCoverage(guide, counted, tolerance));
-  const coverage = getWeightedMean(
-    coverages.map(({ total }) => total),
-    guides.map((guide) => getGuideWeight(guide, tolerance)),
-  );
+  const coverage = getStepCoverage(coverages, counted, model);
 
   const confidenceByGuide = new Map(
     guides.map((guide) => [guide, measureGuideConfidence(guide, counted, tolerance)]),

@@ -161,6 +161,10 @@ describe('hatching closer than the tolerance', () => {
     assert.deepEqual(scoreStep([drawPath('M416 400v140')], step).guideCoverages, [0, 100, 0]);
   });
 
+  test('one line covers only its own share of the step', () => {
+    assertBetween(scoreStep([drawPath('M416 400v140')], step).coverage, 33, 35);
+  });
+
   test('two lines nearest to one guide both count', () => {
     const strokes = [400, 410, 420].map((x) => drawPath(`M${x} 400v140`, { noise: 0 }));
     assert.deepEqual(scoreStep(strokes, step).guideCoverages, [100, 100, 100]);

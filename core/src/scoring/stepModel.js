@@ -22,6 +22,7 @@ const MAX_SAMPLE_COUNT = 2000;
 const MIN_EDGE_LENGTH = 0.5;
 const TURN_ARM_LENGTH = 24;
 const MIN_TURN_ANGLE = Math.PI / 5;
+const MAX_GENTLE_ANGLE = Math.PI / 2;
 const EMPTY_MODEL = { guides: [], pathCount: 0, tolerance: DEFAULT_TOLERANCE };
 
 const modelsByGuidePaths = new WeakMap();
@@ -87,13 +88,16 @@ function findSharpVertices(polyline) {
     .filter(({ angle }) => angle >= MIN_TURN_ANGLE);
 }
 
-/** Finds the corners and tight curves of `polyline`, where any hand slows down and turns. */
+/**
+ * Finds the corners and tight curves of `polyline`, where any hand slows down and turns. `isGentle`
+ * marks a curve that is open enough to draw without stopping.
+ */
 export function findTurns(polyline) {
   const corners = findSharpVertices(polyline);
   const armLength = clamp(getPolylineLength(polyline) / 4, MIN_SPACING, TURN_ARM_LENGTH);
-  const tightCurves = findCorners(polyline, { minAngle: MIN_TURN_ANGLE, armLength }).filter(
-    (turn) => corners.every((corner) => getDistance(corner, turn) > armLength),
-  );
+  const tightCurves = findCorners(polyline, { minAngle: MIN_TURN_ANGLE, armLength })
+    .filter((turn) => corners.every((corner) => getDistance(corner, turn) > armLength))
+    .map((turn) => ({ ...turn, isGentle: turn.angle < MAX_GENTLE_ANGLE }));
   return [...corners, ...tightCurves];
 }
 
