@@ -3,6 +3,8 @@ import { acquireLock, queryRows, transaction } from '../../database/pool.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 
 export const UPCOMING_DAY_COUNT = 7;
+/** Everyone shares one daily, and it is the first lesson that Home offers a beginner. */
+const MAX_DAILY_LEVEL = 2;
 
 /** Lists every local date that coexists with `utcDate`, and the week after the latest of them. */
 function listOpenDates(utcDate) {
@@ -18,7 +20,7 @@ function listOpenDates(utcDate) {
 export function assignDailyLessons(pool, courses, utcDate) {
   const dates = listOpenDates(utcDate);
   const eligibleIds = courses
-    .filter((course) => course.audience === 'general')
+    .filter((course) => course.audience === 'general' && course.level <= MAX_DAILY_LEVEL)
     .flatMap((course) => course.lessons.map(({ id }) => id));
 
   return transaction(pool, async (client) => {

@@ -101,6 +101,16 @@ describe('daily lesson', () => {
     assert.ok(lessonIds.every((id) => /^(free|paid)-/.test(id)));
   });
 
+  test('no lesson above level 2 is assigned', async () => {
+    const courses = (await get('/courses')).body.map((course) => ({
+      ...course,
+      level: course.id === 'free' ? 2 : 3,
+    }));
+    const dailies = await assignDailyLessons(server.pool, courses, addLocalDays(getUtcDate(), 30));
+    const lessonIds = new Set(dailies.map(({ lessonId }) => lessonId));
+    assert.deepEqual(lessonIds, new Set(['free-1', 'free-2']));
+  });
+
   test('an assignment outside the coming week unlocks nothing', async () => {
     await server.pool.query(
       `INSERT INTO daily_assignments VALUES ('2020-01-01', 'kids-2'), ('2999-01-01', 'kids-2')`,
