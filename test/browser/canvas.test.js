@@ -199,6 +199,18 @@ test('two fingers zoom and pan without drawing, and later ink lands under the pe
   assert.deepEqual(positions, [[[300, 600]], [[200, 700]]]);
 });
 
+test('Ctrl and the wheel zoom about the mouse', async () => {
+  const positions = await recordPositions(1, async (page) => {
+    await getCanvas(page).hover();
+    await page.keyboard.down('Control');
+    await page.mouse.wheel(0, -100);
+    await page.keyboard.up('Control');
+    await getButton(page, 'Show the whole picture').waitFor();
+    await drawStroke(page, [{ x: 500, y: 900 }], { pointerType: 'mouse' });
+  });
+  assert.deepEqual(positions, [[[500, 812]]]);
+});
+
 test('the ink stays on its guide with the same score when the window turns', async () => {
   const { page } = await openLesson(app, {
     lessonId: 'line',

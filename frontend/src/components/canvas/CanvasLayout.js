@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   fullHeight: { height: '100%', minHeight: '100%' },
   panel: { flexGrow: 1, flexShrink: 0, flexBasis: MIN_PANEL_WIDTH },
   panelContent: { flexGrow: 1 },
-  aside: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  aside: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   footerScroll: { flexGrow: 1, flexShrink: 0 },
   footer: { padding: spacing.lg, gap: spacing.md },
   compactFooter: { padding: spacing.sm },

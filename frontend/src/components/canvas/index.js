@@ -7,3 +7,4 @@ export * from './marks';
 export { LayersPanel } from './tools/LayersPanel';
 export { Toolbar } from './tools/Toolbar';
 export { useCanvasLayout } from './useCanvasLayout';
+export { ZoomHint } from './ZoomHint';

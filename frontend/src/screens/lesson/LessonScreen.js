@@ -1,4 +1,4 @@
-import { CanvasLayout, useCanvasLayout } from '../../components/canvas';
+import { CanvasLayout, useCanvasLayout, ZoomHint } from '../../components/canvas';
 import {
   CoachCard,
   LessonCanvas,
@@ -37,7 +37,12 @@ function LessonPlayer({ loaded, onFinished }) {
     >
       <CanvasLayout
         header={<StepHeader session={session} />}
-        aside={<ReferenceCard lesson={lesson} />}
+        aside={
+          <>
+            <ReferenceCard lesson={lesson} />
+            <ZoomHint />
+          </>
+        }
         footer={<CoachCard session={session} action={action} />}
         footerHeight={isCompact ? 100 : 136}
         toolbar={<LessonToolbar session={session} />}

@@ -1,4 +1,4 @@
-import { getPinchViewport, startPinch } from './viewport';
+import { getPinchViewport, getWheelViewport, startPinch } from './viewport';
 
 /** A touch that lands this soon after the pen lifts or hovers is the hand that holds it. */
 const PEN_COOLDOWN_MS = 300;
@@ -77,15 +77,23 @@ function handleDrawingEvent(tracker, event) {
   return [{ type: pointer.pointerType === 'touch' ? 'cancel' : 'finish' }];
 }
 
+function handleWheel(tracker, event, viewport) {
+  'worklet';
+  if (tracker.drawingPointer) return [];
+  return [{ type: 'zoom', viewport: getWheelViewport(viewport, event) }];
+}
+
 /**
  * Decides which pointer draws, which ones pinch and which are palms. Mutates `tracker`.
  *
  * @param event `{phase: 'down'|'move'|'up'|'cancel', id, pointerType: 'pen'|'touch'|'mouse', x, y,
- *   time, pressure}`, with x and y in view units
+ *   time, pressure}`, with x and y in view units; or phase 'wheel' with the fields that
+ *   getWheelViewport reads
  * @returns actions of type 'start', 'extend', 'finish', 'cancel' or 'zoom' (with `viewport`)
  */
 export function trackPointer(tracker, event, viewport) {
   'worklet';
+  if (event.phase === 'wheel') return handleWheel(tracker, event, viewport);
   if (event.phase === 'down') return handleDown(tracker, event, viewport);
   if (tracker.drawingPointer?.id === event.id) return handleDrawingEvent(tracker, event);
   if (event.pointerType === 'pen' && event.phase === 'move') tracker.lastPenTime = event.time;

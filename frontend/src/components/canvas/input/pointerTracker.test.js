@@ -55,3 +55,12 @@ test('the finger that remains after a pinch does not draw', () => {
   ];
   expect(getActionTypes(events)).toEqual(['start', 'cancel']);
 });
+
+test('the wheel does not move the view during a stroke', () => {
+  expect(
+    getActionTypes([
+      ['mouse', 1, 'down', 0],
+      ['mouse', 1, 'wheel', 100],
+    ]),
+  ).toEqual(['start']);
+});

@@ -35,15 +35,28 @@ export function startPinch(viewport, first, second) {
   return { anchor: toCanvasPoint(viewport, center), zoomPerSpan: viewport.zoom / span };
 }
 
-/** Returns the viewport that keeps the pinch's anchor between two touches and the view filled. */
-export function getPinchViewport({ anchor, zoomPerSpan }, first, second) {
+/** Returns the viewport that shows the canvas point `anchor` at `center` and keeps the view filled. */
+function createViewport(anchor, center, requestedZoom) {
   'worklet';
-  const { center, span } = measurePinch(first, second);
-  const zoom = Math.max(1, Math.min(MAX_ZOOM, zoomPerSpan * span));
+  const zoom = Math.max(1, Math.min(MAX_ZOOM, requestedZoom));
   const minOffset = CANVAS_SIZE * (1 - zoom);
   return {
     zoom,
     x: Math.max(minOffset, Math.min(0, center.x - anchor.x * zoom)),
     y: Math.max(minOffset, Math.min(0, center.y - anchor.y * zoom)),
   };
+}
+
+/** Returns the viewport that keeps the pinch's anchor between two touches. */
+export function getPinchViewport({ anchor, zoomPerSpan }, first, second) {
+  'worklet';
+  const { center, span } = measurePinch(first, second);
+  return createViewport(anchor, center, zoomPerSpan * span);
+}
+
+/** Zooms `viewport` by `zoomFactor` about `x`, `y`, and scrolls it by `scrollX`, `scrollY`. */
+export function getWheelViewport(viewport, { x, y, zoomFactor = 1, scrollX = 0, scrollY = 0 }) {
+  'worklet';
+  const anchor = toCanvasPoint(viewport, { x, y });
+  return createViewport(anchor, { x: x - scrollX, y: y - scrollY }, viewport.zoom * zoomFactor);
 }
