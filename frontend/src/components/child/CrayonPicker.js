@@ -1,8 +1,7 @@
 import { createCrayon } from '@sureline/core/family';
 import { StyleSheet, View } from 'react-native';
 import { swatches } from '../../styles/canvasColors';
-import { ToolButton } from '../canvas/tools/ToolButton';
-import { Picture } from '../ui';
+import { IconButton, Picture } from '../ui';
 
 const CRAYON_NAMES = ['Ink', 'Red', 'Gold', 'Green', 'Blue', 'Purple'];
 const CRAYONS = swatches
@@ -13,7 +12,7 @@ export function CrayonPicker({ value, onChange }) {
   return (
     <View role="group" aria-label="Crayons" style={styles.row}>
       {CRAYONS.map(({ name, color, shapes }) => (
-        <ToolButton
+        <IconButton
           key={name}
           label={`${name} crayon`}
           size="large"
@@ -21,7 +20,7 @@ export function CrayonPicker({ value, onChange }) {
           onPress={() => onChange(color)}
         >
           <Picture shapes={shapes} size={color === value ? 54 : 44} />
-        </ToolButton>
+        </IconButton>
       ))}
     </View>
   );

@@ -29,6 +29,8 @@ export function Screen({ variant = 'scroll', footer, contentStyle, children, ...
           <View style={[styles.fill, contentStyle]}>{children}</View>
         ) : (
           <ScrollView
+            // A page with no control of its own must take focus to scroll with a keyboard.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[columnStyle, styles.scrollContent, contentStyle]}
           >

@@ -13,8 +13,7 @@ export function SummaryScreen({ title, icon, headline, message, overview, action
   const columnStyle = [styles.stack, hasColumns && styles.fill];
   return (
     <Screen title={title} back="close" footer={<View style={styles.actions}>{actions}</View>}>
-      {/* The page has no control of its own, so it takes focus to scroll with a keyboard. */}
-      <View tabIndex={0} style={[styles.stack, hasColumns && styles.columns]}>
+      <View style={[styles.stack, hasColumns && styles.columns]}>
         <View style={columnStyle}>
           <GradientView gradient="brand" style={styles.banner}>
             <IconDisc icon={icon} tone="white" />
