@@ -21,6 +21,8 @@ import { roomsDomain } from './rooms/index.js';
  * @property {(program, withContext) => void} [addCommands] Adds commander operator commands.
  * @property {(client, {guestId, userId}) => Promise} [mergeGuest] Moves a guest's rows to the
  *   account `userId`, in the transaction that then deletes the guest.
+ * @property {(client, userId) => Promise} [prepareUserDeletion] Removes what ON DELETE CASCADE
+ *   cannot, in the transaction that then deletes the user.
  * @property {(database, user) => Promise<string[]>} [listAssignedLessonIds] Lessons that `user`
  *   may open without premium.
  */

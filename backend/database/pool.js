@@ -41,9 +41,19 @@ export async function acquireLock(client, name) {
   await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
 }
 
-/** `database` is a pool or a transaction's client. */
+const statementNamesByQuery = new Map();
+
+/**
+ * Runs `query` as a prepared statement, because planning costs more than running most queries.
+ * Each connection keeps its statements, so `query` must hold no request data. `database` is a pool
+ * or a transaction's client.
+ */
 export async function queryRows(database, query, values) {
-  return (await database.query(query, values)).rows;
+  if (!statementNamesByQuery.has(query)) {
+    statementNamesByQuery.set(query, `statement${statementNamesByQuery.size}`);
+  }
+  const name = statementNamesByQuery.get(query);
+  return (await database.query({ name, text: query, values })).rows;
 }
 
 /** Returns the first row of the result, or null. */

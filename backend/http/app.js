@@ -29,6 +29,8 @@ export function createApp({ context, routes, webHandler }) {
   const { settings, logger, pool } = context;
   const app = express();
   app.set('trust proxy', settings.trustProxyHops);
+  // Express would hash every response, although most of them are no-store.
+  app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.use(helmet(SECURITY_HEADERS));
   app.use(cors({ origin: settings.corsOrigins, exposedHeaders: ['Retry-After'], maxAge: 7200 }));

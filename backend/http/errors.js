@@ -23,6 +23,10 @@ export function createNotFoundError(resourceName) {
   return new ApiError(404, 'not_found', `We couldn’t find that ${resourceName}.`);
 }
 
+export function createIdTakenError(resourceName) {
+  return new ApiError(409, 'id_taken', `Another ${resourceName} already has that id.`);
+}
+
 export function createUnauthorizedError() {
   return new ApiError(401, 'unauthorized', 'Please sign in again.');
 }
@@ -30,11 +34,17 @@ export function createUnauthorizedError() {
 /** SQLSTATE codes for text that PostgreSQL cannot store, such as U+0000. */
 const UNSTORABLE_TEXT_CODES = ['22021', '22P05'];
 
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
+
 /** Converts any thrown value to an ApiError. Unexpected errors are logged and not disclosed. */
 export function convertToApiError(error, logger) {
   if (error instanceof ApiError) return error;
   if (UNSTORABLE_TEXT_CODES.includes(error.code)) {
     return new ApiError(400, 'invalid_input', 'That text has a character we can’t store.');
+  }
+  // The referenced user, class or room was deleted while the request was running.
+  if (error.code === FOREIGN_KEY_VIOLATION_CODE) {
+    return new ApiError(404, 'not_found', 'That has just been deleted.');
   }
   if (error.type === 'entity.too.large') {
     return new ApiError(413, 'too_large', `The request body exceeds ${error.limit} bytes.`);

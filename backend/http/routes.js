@@ -3,6 +3,7 @@ import compression from 'compression';
 import express from 'express';
 import { findSession, parseBearerToken } from '../apps/accounts/tokens.js';
 import { ApiError, createUnauthorizedError } from './errors.js';
+import { createRateLimit } from './rateLimits.js';
 import { parseInput } from './validation.js';
 
 export const MAX_JSON_BODY_BYTES = 100 * 1024;
@@ -40,9 +41,10 @@ export function assertAccess(user, access = DEFAULT_ACCESS) {
  * @property {import('zod').ZodType} [params]
  * @property {import('zod').ZodType} [query]
  * @property {import('zod').ZodType} [body]
- * @property {number} [maxBodyBytes] Default MAX_JSON_BODY_BYTES.
- * @property {boolean} [isCacheable] The response holds no user data, and may be revalidated by ETag.
- * @property {Function[]} [middleware] Runs after the access check and before validation.
+ * @property {boolean} [isCacheable] The response holds no user data, so a client may store it.
+ * @property {object} [rateLimit] Options of createRateLimit. Requests are counted for each user,
+ *   or for each IP address on a public route.
+ * @property {Function[]} [middleware] Runs after the rate limit and before validation.
  * @property {Function} handler Receives `{user, session, params, query, body, request, response}`.
  *   Its result is sent as JSON, or as a 204 if undefined, unless it has sent a response itself.
  */
@@ -56,8 +58,9 @@ export function createApiRouter(routes, pool) {
       route.path,
       compressResponse,
       createAccessCheck(route, pool),
+      route.rateLimit ? createRateLimitCheck(route, pool) : [],
       route.middleware ?? [],
-      route.body ? createBodyParsers(route) : [],
+      route.body ? createBodyParsers() : [],
       createRequestHandler(route),
     );
   }
@@ -74,14 +77,22 @@ function createAccessCheck(route, pool) {
   };
 }
 
-function createBodyParsers({ maxBodyBytes = MAX_JSON_BODY_BYTES }) {
+function createRateLimitCheck(route, pool) {
+  const rateLimit = createRateLimit(pool, route.rateLimit);
+  return async (request, _response, next) => {
+    await rateLimit.consume(route.access === 'public' ? request.ip : request.session.user.id);
+    next();
+  };
+}
+
+function createBodyParsers() {
   function rejectUnparsedBody(request, _response, next) {
     if (request.body === undefined && Number(request.get('Content-Length')) > 0) {
       throw new ApiError(415, 'unsupported_type', 'This route does not accept that Content-Type.');
     }
     next();
   }
-  return [express.json({ limit: maxBodyBytes }), rejectUnparsedBody];
+  return [express.json({ limit: MAX_JSON_BODY_BYTES }), rejectUnparsedBody];
 }
 
 function createRequestHandler(route) {

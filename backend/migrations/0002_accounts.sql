@@ -23,7 +23,6 @@ CREATE TABLE auth_tokens (
   token_hash bytea NOT NULL UNIQUE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   parent_token_id uuid REFERENCES auth_tokens ON DELETE CASCADE,
-  is_renewable boolean NOT NULL,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON auth_tokens (user_id);

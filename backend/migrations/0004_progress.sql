@@ -25,7 +25,7 @@ CREATE TABLE lesson_attempts (
   finished_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX ON lesson_attempts (user_id, finished_at);
+CREATE INDEX ON lesson_attempts (user_id, finished_at) INCLUDE (duration_ms);
 
 CREATE TABLE daily_completions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

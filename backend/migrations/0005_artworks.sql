@@ -7,6 +7,7 @@ CREATE TABLE artworks (
   lesson_id text,
   session_id text,
   layers json NOT NULL,
+  byte_count integer NOT NULL DEFAULT 0, -- of its row in artwork_files
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX ON artworks (user_id, created_at DESC, id DESC);
@@ -15,7 +16,7 @@ CREATE TABLE artwork_files (
   artwork_id text PRIMARY KEY REFERENCES artworks ON DELETE CASCADE,
   image bytea NOT NULL, -- PNG
   thumbnail bytea NOT NULL, -- WebP
-  drawing bytea NOT NULL -- gzipped JSON
+  drawing bytea -- gzipped JSON
 );
 -- The files are already compressed.
 ALTER TABLE artwork_files

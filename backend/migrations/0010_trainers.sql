@@ -11,7 +11,8 @@ CREATE TABLE trainer_results (
   points smallint NOT NULL,
   best_combo smallint NOT NULL,
   difficulty double precision NOT NULL,
-  attempts jsonb NOT NULL,
+  attempts json NOT NULL,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON trainer_results (user_id, trainer_id, finished_at) INCLUDE (points, best_combo);
+CREATE INDEX ON trainer_results (user_id, finished_at) INCLUDE (duration_ms);

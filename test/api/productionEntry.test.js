@@ -8,7 +8,7 @@ import pWaitFor from 'p-wait-for';
 import pg from 'pg';
 import { getOutcome } from '../support/api.js';
 import { writeCourse } from '../support/content.js';
-import { createTestDatabase } from '../support/database.js';
+import { createTestDatabase, waitForBlockedQuery } from '../support/database.js';
 import { buildProgress } from '../support/records.js';
 import { spawnServer } from '../support/spawnServer.js';
 
@@ -72,8 +72,7 @@ test('SIGTERM lets a request in flight finish, then exits with 0', async () => {
     token: guest.token,
     body: buildProgress('free-1'),
   });
-  const waitingQuery = 'SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))';
-  await pWaitFor(async () => (await client.query(waitingQuery)).rowCount > 0);
+  await waitForBlockedQuery(client);
 
   const stopped = secondServer.stop();
   await pWaitFor(() => secondServer.logMessages.includes('Shutting down'));

@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import pWaitFor from 'p-wait-for';
 import { syncLibrary } from '../../backend/apps/courses/syncLibrary.js';
 import { CONTENT_DIRECTORY } from '../../backend/apps/library/index.js';
 import { MIGRATIONS_DIRECTORY, migrateDatabase } from '../../backend/database/migrate.js';
@@ -13,6 +14,8 @@ import {
   listDatabaseNames,
   withAdminClient,
 } from '../../dev/server/databases.js';
+
+const BLOCKED_QUERY_TIMEOUT_MS = 30_000;
 
 const getShortHash = (text) => hash('sha256', text).slice(0, 10);
 
@@ -61,4 +64,12 @@ export async function createTestDatabase({ hasLibrary = false } = {}) {
     url: getDatabaseUrl(name),
     drop: () => withAdminClient((client) => dropDatabase(client, name)),
   };
+}
+
+/** Resolves once another connection waits for a lock that `client` holds. */
+export function waitForBlockedQuery(client) {
+  const query = 'SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+  return pWaitFor(async () => (await client.query(query)).rowCount > 0, {
+    timeout: BLOCKED_QUERY_TIMEOUT_MS,
+  });
 }

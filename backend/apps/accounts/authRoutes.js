@@ -7,7 +7,6 @@ import {
   resetPasswordSchema,
 } from '@sureline/core/accounts';
 import { z } from 'zod';
-import { createRateLimit } from '../../http/rateLimits.js';
 import { parseInput } from '../../http/validation.js';
 import { mailCode } from './codeMail.js';
 import { LIMITS } from './limits.js';
@@ -21,13 +20,6 @@ function getCaller(request) {
 
 export function createAuthRoutes(context) {
   const { pool, mailer } = context;
-  const signInLimit = createRateLimit(pool, LIMITS.signInsPerIp);
-
-  async function limitSignIns(request, _response, next) {
-    await signInLimit.consume(request.ip);
-    next();
-  }
-
   return [
     {
       method: 'get',
@@ -39,13 +31,13 @@ export function createAuthRoutes(context) {
       method: 'post',
       path: '/auth/signin',
       access: 'public',
-      middleware: [limitSignIns],
+      rateLimit: LIMITS.signInsPerIp,
       // The handler selects one schema, because a union's error would not name the invalid field.
       body: z.looseObject({}),
       handler({ body, request }) {
         const caller = getCaller(request);
-        if ('guest' in body) return signInAsGuest(context, parseInput(guestSignInSchema, body));
-        if ('code' in body)
+        if (body.guest) return signInAsGuest(context, parseInput(guestSignInSchema, body));
+        if ('code' in body && !body.password)
           return signInWithCode(context, parseInput(codeSignInSchema, body), caller);
         return signInWithPassword(context, parseInput(passwordSignInSchema, body), caller);
       },
@@ -54,7 +46,7 @@ export function createAuthRoutes(context) {
       method: 'post',
       path: '/auth/register',
       access: 'public',
-      middleware: [limitSignIns],
+      rateLimit: LIMITS.signInsPerIp,
       body: registerSchema,
       handler: ({ body, request }) => registerAccount(context, body, getCaller(request)),
     },
@@ -69,7 +61,7 @@ export function createAuthRoutes(context) {
       method: 'post',
       path: '/auth/reset',
       access: 'public',
-      middleware: [limitSignIns],
+      rateLimit: LIMITS.signInsPerIp,
       body: resetPasswordSchema,
       handler: ({ body, request }) => resetPassword(context, body, getCaller(request)),
     },

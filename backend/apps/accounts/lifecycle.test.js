@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
 import { getOutcome } from '../../../test/support/api.js';
 import { startServerWithCourses } from '../../../test/support/content.js';
+import { createFamily } from '../../../test/support/family.js';
 import { buildArtworkForm, buildAttempt, buildProgress } from '../../../test/support/records.js';
 import { queryRow } from '../../database/pool.js';
 import { accountsDomain } from './index.js';
-import { findSession, issueToken } from './tokens.js';
+import { deleteExpiredTokens, findSession, issueToken } from './tokens.js';
 import { findUser } from './users.js';
 
 const server = await startServerWithCourses();
@@ -165,15 +166,22 @@ describe('tokens', () => {
     assert.equal((await request('get', '/me', otherDevice)).status, 200);
   });
 
-  test('use extends a default token but not one with a fixed lifetime', async () => {
-    const { token, user } = await server.createAdult();
-    const tokens = [token, await issueToken(pool, user.id, { lifetimeSeconds: 365 * 86_400 })];
-    const checkTokens = async () =>
-      (await Promise.all(tokens.map((value) => findSession(pool, value)))).map(Boolean);
+  test('only a token that is in use outlives a year', async () => {
+    const [activeAdult, idleAdult] = [await server.createAdult(), await server.createAdult()];
     await ageTokens(300);
-    assert.deepEqual(await checkTokens(), [true, true]);
+    await request('get', '/me', activeAdult);
     await ageTokens(300);
-    assert.deepEqual(await checkTokens(), [true, false]);
+    assert.equal((await request('get', '/me', activeAdult)).status, 200);
+    assert.equal((await request('get', '/me', idleAdult)).status, 401);
+  });
+
+  test('a child’s token in use outlives a year in which its parent token is idle', async () => {
+    const { child } = await createFamily(server);
+    await ageTokens(300);
+    await request('get', '/me', child);
+    await ageTokens(300);
+    await deleteExpiredTokens(pool);
+    assert.equal((await request('get', '/me', child)).status, 200);
   });
 
   test('a token is revoked with its parent token', async () => {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { assertAccess } from '../../http/routes.js';
 import { mailCode } from './codeMail.js';
 import { verifyCode } from './credentials.js';
-import { addStreakFields, deleteUser, findUserProfile, updateUser } from './users.js';
+import { addStreakFields, deleteAccount, findUserProfile, updateUser } from './users.js';
 
 export function createProfileRoutes(context) {
   const { pool } = context;
@@ -30,7 +30,7 @@ export function createProfileRoutes(context) {
     {
       method: 'delete',
       path: '/me',
-      handler: ({ user }) => deleteUser(pool, user.id),
+      handler: ({ user }) => deleteAccount(context, user.id),
     },
     {
       method: 'post',

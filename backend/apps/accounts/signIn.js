@@ -1,6 +1,6 @@
 import { transaction } from '../../database/pool.js';
 import { createRateLimit } from '../../http/rateLimits.js';
-import { verifyCode, verifyPassword } from './credentials.js';
+import { lockPassword, verifyCode, verifyPassword } from './credentials.js';
 import { LIMITS } from './limits.js';
 import { hashSecret } from './secrets.js';
 import { issueToken, revokeUserTokens } from './tokens.js';
@@ -21,46 +21,49 @@ export function signInAsGuest({ pool }, { skillLevel }) {
   });
 }
 
-export async function signInWithPassword(context, { email, password }, caller) {
-  const { ipAddress } = caller;
-  const account = await verifyPassword(context.pool, { email, password, ipAddress });
-  return completeSignIn(context, account.id, caller);
+export async function signInWithPassword({ pool, domains }, { email, password }, caller) {
+  const { ipAddress, session } = caller;
+  const account = await verifyPassword(pool, { email, password, ipAddress });
+  return transaction(pool, async (client) => {
+    await lockPassword(client, account);
+    return completeSignIn(client, account.id, { domains, session });
+  });
 }
 
-export async function signInWithCode(context, { email, code }, caller) {
-  const { ipAddress } = caller;
-  const account = await verifyCode(context.pool, { email, code, purpose: 'signin', ipAddress });
-  // Anyone can register an unconfirmed address. Its real owner must not inherit that person's
-  // password and tokens.
-  if (!account.emailConfirmed) await replaceCredentials(context.pool, account.id, null);
-  return completeSignIn(context, account.id, caller);
+export async function signInWithCode({ pool, domains }, { email, code }, caller) {
+  const { ipAddress, session } = caller;
+  const account = await verifyCode(pool, { email, code, purpose: 'signin', ipAddress });
+  return transaction(pool, async (client) => {
+    // Anyone can register an unconfirmed address. Its real owner must not inherit that person's
+    // password and tokens.
+    if (!account.emailConfirmed) await replaceCredentials(client, account.id, null);
+    return completeSignIn(client, account.id, { domains, session });
+  });
 }
 
-export async function resetPassword(context, { email, code, password }, caller) {
-  const { pool } = context;
-  const { ipAddress } = caller;
+export async function resetPassword({ pool, domains }, { email, code, password }, caller) {
+  const { ipAddress, session } = caller;
   const account = await verifyCode(pool, { email, code, purpose: 'reset', ipAddress });
-  await replaceCredentials(pool, account.id, await hashSecret(password));
   await createRateLimit(pool, LIMITS.passwordFailures).reset(email);
-  return completeSignIn(context, account.id, caller);
-}
-
-function replaceCredentials(pool, userId, passwordHash) {
+  const passwordHash = await hashSecret(password);
   return transaction(pool, async (client) => {
-    await updateUser(client, userId, { passwordHash, emailConfirmed: true });
-    await revokeUserTokens(client, userId);
+    await replaceCredentials(client, account.id, passwordHash);
+    return completeSignIn(client, account.id, { domains, session });
   });
 }
 
-/** Creates the session, after merging the caller into the account if the caller is a guest. */
-function completeSignIn({ pool, domains }, userId, { session }) {
-  return transaction(pool, async (client) => {
-    const isGuest = session !== null && (await lockGuest(client, session.user.id));
-    if (!isGuest) return createSession(client, userId);
+async function replaceCredentials(client, userId, passwordHash) {
+  await updateUser(client, userId, { passwordHash, emailConfirmed: true });
+  await revokeUserTokens(client, userId);
+}
 
-    const guestId = session.user.id;
-    for (const domain of domains) await domain.mergeGuest?.(client, { guestId, userId });
-    await deleteUser(client, guestId);
-    return { ...(await createSession(client, userId)), mergedGuestId: guestId };
-  });
+/** Creates a session for `userId`. If the caller's `session` is a guest's, merges that guest first. */
+async function completeSignIn(client, userId, { domains, session }) {
+  const isGuest = session !== null && (await lockGuest(client, session.user.id));
+  if (!isGuest) return createSession(client, userId);
+
+  const guestId = session.user.id;
+  for (const domain of domains) await domain.mergeGuest?.(client, { guestId, userId });
+  await deleteUser(client, guestId);
+  return { ...(await createSession(client, userId)), mergedGuestId: guestId };
 }

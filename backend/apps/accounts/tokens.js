@@ -7,13 +7,12 @@ const TOKEN_BYTES = 32;
 const IDLE_LIFETIME_SECONDS = 365 * secondsInDay;
 const RENEWAL_INTERVAL_SECONDS = secondsInDay;
 
-const FIND_SESSION_QUERY = {
-  name: 'findSession',
-  text: `SELECT ${USER_COLUMNS}, token.id AS "tokenId",
-           token.is_renewable AND token.expires_at < now() + make_interval(secs => $2) AS "isRenewalDue"
-         FROM auth_tokens token JOIN users ON users.id = token.user_id ${ENTITLEMENT_JOIN}
-         WHERE token.token_hash = $1 AND token.expires_at > now()`,
-};
+const FIND_SESSION_QUERY = `
+  SELECT ${USER_COLUMNS}, token.id AS "tokenId",
+    token.parent_token_id AS "parentTokenId",
+    token.expires_at < now() + make_interval(secs => $2) AS "isRenewalDue"
+  FROM auth_tokens token JOIN users ON users.id = token.user_id ${ENTITLEMENT_JOIN}
+  WHERE token.token_hash = $1 AND token.expires_at > now()`;
 
 function hashToken(token) {
   return hash('sha256', token, 'buffer');
@@ -24,27 +23,16 @@ export function parseBearerToken(authorizationHeader) {
 }
 
 /**
- * Returns a new token for `userId`. By default it expires after a year without use. A guest's
- * token never expires, because a guest has no other credential.
- *
- * @param {object} [options]
- * @param {number} [options.lifetimeSeconds] A fixed lifetime that use does not extend.
- * @param {string} [options.parentTokenId] A token whose revocation also revokes this one.
+ * Returns a new token for `userId`, which expires after a year without use. A guest's token never
+ * expires, because a guest has no other credential. Revoking `parentTokenId` also revokes it.
  */
-export async function issueToken(database, userId, { lifetimeSeconds, parentTokenId } = {}) {
+export async function issueToken(database, userId, { parentTokenId } = {}) {
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  const isRenewable = lifetimeSeconds === undefined;
   await database.query(
-    `INSERT INTO auth_tokens (token_hash, user_id, parent_token_id, is_renewable, expires_at)
-     VALUES ($1, $2, $3, $4, CASE (SELECT kind FROM users WHERE id = $2)
-       WHEN 'guest' THEN 'infinity' ELSE now() + make_interval(secs => $5) END)`,
-    [
-      hashToken(token),
-      userId,
-      parentTokenId,
-      isRenewable,
-      lifetimeSeconds ?? IDLE_LIFETIME_SECONDS,
-    ],
+    `INSERT INTO auth_tokens (token_hash, user_id, parent_token_id, expires_at)
+     VALUES ($1, $2, $3, CASE (SELECT kind FROM users WHERE id = $2)
+       WHEN 'guest' THEN 'infinity' ELSE now() + make_interval(secs => $4) END)`,
+    [hashToken(token), userId, parentTokenId, IDLE_LIFETIME_SECONDS],
   );
   return token;
 }
@@ -52,13 +40,17 @@ export async function issueToken(database, userId, { lifetimeSeconds, parentToke
 /** Returns `{token, tokenId, user}` for a valid token, and null for any other value. */
 export async function findSession(database, token) {
   if (typeof token !== 'string') return null;
-  const row = await queryRow(database, {
-    ...FIND_SESSION_QUERY,
-    values: [hashToken(token), IDLE_LIFETIME_SECONDS - RENEWAL_INTERVAL_SECONDS],
-  });
+  const row = await queryRow(database, FIND_SESSION_QUERY, [
+    hashToken(token),
+    IDLE_LIFETIME_SECONDS - RENEWAL_INTERVAL_SECONDS,
+  ]);
   if (!row) return null;
-  const { tokenId, isRenewalDue, ...userRow } = row;
-  if (isRenewalDue) await renewToken(database, tokenId);
+  const { tokenId, parentTokenId, isRenewalDue, ...userRow } = row;
+  if (isRenewalDue) {
+    await renewToken(database, tokenId);
+    // On a child's own device the adult's token is idle, and its expiry would revoke the child's.
+    if (parentTokenId) await renewToken(database, parentTokenId);
+  }
   return { token, tokenId, user: parseUserRow(userRow) };
 }
 

@@ -1,5 +1,6 @@
 import { getStreakDays } from '@sureline/core/streak';
-import { queryRow } from '../../database/pool.js';
+import { queryRow, queryRows, transaction } from '../../database/pool.js';
+import { createUnauthorizedError } from '../../http/errors.js';
 import { getUtcDate } from '../../utcDate.js';
 import { listDailyDates } from '../progress/queries.js';
 
@@ -23,14 +24,15 @@ export function parseUserRow({ plan, expiresAt, ...user }) {
   return { ...user, entitlement: { isPro: plan !== null, plan: plan ?? 'none', expiresAt } };
 }
 
+/** Returns the User records that match the SQL `clauses`, without the streak fields. */
+export async function listUsers(database, clauses, values) {
+  const query = `SELECT ${USER_COLUMNS} FROM users ${ENTITLEMENT_JOIN} ${clauses}`;
+  return (await queryRows(database, query, values)).map(parseUserRow);
+}
+
 /** Returns the User record without the streak fields, or null. */
 export async function findUser(database, userId) {
-  const row = await queryRow(
-    database,
-    `SELECT ${USER_COLUMNS} FROM users ${ENTITLEMENT_JOIN} WHERE users.id = $1`,
-    [userId],
-  );
-  return row && parseUserRow(row);
+  return (await listUsers(database, 'WHERE users.id = $1', [userId]))[0] ?? null;
 }
 
 /** Returns `user` with `dailyDates`, `lastDailyDate` and `streakDays` as of the date `today`. */
@@ -62,7 +64,7 @@ export function findAccountByEmail(database, email) {
 /** Returns whether `viewerId` is `userId` or the adult who owns that child profile. */
 export async function canViewUser(database, viewerId, userId) {
   if (viewerId === userId) return true;
-  const query = 'SELECT 1 FROM users WHERE id = $1 AND owner_id = $2';
+  const query = 'SELECT 1 FROM users WHERE id = $1 AND $2 IN (id, owner_id)';
   return (await queryRow(database, query, [userId, viewerId])) !== null;
 }
 
@@ -122,9 +124,23 @@ export async function lockGuest(client, userId) {
   return (await queryRow(client, query, [userId])) !== null;
 }
 
+/** Serialises writes to the data of `userId` with each other, and with its merge or deletion. */
+export async function lockUser(client, userId) {
+  const query = 'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE';
+  if (!(await queryRow(client, query, [userId]))) throw createUnauthorizedError();
+}
+
 /** Deletes the user and, through ON DELETE CASCADE, their children and every row they own. */
 export async function deleteUser(database, userId) {
   await database.query('DELETE FROM users WHERE id = $1', [userId]);
+}
+
+/** Like deleteUser, but first removes what the user has added to other people's data. */
+export function deleteAccount({ pool, domains }, userId) {
+  return transaction(pool, async (client) => {
+    for (const domain of domains) await domain.prepareUserDeletion?.(client, userId);
+    await deleteUser(client, userId);
+  });
 }
 
 /** Deletes guests that have no token, and therefore cannot sign in again. */

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { getOutcome } from '../../../test/support/api.js';
 import { startServerWithCourses } from '../../../test/support/content.js';
 import { SAMPLE_DRAWING, buildArtworkForm, createPng } from '../../../test/support/records.js';
+import { MAX_BYTES_PER_USER } from './gallery.js';
 import { MAX_IMAGE_SIDE, THUMBNAIL_SIDE } from './images.js';
 import { MAX_IMAGE_BYTES } from './multipart.js';
 
@@ -98,6 +99,51 @@ describe('saving', () => {
       pages.map(({ artworks }) => artworks.map(({ id }) => id).join('')),
       ['ae', 'dc', 'b'],
     );
+  });
+});
+
+describe('optional fields', () => {
+  test('an image and its layers are a complete upload', async () => {
+    const guest = await server.createGuest();
+    const body = await buildArtworkForm();
+    body.delete('drawing');
+    body.set('metadata', JSON.stringify({ layers: [{ id: 'main', visible: false, order: 0 }] }));
+    const { imageUrl } = (await request('post', '/artworks', { token: guest.token, body })).body;
+    assert.equal((await request('get', imageUrl, guest)).status, 200);
+  });
+
+  test('a stroke defaults to ink without pressure', async () => {
+    const guest = await server.createGuest();
+    const strokes = SAMPLE_DRAWING.strokes.map(({ kind, hasPressure, ...stroke }) => stroke);
+    const { drawingUrl } = (await upload(guest, { drawing: { ...SAMPLE_DRAWING, strokes } })).body;
+    assert.deepEqual(await getBody(drawingUrl, guest), SAMPLE_DRAWING);
+  });
+});
+
+describe('storage limit', () => {
+  /** Creates a guest whose only artwork leaves room for exactly one more sample artwork. */
+  async function createNearlyFullGallery() {
+    const guest = await server.createGuest();
+    const { id } = (await upload(guest)).body;
+    const query = 'UPDATE artworks SET byte_count = $2 - byte_count WHERE id = $1';
+    await server.pool.query(query, [id, MAX_BYTES_PER_USER]);
+    return guest;
+  }
+
+  test('simultaneous uploads cannot exceed it', async () => {
+    const guest = await createNearlyFullGallery();
+    const responses = await Promise.all([upload(guest), upload(guest)]);
+    assert.deepEqual(responses.map(getOutcome).sort(), [
+      [200, undefined],
+      [409, 'gallery_full'],
+    ]);
+  });
+
+  test('deleting an artwork frees its bytes', async () => {
+    const guest = await createNearlyFullGallery();
+    const { id } = (await upload(guest)).body;
+    await request('delete', `/artworks/${id}`, guest);
+    assert.equal((await upload(guest)).status, 200);
   });
 });
 

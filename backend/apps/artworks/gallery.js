@@ -1,37 +1,47 @@
 import { acquireLock, transaction } from '../../database/pool.js';
-import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { ApiError, createIdTakenError, createNotFoundError } from '../../http/errors.js';
 import { gzipJson } from '../../http/gzippedJson.js';
-import { canViewUser } from '../accounts/users.js';
+import { canViewUser, lockUser } from '../accounts/users.js';
 import { encodeImages } from './images.js';
 import {
-  countArtworks,
   findArtwork,
   findArtworkPage,
+  getStorageUsage,
   hasTombstone,
   insertArtwork,
   replaceWithTombstone,
 } from './queries.js';
-import { formatCursor } from './schemas.js';
+import { buildArtworkPage } from './schemas.js';
 
 export const MAX_ARTWORKS_PER_USER = 10_000;
+export const MAX_BYTES_PER_USER = 1024 ** 3;
+
+async function encodeFiles({ png, drawing }) {
+  const { image, thumbnail } = await encodeImages(png);
+  const gzippedDrawing = drawing && (await gzipJson(drawing));
+  const byteCount = image.length + thumbnail.length + (gzippedDrawing?.length ?? 0);
+  return { image, thumbnail, drawing: gzippedDrawing, byteCount };
+}
+
+async function assertStorageAvailable(client, userId, addedByteCount) {
+  const { artworkCount, byteCount } = await getStorageUsage(client, userId);
+  if (artworkCount >= MAX_ARTWORKS_PER_USER || byteCount + addedByteCount > MAX_BYTES_PER_USER) {
+    throw new ApiError(409, 'gallery_full', 'Your gallery is full. Delete a picture to make room.');
+  }
+}
 
 /** Stores an upload and returns its Artwork record. Repeating `metadata.id` changes nothing. */
 export async function saveArtwork(pool, userId, { metadata, drawing, png }) {
-  const files = { ...(await encodeImages(png)), drawing: await gzipJson(drawing) };
+  const files = await encodeFiles({ png, drawing });
   return transaction(pool, async (client) => {
+    await lockUser(client, userId);
     const stored = await lockArtwork(client, metadata.id);
     if (stored?.userId === userId) return stored;
-    if (stored) throw new ApiError(409, 'id_taken', 'Another picture already has that id.');
+    if (stored) throw createIdTakenError('picture');
     if (await hasTombstone(client, userId, metadata.id)) {
       throw new ApiError(410, 'artwork_deleted', 'That picture has been deleted.');
     }
-    if ((await countArtworks(client, userId)) >= MAX_ARTWORKS_PER_USER) {
-      throw new ApiError(
-        409,
-        'gallery_full',
-        'Your gallery is full. Delete a picture to make room.',
-      );
-    }
+    await assertStorageAvailable(client, userId, files.byteCount);
     return insertArtwork(client, userId, metadata, files);
   });
 }
@@ -39,6 +49,7 @@ export async function saveArtwork(pool, userId, { metadata, drawing, png }) {
 /** An unknown `artworkId` gets a tombstone too, because its upload may still be in flight. */
 export function deleteArtwork(pool, viewerId, artworkId) {
   return transaction(pool, async (client) => {
+    await lockUser(client, viewerId);
     const stored = await lockArtwork(client, artworkId);
     const authorId = stored?.userId ?? viewerId;
     if (!(await canViewUser(client, viewerId, authorId))) throw createNotFoundError('picture');
@@ -49,12 +60,7 @@ export function deleteArtwork(pool, viewerId, artworkId) {
 export async function getGalleryPage(pool, viewerId, { userId = viewerId, cursor, limit }) {
   if (!(await canViewUser(pool, viewerId, userId))) throw createNotFoundError('gallery');
   const page = await findArtworkPage(pool, userId, { cursor, limit: limit + 1 });
-  const artworks = page.artworks.slice(0, limit);
-  return {
-    artworks,
-    nextCursor: page.artworks.length > limit ? formatCursor(artworks.at(-1)) : null,
-    totalCount: page.totalCount,
-  };
+  return { ...buildArtworkPage(page.artworks, limit), totalCount: page.totalCount };
 }
 
 /** Serialises writes to `artworkId`, stored or not, and returns its record or null. */

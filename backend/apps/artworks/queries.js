@@ -10,8 +10,6 @@ export const ARTWORK_COLUMNS = `
   '/artworks/' || artworks.id || '/thumbnail' AS "thumbnailUrl",
   '/artworks/' || artworks.id || '/drawing' AS "drawingUrl"`;
 
-const COUNT_QUERY = 'SELECT count(*)::integer FROM artworks WHERE user_id = $1';
-
 export function findArtwork(database, artworkId) {
   return queryRow(database, `SELECT ${ARTWORK_COLUMNS} FROM artworks WHERE id = $1`, [artworkId]);
 }
@@ -21,20 +19,26 @@ export function findArtwork(database, artworkId) {
  * newest first, and the number of all the user's artworks.
  */
 export function findArtworkPage(database, userId, { cursor, limit }) {
-  return queryRow(database, {
-    name: 'findArtworkPage',
-    text: `SELECT coalesce(json_agg(page), '[]') AS artworks, (${COUNT_QUERY}) AS "totalCount"
-           FROM (
-             SELECT ${ARTWORK_COLUMNS} FROM artworks
-             WHERE user_id = $1 AND (created_at, id) < ($2, $3)
-             ORDER BY created_at DESC, id DESC LIMIT $4
-           ) page`,
-    values: [userId, cursor?.createdAt ?? 'infinity', cursor?.id ?? '', limit],
-  });
+  return queryRow(
+    database,
+    `SELECT coalesce(json_agg(page), '[]') AS artworks,
+       (SELECT count(*)::integer FROM artworks WHERE user_id = $1) AS "totalCount"
+     FROM (
+       SELECT ${ARTWORK_COLUMNS} FROM artworks
+       WHERE user_id = $1 AND (created_at, id) < ($2, $3)
+       ORDER BY created_at DESC, id DESC LIMIT $4
+     ) page`,
+    [userId, cursor.createdAt, cursor.id, limit],
+  );
 }
 
-export async function countArtworks(database, userId) {
-  return (await queryRow(database, COUNT_QUERY, [userId])).count;
+export function getStorageUsage(database, userId) {
+  return queryRow(
+    database,
+    `SELECT count(*)::integer AS "artworkCount", coalesce(sum(byte_count), 0)::float8 AS "byteCount"
+     FROM artworks WHERE user_id = $1`,
+    [userId],
+  );
 }
 
 /**
@@ -42,25 +46,27 @@ export async function countArtworks(database, userId) {
  * author or the author's owner.
  */
 export async function findArtworkFile(database, { artworkId, fileKind, viewerId }) {
-  const row = await queryRow(database, {
-    name: `findArtworkFile:${fileKind}`,
-    text: `SELECT artwork_files.${pg.escapeIdentifier(fileKind)} AS file
+  const row = await queryRow(
+    database,
+    `SELECT artwork_files.${pg.escapeIdentifier(fileKind)} AS file
            FROM artworks
            JOIN users ON users.id = artworks.user_id
            JOIN artwork_files ON artwork_files.artwork_id = artworks.id
            WHERE artworks.id = $1 AND $2 IN (users.id, users.owner_id)`,
-    values: [artworkId, viewerId],
-  });
+    [artworkId, viewerId],
+  );
   return row?.file ?? null;
 }
 
-export async function insertArtwork(client, userId, metadata, { image, thumbnail, drawing }) {
+export async function insertArtwork(client, userId, metadata, files) {
+  const { image, thumbnail, drawing, byteCount } = files;
   const { id, title, lessonId, sessionId, layers, createdAt } = metadata;
   const artwork = await queryRow(
     client,
-    `INSERT INTO artworks (id, user_id, title, lesson_id, session_id, layers, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, least($7, now())) RETURNING ${ARTWORK_COLUMNS}`,
-    [id, userId, title, lessonId, sessionId, JSON.stringify(layers), createdAt],
+    `INSERT INTO artworks
+       (id, user_id, title, lesson_id, session_id, layers, created_at, byte_count)
+     VALUES ($1, $2, $3, $4, $5, $6, least($7, now()), $8) RETURNING ${ARTWORK_COLUMNS}`,
+    [id, userId, title, lessonId, sessionId, JSON.stringify(layers), createdAt, byteCount],
   );
   await client.query(
     'INSERT INTO artwork_files (artwork_id, image, thumbnail, drawing) VALUES ($1, $2, $3, $4)',

@@ -1,10 +1,11 @@
 import { createNotFoundError } from '../../http/errors.js';
 import { sendGzippedJson } from '../../http/gzippedJson.js';
-import { createRateLimit } from '../../http/rateLimits.js';
 import { deleteArtwork, getGalleryPage, saveArtwork } from './gallery.js';
 import { parseUploadForm } from './multipart.js';
 import { findArtworkFile } from './queries.js';
 import { artworkParamsSchema, pageQuerySchema, uploadSchema } from './schemas.js';
+
+const WRITE_LIMIT = { name: 'artworkWrites', limit: 120, windowSeconds: 60 };
 
 const FILE_SENDERS = {
   image: (response, file) => response.type('png').send(file),
@@ -13,17 +14,6 @@ const FILE_SENDERS = {
 };
 
 export function createRoutes({ pool }) {
-  const writeLimit = createRateLimit(pool, {
-    name: 'artworkWrites',
-    limit: 120,
-    windowSeconds: 60,
-  });
-
-  async function limitWrites(request, _response, next) {
-    await writeLimit.consume(request.session.user.id);
-    next();
-  }
-
   const fileRoutes = Object.entries(FILE_SENDERS).map(([fileKind, sendFile]) => ({
     method: 'get',
     path: `/artworks/:id/${fileKind}`,
@@ -52,7 +42,8 @@ export function createRoutes({ pool }) {
       method: 'post',
       path: '/artworks',
       access: 'anyUser',
-      middleware: [limitWrites, parseUploadForm],
+      rateLimit: WRITE_LIMIT,
+      middleware: [parseUploadForm],
       body: uploadSchema,
       handler: ({ user, body, request }) =>
         saveArtwork(pool, user.id, { ...body, png: request.file?.buffer }),
@@ -61,7 +52,7 @@ export function createRoutes({ pool }) {
       method: 'delete',
       path: '/artworks/:id',
       access: 'anyUser',
-      middleware: [limitWrites],
+      rateLimit: WRITE_LIMIT,
       params: artworkParamsSchema,
       handler: ({ user, params }) => deleteArtwork(pool, user.id, params.id),
     },

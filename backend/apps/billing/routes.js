@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { ApiError } from '../../http/errors.js';
-import { createRateLimit } from '../../http/rateLimits.js';
 import { findUser } from '../accounts/users.js';
 import { savePurchase } from './queries.js';
 
 export function createRoutes({ pool, verifyReceipt }) {
-  const receiptLimit = createRateLimit(pool, { name: 'receipts', limit: 30, windowSeconds: 60 });
   return [
     {
       method: 'get',
@@ -15,12 +13,12 @@ export function createRoutes({ pool, verifyReceipt }) {
     {
       method: 'post',
       path: '/billing/receipts',
+      rateLimit: { name: 'receipts', limit: 30, windowSeconds: 60 },
       body: z.object({ receipt: z.string().min(1) }),
       async handler({ user, body }) {
         if (!verifyReceipt) {
           throw new ApiError(403, 'billing_disabled', 'Subscriptions aren’t on sale yet.');
         }
-        await receiptLimit.consume(user.id);
         const purchase = await verifyReceipt(body.receipt);
         if (!purchase) {
           throw new ApiError(400, 'invalid_receipt', 'The store didn’t recognise that purchase.');

@@ -13,9 +13,8 @@ import { getCatalogue } from '../courses/catalogue.js';
 const ASSIGNMENT_COLUMNS =
   'id, kind, target_id AS "targetId", due_date AS "dueDate", assigned_at AS "assignedAt"';
 
-/** Returns the assignments that are still published, newest first, each with `title` and `lessonIds`. */
-export async function listAssignments(pool, classId) {
-  const { courses } = await getCatalogue(pool);
+/** Returns the assignments whose target is in `courses`, newest first, each with `title` and `lessonIds`. */
+export async function listAssignments(pool, classId, courses) {
   const assignments = await queryRows(
     pool,
     `SELECT ${ASSIGNMENT_COLUMNS} FROM assignments WHERE class_id = $1 ORDER BY assigned_at DESC`,
@@ -34,7 +33,7 @@ export async function listOpenAssignments(pool, { classId, entitlement }) {
   if (!classId) return [];
   const { courses } = await getCatalogue(pool);
   const earliestLocalDate = addLocalDays(getUtcDate(), -1);
-  return (await listAssignments(pool, classId)).filter(
+  return (await listAssignments(pool, classId, courses)).filter(
     (assignment) =>
       assignment.dueDate >= earliestLocalDate ||
       canOpenAssignment(assignment, { courses, entitlement }),
@@ -60,9 +59,8 @@ function assertValidDueDate(dueDate) {
 
 async function assertCanAssign(pool, { entitlement }, assignment) {
   assertValidDueDate(assignment.dueDate);
-  const { courses, dailyAssignments } = await getCatalogue(pool);
+  const { courses, dailyLessonIds } = await getCatalogue(pool);
   if (!findAssignmentTarget(assignment, courses)) throw createNotFoundError(assignment.kind);
-  const dailyLessonIds = dailyAssignments.map(({ lessonId }) => lessonId);
   if (!canOpenAssignment(assignment, { courses, entitlement, dailyLessonIds })) {
     throw new ApiError(
       403,

@@ -18,14 +18,14 @@ export function listTiles(database, classId) {
 }
 
 export function saveTile(database, { pupilId, socketId, activity, lesson }) {
-  return queryRow(database, {
-    name: 'saveTile',
-    text: `INSERT INTO board_tiles AS tile (pupil_id, socket_id, activity, lesson) VALUES ($1, $2, $3, $4)
+  return queryRow(
+    database,
+    `INSERT INTO board_tiles AS tile (pupil_id, socket_id, activity, lesson) VALUES ($1, $2, $3, $4)
            ON CONFLICT (pupil_id) DO UPDATE SET version = tile.version + 1, socket_id = $2,
              activity = $3, lesson = coalesce($4, tile.lesson), reported_at = now()
            RETURNING ${TILE_COLUMNS}`,
-    values: [pupilId, socketId, activity, lesson],
-  });
+    [pupilId, socketId, activity, lesson],
+  );
 }
 
 /** Returns the updated tile, or null if the pupil has since reported on another socket. */

@@ -14,7 +14,7 @@ import { changeDueDate, deleteAssignment, saveAssignment } from './assignments.j
 import { emitClassChanged, getPupilChannel } from './channels.js';
 import {
   deleteClass,
-  findClass,
+  getClass,
   getClassDetails,
   getOwnedClass,
   replaceClassCode,
@@ -65,7 +65,7 @@ function createUpdateRoutes(context) {
       body: updateClassSchema,
       async handler({ classId, body }) {
         await updateClass(pool, classId, body);
-        const { pensDownMs } = await findClass(pool, classId);
+        const { pensDownMs } = await getClass(pool, classId);
         io.to(getPupilChannel(classId)).emit('class:pensDown', { pensDownMs });
       },
     },

@@ -1,8 +1,10 @@
-import { randomInt } from 'node:crypto';
-import { MAX_CLASSES, PENS_DOWN_MINUTES } from '@sureline/core/classroom';
+import { randomInt, randomUUID } from 'node:crypto';
+import { MAX_CLASSES, PENS_DOWN_MINUTES, findDuplicateName } from '@sureline/core/classroom';
 import { generateJoinCode } from '@sureline/core/rooms';
-import { acquireLock, queryRow, queryRows, transaction } from '../../database/pool.js';
-import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { queryRow, queryRows, transaction } from '../../database/pool.js';
+import { ApiError, createIdTakenError, createNotFoundError } from '../../http/errors.js';
+import { lockUser } from '../accounts/users.js';
+import { ACTIVITIES } from '../progress/queries.js';
 import { listClassRooms } from '../rooms/invitations.js';
 import { addPupils, listPupils } from './pupils.js';
 
@@ -12,6 +14,12 @@ export const CLASS_COLUMNS = `
 
 export function findClass(database, classId) {
   return queryRow(database, `SELECT ${CLASS_COLUMNS} FROM classes WHERE id = $1`, [classId]);
+}
+
+export async function getClass(database, classId) {
+  const schoolClass = await findClass(database, classId);
+  if (!schoolClass) throw createNotFoundError('class');
+  return schoolClass;
 }
 
 /** Returns the class `classId` if `teacherId` owns it. Any other id throws the same 404. */
@@ -24,7 +32,7 @@ export async function getOwnedClass(database, teacherId, classId) {
 /** Returns the class with its `pupils` and its open `groups`. */
 export async function getClassDetails(database, classId) {
   return {
-    ...(await findClass(database, classId)),
+    ...(await getClass(database, classId)),
     pupils: await listPupils(database, classId),
     groups: await listClassRooms(database, classId),
   };
@@ -38,10 +46,7 @@ export function listClassOverviews(database, teacherId) {
        (SELECT count(*)::integer FROM assignments WHERE class_id = classes.id) AS "assignmentCount",
        (SELECT count(*)::integer FROM artworks
         WHERE user_id = ANY(pupils.ids) AND created_at > now() - interval '7 days') AS "weekPictureCount",
-       (SELECT ceil(coalesce(sum(duration_ms), 0) / 60000.0)::integer FROM (
-          SELECT user_id, duration_ms, finished_at FROM lesson_attempts
-          UNION ALL SELECT user_id, duration_ms, finished_at FROM trainer_results
-        ) practice
+       (SELECT ceil(coalesce(sum(duration_ms), 0) / 60000.0)::integer FROM ${ACTIVITIES}
         WHERE user_id = ANY(pupils.ids) AND finished_at > now() - interval '7 days') AS "weekMinutes"
      FROM classes, LATERAL (
        SELECT coalesce(array_agg(id), '{}') AS ids, coalesce(array_agg(avatar ORDER BY display_name), '{}') AS avatars
@@ -58,27 +63,34 @@ async function generateUnusedCode(database) {
   return isTaken ? generateUnusedCode(database) : code;
 }
 
-/** Creates a class with its pupils and returns its id. */
-export function createClass(pool, teacherId, { name, pupilNames }) {
+async function insertClass(client, { id, teacherId, name }) {
+  const countQuery = 'SELECT count(*)::integer FROM classes WHERE teacher_id = $1';
+  if ((await queryRow(client, countQuery, [teacherId])).count >= MAX_CLASSES) {
+    const message = `You can have up to ${MAX_CLASSES} classes. Delete an old one first.`;
+    throw new ApiError(409, 'too_many_classes', message);
+  }
+  const query = 'INSERT INTO classes (id, teacher_id, name, code) VALUES ($1, $2, $3, $4)';
+  await client.query(query, [id, teacherId, name, await generateUnusedCode(client)]);
+}
+
+/**
+ * Creates a class with its pupils and returns its id. Repeating `id` renames that class and adds
+ * the pupils that it lacks, because the teacher may edit the form before retrying.
+ */
+export function createClass(pool, teacherId, { id = randomUUID(), name, pupilNames }) {
   return transaction(pool, async (client) => {
-    await acquireLock(client, `classes:${teacherId}`);
-    const classes = await queryRows(client, 'SELECT id FROM classes WHERE teacher_id = $1', [
-      teacherId,
-    ]);
-    if (classes.length >= MAX_CLASSES) {
-      throw new ApiError(
-        409,
-        'too_many_classes',
-        `You can have up to ${MAX_CLASSES} classes. Delete an old one first.`,
-      );
-    }
-    const schoolClass = await queryRow(
-      client,
-      `INSERT INTO classes (teacher_id, name, code) VALUES ($1, $2, $3) RETURNING ${CLASS_COLUMNS}`,
-      [teacherId, name, await generateUnusedCode(client)],
+    await lockUser(client, teacherId);
+    const storedClass = await findClass(client, id);
+    if (!storedClass) await insertClass(client, { id, teacherId, name });
+    else if (storedClass.teacherId === teacherId) await updateClass(client, id, { name });
+    else throw createIdTakenError('class');
+
+    const storedNames = (await listPupils(client, id)).map(({ displayName }) => displayName);
+    const newNames = pupilNames.filter(
+      (pupilName) => !findDuplicateName([...storedNames, pupilName]),
     );
-    await addPupils(client, schoolClass, pupilNames);
-    return schoolClass.id;
+    await addPupils(client, { id, teacherId }, newNames);
+    return id;
   });
 }
 

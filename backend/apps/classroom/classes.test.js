@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MAX_PUPILS } from '@sureline/core/classroom';
 import { getOutcome } from '../../../test/support/api.js';
@@ -164,4 +165,47 @@ test('deleting the teacher deletes their classes', async () => {
   const schoolClass = await createClassWithWork();
   await server.request('delete', '/me', schoolClass.teacher);
   assert.equal(await countClassRows(schoolClass), 0);
+});
+
+function postClass({ token }, fields) {
+  const body = { name: '3B', pupilNames: ['Ada'], hasConsent: true, ...fields };
+  return server.request('post', '/classes', { token, body });
+}
+
+test('simultaneous requests with one id make one class', async () => {
+  const teacher = await server.createAdult();
+  const id = randomUUID();
+  await Promise.all([postClass(teacher, { id }), postClass(teacher, { id })]);
+  const { body: classes } = await server.request('get', '/classes', teacher);
+  assert.deepEqual(
+    classes.map(({ pupilCount }) => pupilCount),
+    [1],
+  );
+});
+
+test('a repeated id applies the name and pupils that were edited in between', async () => {
+  const teacher = await server.createAdult();
+  const { id } = (await postClass(teacher)).body;
+  const { body } = await postClass(teacher, { id, name: '3C', pupilNames: ['Ada', 'Ben'] });
+  assert.deepEqual(
+    [body.name, ...body.pupils.map(({ displayName }) => displayName)],
+    ['3C', 'Ada', 'Ben'],
+  );
+});
+
+test('the id of another teacher’s class is refused', async () => {
+  const { id } = await createTestClass(server);
+  assert.deepEqual(getOutcome(await postClass(await server.createAdult(), { id })), [
+    409,
+    'id_taken',
+  ]);
+});
+
+test('a pupil cannot be renamed to a classmate’s name', async () => {
+  const { teacher, pupils } = await createTestClass(server);
+  const response = await server.request('patch', `/children/${pupils[0].id}`, {
+    token: teacher.token,
+    body: { displayName: pupils[1].displayName },
+  });
+  assert.deepEqual(getOutcome(response), [409, 'name_taken']);
 });

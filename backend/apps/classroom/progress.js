@@ -1,5 +1,6 @@
 import { buildAssignmentResult, findCommonFault } from '@sureline/core/classroom';
 import { queryRows } from '../../database/pool.js';
+import { getCatalogue } from '../courses/catalogue.js';
 import { listAssignments, listOpenAssignments } from './assignments.js';
 import { listPupils } from './pupils.js';
 
@@ -7,25 +8,33 @@ const COMMON_FAULT_DAYS = 14;
 
 /** Reads the work of `pupilIds` on `assignments` in one query. Returns `getResult(pupilId, assignment)`. */
 async function loadResults(database, pupilIds, assignments) {
+  // A part is a lesson or a trainer assignment. Its score is null until it is completed.
   const rows = await queryRows(
     database,
-    `SELECT user_id || ':' || lesson_id AS key, status, best_score AS score FROM lesson_progress
-     WHERE user_id = ANY($1) AND lesson_id = ANY($2) AND status <> 'not_started'
-     UNION ALL
-     SELECT user_id || ':' || assignments.id, 'completed', max(score) FROM assignments
-     JOIN trainer_results ON kind = 'trainer' AND trainer_id = target_id AND finished_at >= assigned_at
-     WHERE user_id = ANY($1) AND assignments.id = ANY($3) GROUP BY user_id, assignments.id`,
-    [pupilIds, assignments.flatMap(({ lessonIds }) => lessonIds), assignments.map(({ id }) => id)],
+    `SELECT user_id AS "pupilId", json_agg(json_build_array(part_id, score)) AS scores FROM (
+       SELECT user_id, lesson_id AS part_id, CASE status WHEN 'completed' THEN best_score END AS score
+       FROM lesson_progress
+       WHERE user_id = ANY($1) AND lesson_id = ANY($2) AND status <> 'not_started'
+       UNION ALL
+       SELECT user_id, assignments.id::text, max(score) FROM assignments
+       JOIN trainer_results ON trainer_id = target_id AND finished_at >= assigned_at
+       WHERE user_id = ANY($1) AND assignments.id = ANY($3) GROUP BY user_id, assignments.id
+     ) parts GROUP BY user_id`,
+    [
+      pupilIds,
+      assignments.flatMap(({ lessonIds }) => lessonIds),
+      assignments.filter(({ kind }) => kind === 'trainer').map(({ id }) => id),
+    ],
   );
-  const rowsByKey = new Map(rows.map((row) => [row.key, row]));
+  const scoresByPupilId = new Map(rows.map(({ pupilId, scores }) => [pupilId, new Map(scores)]));
 
   return function getResult(pupilId, { id, kind, lessonIds }) {
     const partIds = kind === 'trainer' ? [id] : lessonIds;
-    const startedParts = partIds.flatMap((partId) => rowsByKey.get(`${pupilId}:${partId}`) ?? []);
+    const scores = partIds.map((partId) => scoresByPupilId.get(pupilId)?.get(partId));
     return buildAssignmentResult({
-      scores: startedParts.filter(({ status }) => status === 'completed').map(({ score }) => score),
+      scores: scores.filter(Number.isInteger),
       totalCount: partIds.length,
-      isStarted: startedParts.length > 0,
+      isStarted: scores.some((score) => score !== undefined),
     });
   };
 }
@@ -45,7 +54,8 @@ async function findRecentCommonFault(database, pupilIds) {
 
 /** Returns the grid: each of `rows` has a pupil and their `results` in the order of `assignments`. */
 export async function getClassProgress(pool, classId) {
-  const assignments = await listAssignments(pool, classId);
+  const { courses } = await getCatalogue(pool);
+  const assignments = await listAssignments(pool, classId, courses);
   const pupils = await listPupils(pool, classId);
   const pupilIds = pupils.map(({ id }) => id);
   const getResult = await loadResults(pool, pupilIds, assignments);

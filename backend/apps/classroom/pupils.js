@@ -1,11 +1,12 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { MAX_PUPILS, findDuplicateName, generatePicturePassword } from '@sureline/core/classroom';
+import { MAX_PUPILS, generatePicturePassword } from '@sureline/core/classroom';
 import { AVATAR_IDS, NO_PIN_FAILURES } from '@sureline/core/family';
-import { acquireLock, queryRow, queryRows, transaction } from '../../database/pool.js';
+import { queryRow, queryRows, transaction } from '../../database/pool.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { revokeUserTokens } from '../accounts/tokens.js';
-import { createChild } from '../family/children.js';
+import { lockUser } from '../accounts/users.js';
+import { assertNamesAvailable, insertChildren } from '../family/children.js';
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
@@ -25,7 +26,7 @@ export async function listPupils(database, classId) {
 
 /** Adds a pupil for each of `pupilNames`. `client` must be in a transaction. */
 export async function addPupils(client, { id: classId, teacherId }, pupilNames) {
-  await acquireLock(client, `class:${classId}`);
+  await lockUser(client, teacherId);
   const pupils = await listPupils(client, classId);
   if (pupils.length + pupilNames.length > MAX_PUPILS) {
     throw createFieldError(
@@ -35,33 +36,25 @@ export async function addPupils(client, { id: classId, teacherId }, pupilNames) 
       `A class can have up to ${MAX_PUPILS} pupils.`,
     );
   }
-  const takenName = pupilNames.find((name) =>
-    pupils.some(({ displayName }) => findDuplicateName([displayName, name])),
-  );
-  if (takenName) {
-    throw createFieldError(
-      409,
-      'name_taken',
-      'pupilNames',
-      `This class already has a pupil called “${takenName}”.`,
-    );
-  }
+  assertNamesAvailable(pupils, pupilNames, 'pupilNames');
 
   // In alphabetical order, so that pupils with similar names get different avatars.
-  for (const [index, displayName] of pupilNames.toSorted(nameCollator.compare).entries()) {
-    const avatar = AVATAR_IDS[(pupils.length + index) % AVATAR_IDS.length];
-    const pupilId = await createChild(client, {
-      ownerId: teacherId,
-      displayName,
-      avatar,
-      consentRole: 'teacher',
-    });
-    await client.query(
-      `WITH enrolled AS (UPDATE users SET class_id = $2 WHERE id = $1)
-       INSERT INTO pupil_credentials (pupil_id, picture_password) VALUES ($1, $3)`,
-      [pupilId, classId, generatePicturePassword(randomInt)],
-    );
-  }
+  const newPupils = pupilNames.toSorted(nameCollator.compare).map((displayName, index) => ({
+    id: randomUUID(),
+    displayName,
+    avatar: AVATAR_IDS[(pupils.length + index) % AVATAR_IDS.length],
+  }));
+  await insertChildren(client, { ownerId: teacherId, classId }, newPupils);
+
+  const credentials = newPupils.map(({ id }) => ({
+    id,
+    password: generatePicturePassword(randomInt),
+  }));
+  await client.query(
+    `INSERT INTO pupil_credentials (pupil_id, picture_password)
+     SELECT id, password FROM json_to_recordset($1) AS credentials (id uuid, password text[])`,
+    [JSON.stringify(credentials)],
+  );
 }
 
 /** Returns the credentials of a pupil of `classId`, locked until the transaction ends, or throws a 404. */

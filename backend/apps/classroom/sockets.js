@@ -15,8 +15,8 @@ function attachTeacherEvents(context, socket) {
     name: 'board:watch',
     access: 'adult',
     schema: z.object({ classId: z.uuid() }),
-    async handler({ user, payload: { classId } }) {
-      await getOwnedClass(context.pool, user.id, classId);
+    async handler({ user, payload }) {
+      const { id: classId } = await getOwnedClass(context.pool, user.id, payload.classId);
       socket.join(getBoardChannel(classId));
       return { tiles: await listTiles(context.pool, classId) };
     },

@@ -13,7 +13,7 @@ export async function assertCanOpenLesson({ pool, domains }, { catalogue, user, 
   const facts = {
     ...getPublishedEntry(catalogue, lessonId),
     entitlement: user.entitlement,
-    dailyLessonIds: catalogue.dailyAssignments.map((assignment) => assignment.lessonId),
+    dailyLessonIds: catalogue.dailyLessonIds,
   };
   if (canOpenLesson(facts)) return;
 

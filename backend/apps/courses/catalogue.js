@@ -13,6 +13,8 @@ const cacheByPool = new WeakMap();
  *   courses: object[],
  *   entriesByLessonId: Map<string, {lesson: object, course: object}>,
  *   dailyAssignments: {date: string, lessonId: string}[],
+ *   dailyLessonIds: string[],
+ *   getCachedValue: (key: string, loadValue: () => Promise) => Promise,
  *   getGzippedJson: (key: string, loadValue: Function) => Promise<Buffer>,
  * }>}
  */
@@ -33,11 +35,26 @@ async function loadCatalogue(pool, today) {
     courses.flatMap((course) => course.lessons.map((lesson) => [lesson.id, { lesson, course }])),
   );
   const dailyAssignments = await assignDailyLessons(pool, courses, today);
+  const dailyLessonIds = dailyAssignments.map(({ lessonId }) => lessonId);
 
-  const responseBodies = new Map();
-  async function getGzippedJson(key, loadValue) {
-    if (!responseBodies.has(key)) responseBodies.set(key, await gzipJson(await loadValue()));
-    return responseBodies.get(key);
+  const promisesByKey = new Map();
+  function getCachedValue(key, loadValue) {
+    if (!promisesByKey.has(key)) {
+      const promise = loadValue();
+      promisesByKey.set(key, promise);
+      promise.catch(() => promisesByKey.delete(key));
+    }
+    return promisesByKey.get(key);
   }
-  return { courses, entriesByLessonId, dailyAssignments, getGzippedJson };
+  const getGzippedJson = (key, loadValue) =>
+    getCachedValue(`gzip:${key}`, async () => gzipJson(await loadValue()));
+
+  return {
+    courses,
+    entriesByLessonId,
+    dailyAssignments,
+    dailyLessonIds,
+    getCachedValue,
+    getGzippedJson,
+  };
 }

@@ -12,8 +12,7 @@ export async function findLesson(database, lessonId) {
 }
 
 export async function getLibraryRevision(database) {
-  const query = { name: 'getLibraryRevision', text: 'SELECT revision FROM library_revision' };
-  return (await queryRow(database, query)).revision;
+  return (await queryRow(database, 'SELECT revision FROM library_revision')).revision;
 }
 
 /** Returns the Course records published on or before `date`. */

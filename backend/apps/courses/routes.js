@@ -55,7 +55,6 @@ export function createRoutes(context) {
       method: 'get',
       path: '/daily',
       access: 'anyUser',
-      isCacheable: true,
       query: z.object({ date: localDateSchema.default(getUtcDate) }),
       async handler({ query }) {
         const { dailyAssignments } = await getCatalogue(pool);

@@ -1,26 +1,91 @@
-import { CONSENT_STATEMENTS } from '@sureline/core/family';
-import { queryRow, queryRows } from '../../database/pool.js';
-import { createNotFoundError } from '../../http/errors.js';
+import { randomUUID } from 'node:crypto';
+import { findDuplicateName } from '@sureline/core/classroom';
+import { CONSENT_STATEMENTS, MAX_FAMILY_CHILDREN } from '@sureline/core/family';
+import { queryRow, transaction } from '../../database/pool.js';
 import {
-  ENTITLEMENT_JOIN,
-  USER_COLUMNS,
-  findUser,
-  insertUser,
-  parseUserRow,
-} from '../accounts/users.js';
+  ApiError,
+  createFieldError,
+  createIdTakenError,
+  createNotFoundError,
+} from '../../http/errors.js';
+import { findUser, findUserProfile, listUsers, lockUser, updateUser } from '../accounts/users.js';
+import { findPinVerifier } from './pins.js';
 
 /**
- * Inserts a child with the record of its owner's consent, and returns its id. `client` must be in a
- * transaction. `consentRole` is 'parent' or 'teacher'.
+ * Inserts `children` (`{id, displayName, avatar}`) with the record of their owner's consent. With
+ * `classId` they are pupils.
  */
-export async function createChild(client, { ownerId, displayName, avatar, consentRole }) {
-  const childId = await insertUser(client, { kind: 'child', ownerId, displayName, avatar });
-  await client.query('INSERT INTO child_consents (child_id, role, statement) VALUES ($1, $2, $3)', [
-    childId,
-    consentRole,
-    CONSENT_STATEMENTS[consentRole],
-  ]);
-  return childId;
+export async function insertChildren(database, { ownerId, classId }, children) {
+  const role = classId ? 'teacher' : 'parent';
+  const listValues = (field) => children.map((child) => child[field]);
+  await database.query(
+    `WITH children AS (
+       INSERT INTO users (kind, owner_id, class_id, id, display_name, avatar)
+       SELECT 'child', $1, $2, * FROM unnest($3::uuid[], $4::text[], $5::text[]) RETURNING id
+     )
+     INSERT INTO child_consents (child_id, role, statement) SELECT id, $6, $7 FROM children`,
+    [
+      ownerId,
+      classId,
+      listValues('id'),
+      listValues('displayName'),
+      listValues('avatar'),
+      role,
+      CONSENT_STATEMENTS[role],
+    ],
+  );
+}
+
+async function assertCanAddChild(client, ownerId) {
+  if (!(await findPinVerifier(client, ownerId))) {
+    throw new ApiError(409, 'pin_required', 'Choose a PIN before you add a child.');
+  }
+  if ((await listFamilyChildren(client, ownerId)).length >= MAX_FAMILY_CHILDREN) {
+    const message = `A family can have up to ${MAX_FAMILY_CHILDREN} children.`;
+    throw new ApiError(409, 'family_full', message);
+  }
+}
+
+/** Adds a child to the family and returns its User. Repeating `id` updates that child instead. */
+export function addFamilyChild(
+  pool,
+  ownerId,
+  { id = randomUUID(), displayName, avatar, leftHanded },
+) {
+  return transaction(pool, async (client) => {
+    await lockUser(client, ownerId);
+    const storedUser = await findUser(client, id);
+    if (!storedUser) {
+      await assertCanAddChild(client, ownerId);
+      await insertChildren(client, { ownerId }, [{ id, displayName, avatar }]);
+    } else if (storedUser.ownerId !== ownerId || storedUser.classId) {
+      throw createIdTakenError('profile');
+    }
+    await updateUser(client, id, { displayName, avatar, leftHanded });
+    return findUserProfile(client, id);
+  });
+}
+
+/** Throws a 409 for the form field `field` if one of `pupils` already has one of `names`. */
+export function assertNamesAvailable(pupils, names, field) {
+  const takenName = findDuplicateName([...pupils.map(({ displayName }) => displayName), ...names]);
+  if (takenName) {
+    const message = `This class already has a pupil called “${takenName}”.`;
+    throw createFieldError(409, 'name_taken', field, message);
+  }
+}
+
+/** Returns the changed User. Pupils sign in by name, so theirs must stay unique in the class. */
+export function updateChild(pool, { id, ownerId, classId }, changes) {
+  return transaction(pool, async (client) => {
+    await lockUser(client, ownerId);
+    if (classId && changes.displayName) {
+      const classmates = await listUsers(client, 'WHERE class_id = $1 AND id <> $2', [classId, id]);
+      assertNamesAvailable(classmates, [changes.displayName], 'displayName');
+    }
+    await updateUser(client, id, changes);
+    return findUserProfile(client, id);
+  });
 }
 
 /** Returns the User `childId` if `adultId` owns it. Any other id throws the same 404. */
@@ -31,14 +96,9 @@ export async function getOwnedChild(database, adultId, childId) {
 }
 
 /** Returns the children of `adultId` that are not pupils of a class, oldest profile first. */
-export async function listFamilyChildren(database, adultId) {
-  const rows = await queryRows(
-    database,
-    `SELECT ${USER_COLUMNS} FROM users ${ENTITLEMENT_JOIN}
-     WHERE users.owner_id = $1 AND users.class_id IS NULL ORDER BY users.created_at, users.id`,
-    [adultId],
-  );
-  return rows.map(parseUserRow);
+export function listFamilyChildren(database, adultId) {
+  const clauses = 'WHERE owner_id = $1 AND class_id IS NULL ORDER BY created_at, id';
+  return listUsers(database, clauses, [adultId]);
 }
 
 export function findConsent(database, childId) {

@@ -1,12 +1,9 @@
 import { Readable } from 'node:stream';
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
 import { makeZip } from 'client-zip';
 import pg from 'pg';
 import { queryRows } from '../../database/pool.js';
+import { gunzip } from '../../http/gzippedJson.js';
 import { findArtworkFile } from '../artworks/queries.js';
-
-const gunzip = promisify(zlib.gunzip);
 
 const CREDENTIAL_COLUMN_PATTERN = /hash|password|token/;
 
@@ -31,8 +28,8 @@ function omitCredentials(row) {
 async function collectUserRows(database, userId) {
   const rowsByTable = {};
   for (const { tableName, columnNames } of await listUserReferences(database)) {
-    const rows = await queryRows(
-      database,
+    // Not prepared: a prepared SELECT * fails once a migration adds a column.
+    const { rows } = await database.query(
       `SELECT * FROM ${tableName} WHERE $1 IN (${columnNames.map(pg.escapeIdentifier).join()})`,
       [userId],
     );
@@ -50,9 +47,8 @@ async function* generateFiles(pool, child) {
       findArtworkFile(pool, { artworkId, fileKind, viewerId: child.id });
     const [image, drawing] = [await findFile('image'), await findFile('drawing')];
     // The artwork can be deleted while the archive streams.
-    if (!image || !drawing) continue;
-    yield { name: `pictures/${artworkId}.png`, input: image };
-    yield { name: `strokes/${artworkId}.json`, input: await gunzip(drawing) };
+    if (image) yield { name: `pictures/${artworkId}.png`, input: image };
+    if (drawing) yield { name: `strokes/${artworkId}.json`, input: await gunzip(drawing) };
   }
 }
 

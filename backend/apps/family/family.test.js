@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { CONSENT_STATEMENTS, MAX_FAMILY_CHILDREN, verifyPin } from '@sureline/core/family';
 import { strFromU8, unzipSync } from 'fflate';
@@ -53,6 +54,34 @@ test('parallel requests cannot exceed the family limit', async () => {
     Array.from({ length: MAX_FAMILY_CHILDREN + 3 }, () => postChild(server, adult)),
   );
   assert.equal((await getBody(adult, '/family')).overviews.length, MAX_FAMILY_CHILDREN);
+});
+
+test('simultaneous requests with one id make one child', async () => {
+  const { adult } = await createFamily(server, []);
+  const id = randomUUID();
+  await Promise.all([postChild(server, adult, { id }), postChild(server, adult, { id })]);
+  const { overviews } = await getBody(adult, '/family');
+  assert.deepEqual(
+    overviews.map(({ child }) => child.id),
+    [id],
+  );
+});
+
+test('a new child cannot take the id of another user', async () => {
+  const { adult } = await createFamily(server, []);
+  const otherFamily = await createFamily(server);
+  for (const { user } of [adult, otherFamily.adult, otherFamily.child]) {
+    assert.deepEqual(getOutcome(await postChild(server, adult, { id: user.id })), [
+      409,
+      'id_taken',
+    ]);
+  }
+});
+
+test('repeating the first PIN needs no password', async () => {
+  const { adult } = await createFamily(server, []);
+  const { body: verifier } = await send(adult, 'put', '/family/pin', { pin: FAMILY_PIN });
+  assert.ok(verifyPin(FAMILY_PIN, verifier));
 });
 
 test('the family does not list pupils', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPinVerifier } from '@sureline/core/family';
+import { createPinVerifier, verifyPin } from '@sureline/core/family';
 import { queryRow } from '../../database/pool.js';
 import { createFieldError } from '../../http/errors.js';
 import { verifyPassword } from '../accounts/credentials.js';
@@ -20,6 +20,10 @@ export async function setPin(pool, user, { pin, password, ipAddress }) {
     [user.id, salt, hash, hasPassword],
   );
   if (verifier) return verifier;
+
+  // A device repeats its first PIN when the response was lost.
+  const storedVerifier = await findPinVerifier(pool, user.id);
+  if (verifyPin(pin, storedVerifier)) return storedVerifier;
   const message = 'You already have a PIN. Enter your password to change it.';
   throw createFieldError(400, 'password_required', 'password', message);
 }

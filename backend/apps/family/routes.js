@@ -1,21 +1,14 @@
 import { pipeline } from 'node:stream/promises';
-import {
-  MAX_FAMILY_CHILDREN,
-  createChildSchema,
-  setPinSchema,
-  updateChildSchema,
-} from '@sureline/core/family';
+import { createChildSchema, setPinSchema, updateChildSchema } from '@sureline/core/family';
 import { secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import { acquireLock, transaction } from '../../database/pool.js';
-import { ApiError } from '../../http/errors.js';
-import { createRateLimit } from '../../http/rateLimits.js';
 import { createSession } from '../accounts/signIn.js';
-import { deleteUser, findUserProfile, updateUser } from '../accounts/users.js';
-import { createChild, getOwnedChild, listFamilyChildren } from './children.js';
+import { deleteAccount } from '../accounts/users.js';
+import { emitClassChanged } from '../classroom/channels.js';
+import { addFamilyChild, getOwnedChild, listFamilyChildren, updateChild } from './children.js';
 import { createChildArchive } from './exportChild.js';
 import { findPinVerifier, setPin } from './pins.js';
-import { getChildOverview, getChildSummary } from './summary.js';
+import { getChildSummary, listChildOverviews } from './summary.js';
 
 const EXPORT_LIMIT = { name: 'childExports', limit: 60, windowSeconds: secondsInHour };
 
@@ -23,30 +16,8 @@ async function getFamily(pool, adultId) {
   const children = await listFamilyChildren(pool, adultId);
   return {
     pinVerifier: await findPinVerifier(pool, adultId),
-    overviews: await Promise.all(children.map((child) => getChildOverview(pool, child))),
+    overviews: await listChildOverviews(pool, children),
   };
-}
-
-async function addFamilyChild(client, ownerId, { displayName, avatar, leftHanded }) {
-  await acquireLock(client, `family:${ownerId}`);
-  if (!(await findPinVerifier(client, ownerId))) {
-    throw new ApiError(409, 'pin_required', 'Choose a PIN before you add a child.');
-  }
-  if ((await listFamilyChildren(client, ownerId)).length >= MAX_FAMILY_CHILDREN) {
-    throw new ApiError(
-      409,
-      'family_full',
-      `A family can have up to ${MAX_FAMILY_CHILDREN} children.`,
-    );
-  }
-  const childId = await createChild(client, {
-    ownerId,
-    displayName,
-    avatar,
-    consentRole: 'parent',
-  });
-  await updateUser(client, childId, { leftHanded });
-  return findUserProfile(client, childId);
 }
 
 function createFamilyRoutes(pool) {
@@ -62,15 +33,14 @@ function createFamilyRoutes(pool) {
       method: 'post',
       path: '/children',
       body: createChildSchema,
-      handler: ({ user, body }) =>
-        transaction(pool, (client) => addFamilyChild(client, user.id, body)),
+      handler: ({ user, body }) => addFamilyChild(pool, user.id, body),
     },
   ];
 }
 
 /** Routes for one family child or pupil. Each handler also receives the caller's own `child`. */
-function createChildRoutes(pool) {
-  const exportLimit = createRateLimit(pool, EXPORT_LIMIT);
+function createChildRoutes(context) {
+  const { pool, io } = context;
   const routes = [
     { method: 'get', path: '/children/:id', handler: ({ child }) => getChildSummary(pool, child) },
     {
@@ -78,11 +48,19 @@ function createChildRoutes(pool) {
       path: '/children/:id',
       body: updateChildSchema,
       async handler({ child, body }) {
-        await updateUser(pool, child.id, body);
-        return findUserProfile(pool, child.id);
+        const updatedChild = await updateChild(pool, child, body);
+        if (child.classId) emitClassChanged(io, child.classId);
+        return updatedChild;
       },
     },
-    { method: 'delete', path: '/children/:id', handler: ({ child }) => deleteUser(pool, child.id) },
+    {
+      method: 'delete',
+      path: '/children/:id',
+      async handler({ child }) {
+        await deleteAccount(context, child.id);
+        if (child.classId) emitClassChanged(io, child.classId);
+      },
+    },
     {
       method: 'post',
       path: '/children/:id/sessions',
@@ -92,8 +70,8 @@ function createChildRoutes(pool) {
     {
       method: 'get',
       path: '/children/:id/export',
-      async handler({ user, child, response }) {
-        await exportLimit.consume(user.id);
+      rateLimit: EXPORT_LIMIT,
+      async handler({ child, response }) {
         await pipeline(createChildArchive(pool, child), response.attachment('sureline-export.zip'));
       },
     },
@@ -108,8 +86,8 @@ function createChildRoutes(pool) {
   }));
 }
 
-export function createRoutes({ pool }) {
-  return [...createFamilyRoutes(pool), ...createChildRoutes(pool)].map((route) => ({
+export function createRoutes(context) {
+  return [...createFamilyRoutes(context.pool), ...createChildRoutes(context)].map((route) => ({
     ...route,
     access: 'adult',
   }));

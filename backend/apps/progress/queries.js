@@ -2,6 +2,12 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { queryRow } from '../../database/pool.js';
 import { formatIsoTimestamp } from '../../database/sql.js';
 
+/** A subquery of every finished lesson and trainer round. */
+export const ACTIVITIES = `(
+  SELECT 'lesson' AS kind, user_id, finished_at, duration_ms FROM lesson_attempts
+  UNION ALL SELECT 'game', user_id, finished_at, duration_ms FROM trainer_results
+) activities`;
+
 const PROGRESS_COLUMNS = `
   lesson_id AS "lessonId", status, best_score AS "bestScore", stars, step_index AS "stepIndex",
   ${formatIsoTimestamp('updated_at')} AS "updatedAt"`;
@@ -21,14 +27,14 @@ const MERGE_ON_CONFLICT = `
 
 /** Returns the user's LessonProgress array as JSON text, which the server need not parse. */
 export async function getProgressJson(database, userId) {
-  const { json } = await queryRow(database, {
-    name: 'getProgressJson',
-    text: `SELECT array_to_json(ARRAY(
+  const { json } = await queryRow(
+    database,
+    `SELECT array_to_json(ARRAY(
              SELECT progress
              FROM (SELECT ${PROGRESS_COLUMNS} FROM lesson_progress WHERE user_id = $1) progress
            ))::text AS json`,
-    values: [userId],
-  });
+    [userId],
+  );
   return json;
 }
 
@@ -70,11 +76,11 @@ export async function insertDailyCompletion(database, userId, date) {
 
 /** Returns the local dates whose daily lesson the user completed, in ascending order. */
 export async function listDailyDates(database, userId) {
-  const { dates } = await queryRow(database, {
-    name: 'listDailyDates',
-    text: 'SELECT json_agg(date ORDER BY date) AS dates FROM daily_completions WHERE user_id = $1',
-    values: [userId],
-  });
+  const { dates } = await queryRow(
+    database,
+    'SELECT json_agg(date ORDER BY date) AS dates FROM daily_completions WHERE user_id = $1',
+    [userId],
+  );
   return dates ?? [];
 }
 

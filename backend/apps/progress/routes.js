@@ -3,7 +3,9 @@ import { addLocalDays } from '@sureline/core/streak';
 import { transaction } from '../../database/pool.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { getUtcDate } from '../../utcDate.js';
+import { lockUser } from '../accounts/users.js';
 import { hasLesson } from '../courses/queries.js';
+import { PRACTICE_WRITE_LIMIT } from './limits.js';
 import {
   getProgressJson,
   insertAttempt,
@@ -14,6 +16,7 @@ import {
 /** Accepts work on any lesson ever imported, including one since locked or removed. */
 async function saveProgress(client, userId, { attempt, dailyDate, ...progress }) {
   if (!(await hasLesson(client, progress.lessonId))) throw createNotFoundError('lesson');
+  await lockUser(client, userId);
   if (attempt) await insertAttempt(client, userId, progress.lessonId, attempt);
 
   const latestLocalDate = addLocalDays(getUtcDate(), 1);
@@ -37,6 +40,7 @@ export function createRoutes({ pool }) {
       method: 'put',
       path: '/progress',
       access: 'anyUser',
+      rateLimit: PRACTICE_WRITE_LIMIT,
       body: progressSchema,
       handler: ({ user, body }) =>
         transaction(pool, (client) => saveProgress(client, user.id, body)),

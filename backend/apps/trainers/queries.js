@@ -1,5 +1,6 @@
 import { RECENT_RESULT_COUNT } from '@sureline/core/trainers';
-import { queryRows } from '../../database/pool.js';
+import { queryRow } from '../../database/pool.js';
+import { formatIsoTimestamp } from '../../database/sql.js';
 
 /** Stores `result` unless the user already has its id. A future `finishedAt` is clamped to now. */
 export async function insertTrainerResult(database, userId, result) {
@@ -22,24 +23,28 @@ export async function insertTrainerResult(database, userId, result) {
   );
 }
 
-/** Returns, by trainer id, the user's lifetime totals and latest results, oldest first. */
-export async function getTrainerHistory(database, userId) {
-  const rows = await queryRows(database, {
-    name: 'getTrainerHistory',
-    text: `
-      SELECT trainer_id AS "trainerId", count(*)::integer AS "roundCount",
-        max(points) AS "bestPoints", max(best_combo) AS "bestCombo",
-        (SELECT json_agg(recent ORDER BY "finishedAt") FROM (
-          SELECT id, trainer_id AS "trainerId",
-            to_char(finished_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "finishedAt",
-            duration_ms AS "durationMs", score, points, best_combo AS "bestCombo", difficulty, attempts
-          FROM trainer_results WHERE user_id = $1 AND trainer_id = played.trainer_id
-          ORDER BY finished_at DESC LIMIT $2
-        ) AS recent) AS results
-      FROM trainer_results AS played WHERE user_id = $1 GROUP BY trainer_id`,
-    values: [userId, RECENT_RESULT_COUNT],
-  });
-  return Object.fromEntries(rows.map(({ trainerId, ...history }) => [trainerId, history]));
+/** Returns JSON text that maps each trainer id to its totals and latest results, oldest first. */
+export async function getTrainerHistoryJson(database, userId) {
+  const { json } = await queryRow(
+    database,
+    `SELECT coalesce(json_object_agg(trainer_id, history), '{}')::text AS json FROM (
+       SELECT trainer_id, json_build_object(
+         'roundCount', count(*), 'bestPoints', max(points), 'bestCombo', max(best_combo),
+         'results', ARRAY(
+           SELECT recent FROM (
+             SELECT id, trainer_id AS "trainerId",
+               ${formatIsoTimestamp('finished_at')} AS "finishedAt", duration_ms AS "durationMs",
+               score, points, best_combo AS "bestCombo", difficulty, attempts
+             FROM trainer_results WHERE user_id = $1 AND trainer_id = played.trainer_id
+             ORDER BY finished_at DESC LIMIT ${RECENT_RESULT_COUNT}
+           ) recent ORDER BY "finishedAt"
+         )
+       ) AS history
+       FROM trainer_results played WHERE user_id = $1 GROUP BY trainer_id
+     ) histories`,
+    [userId],
+  );
+  return json;
 }
 
 export async function mergeGuestTrainerResults(client, { guestId, userId }) {

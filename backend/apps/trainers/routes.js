@@ -2,7 +2,8 @@ import { trainerResultSchema } from '@sureline/core/trainers';
 import { z } from 'zod';
 import { createNotFoundError } from '../../http/errors.js';
 import { canViewUser } from '../accounts/users.js';
-import { getTrainerHistory, insertTrainerResult } from './queries.js';
+import { PRACTICE_WRITE_LIMIT } from '../progress/limits.js';
+import { getTrainerHistoryJson, insertTrainerResult } from './queries.js';
 
 const historyQuerySchema = z.object({ userId: z.uuid().optional() });
 
@@ -13,9 +14,9 @@ export function createRoutes({ pool }) {
       path: '/trainers/history',
       access: 'anyUser',
       query: historyQuerySchema,
-      async handler({ user, query: { userId = user.id } }) {
+      async handler({ user, query: { userId = user.id }, response }) {
         if (!(await canViewUser(pool, user.id, userId))) throw createNotFoundError('profile');
-        return getTrainerHistory(pool, userId);
+        response.type('json').send(await getTrainerHistoryJson(pool, userId));
       },
     },
     // Premium is not checked: a round played offline may arrive after the subscription has expired.
@@ -23,6 +24,7 @@ export function createRoutes({ pool }) {
       method: 'post',
       path: '/trainers/results',
       access: 'anyUser',
+      rateLimit: PRACTICE_WRITE_LIMIT,
       body: trainerResultSchema,
       handler: ({ user, body }) => insertTrainerResult(pool, user.id, body),
     },

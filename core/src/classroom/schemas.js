@@ -35,7 +35,11 @@ export const addPupilsSchema = z.object({
   hasConsent: consentSchema,
 });
 
-export const createClassSchema = addPupilsSchema.extend({ name: classNameSchema });
+/** The device generates `id`, so repeating the request creates one class. */
+export const createClassSchema = addPupilsSchema.extend({
+  id: z.uuid().optional(),
+  name: classNameSchema,
+});
 
 export const updateClassSchema = z
   .strictObject({ name: classNameSchema, isSignInOpen: z.boolean(), arePensDown: z.boolean() })

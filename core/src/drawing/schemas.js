@@ -29,11 +29,11 @@ export const pointSchema = z.object({
 
 export const strokeSchema = z.object({
   id: idSchema,
-  kind: z.enum(['ink', 'erase', 'fill']),
+  kind: z.enum(['ink', 'erase', 'fill']).default('ink'),
   points: stopAtFirstInvalidItem(z.array(pointSchema).min(1).max(MAX_STROKE_POINTS)),
   width: z.number().min(MIN_BRUSH_WIDTH).max(MAX_BRUSH_WIDTH),
   color: colorSchema,
-  hasPressure: z.boolean(),
+  hasPressure: z.boolean().default(false),
   layerId: idSchema,
   authorId: idSchema.optional(),
   stepIndex: z.int().min(0).optional(),

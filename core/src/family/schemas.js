@@ -38,7 +38,12 @@ const childFields = {
   leftHanded: z.boolean().optional(),
 };
 
-export const createChildSchema = z.strictObject({ ...childFields, hasConsent: consentSchema });
+/** The device generates `id`, so repeating the request creates one child. */
+export const createChildSchema = z.strictObject({
+  ...childFields,
+  id: z.uuid().optional(),
+  hasConsent: consentSchema,
+});
 
 export const updateChildSchema = z.strictObject(childFields).partial();
 

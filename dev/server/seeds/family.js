@@ -1,6 +1,5 @@
-import { createChild } from '../../../backend/apps/family/children.js';
+import { addFamilyChild } from '../../../backend/apps/family/children.js';
 import { findPinVerifier, setPin } from '../../../backend/apps/family/pins.js';
-import { transaction } from '../../../backend/database/pool.js';
 import { TEST_PASSWORD, seedAccount } from './accounts.js';
 
 const EMAIL = 'parent@sureline.test';
@@ -14,11 +13,7 @@ export async function seedFamily({ pool }) {
   const ownerId = await seedAccount(pool, { email: EMAIL, displayName: 'Parent Tester' });
   if (!(await findPinVerifier(pool, ownerId))) {
     await setPin(pool, { id: ownerId }, { pin: PIN });
-    for (const child of CHILDREN) {
-      await transaction(pool, (client) =>
-        createChild(client, { ...child, ownerId, consentRole: 'parent' }),
-      );
-    }
+    for (const child of CHILDREN) await addFamilyChild(pool, ownerId, child);
   }
   return [`${EMAIL} / ${TEST_PASSWORD} (two children, PIN ${PIN})`];
 }

@@ -1,15 +1,17 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { postClass, postPupils } from '../../api/classroomService';
 import { QueryView, Screen, showToast } from '../../components/ui';
 import { useClass, useClassMutation } from '../../hooks/useClasses';
+import { createId } from '../../platform/createId';
 import { RosterForm } from './roster/RosterForm';
 
 export function NewClassScreen({ navigation }) {
+  const [classId] = useState(createId);
   return (
     <Screen title="New class" back="arrow">
       <RosterForm
         isNewClass
-        saveRoster={postClass}
+        saveRoster={(fields) => postClass({ ...fields, id: classId })}
         onSaved={({ id }) => navigation.replace('Class', { classId: id })}
       />
     </Screen>

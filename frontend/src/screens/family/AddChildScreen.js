@@ -1,4 +1,5 @@
 import { AVATAR_IDS, createChildSchema, pinSchema } from '@sureline/core/family';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { postChild } from '../../api/familyService';
 import { ChildFields, ConsentCheckbox, PinField } from '../../components/family';
@@ -6,6 +7,7 @@ import { FormError, useSchemaForm } from '../../components/forms';
 import { AppButton, confirmAction, Screen } from '../../components/ui';
 import { useFamily } from '../../hooks/useFamily';
 import { useGoBack } from '../../hooks/useGoBack';
+import { createId } from '../../platform/createId';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { savePin, useFamilyRecord } from '../../sync/familyRecords';
 
@@ -14,6 +16,7 @@ const furtherChildSchema = createChildSchema.strip();
 
 export function AddChildScreen() {
   const adultId = useCurrentUser().id;
+  const [childId] = useState(createId);
   const goBack = useGoBack();
   const familyQuery = useFamily();
   const needsPin = !useFamilyRecord(adultId).pinVerifier;
@@ -30,7 +33,7 @@ export function AddChildScreen() {
     },
     async onSubmit({ pin, ...fields }) {
       if (needsPin) await savePin(adultId, { pin });
-      await postChild(fields);
+      await postChild({ ...fields, id: childId });
       await familyQuery.refetch();
       goBack();
     },
