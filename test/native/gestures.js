@@ -1,10 +1,23 @@
 import { CANVAS_SIZE } from '@sureline/core/drawing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const VIEW_SIZE = 400;
-const LIFT_MS = 400;
+const VIEW_SCALE = VIEW_SIZE / CANVAS_SIZE;
+const GESTURE_TEST_IDS = ['touch-gesture', 'pen-gesture'];
+const TOUCH_CALLBACK_NAMES = {
+  down: 'onTouchesDown',
+  move: 'onTouchesMove',
+  up: 'onTouchesUp',
+  cancel: 'onTouchesCancelled',
+};
+
+/** Longer than the canvas waits to decide whether a touch was a palm. */
+export const LIFT_MS = 400;
+
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Waits for the canvas and gives it a size, which Jest's renderer does not compute. */
 export async function layOutCanvas() {
@@ -12,30 +25,60 @@ export async function layOutCanvas() {
   fireEvent(await screen.findByTestId('canvas-container'), 'layout', { nativeEvent: { layout } });
 }
 
+/** Models gesture-handler's native pan: which pointers it receives, and its order of callbacks. */
+function createRecognizer(handlers) {
+  const isPenById = new Map();
+
+  return function receivePointer(phase, { id, isPen, event }) {
+    const ignoresType = Platform.OS === 'ios' && [...isPenById.values()].includes(!isPen);
+    if (phase === 'down' ? ignoresType : !isPenById.has(id)) return;
+    const isFirstPointer = isPenById.size === 0;
+    isPenById.set(id, isPen);
+
+    function fail() {
+      isPenById.clear();
+      handlers.onTouchesCancelled(event, {});
+      handlers.onFinalize(event, false);
+    }
+
+    if (isFirstPointer && Platform.OS === 'android') handlers.onBegin?.(event);
+    handlers[TOUCH_CALLBACK_NAMES[phase]](event, { fail });
+    if (!isPenById.has(id)) return;
+    if (isFirstPointer && Platform.OS === 'ios') handlers.onBegin?.(event);
+    if (phase === 'move') handlers.onUpdate?.(event);
+    if (phase === 'up' || phase === 'cancel') isPenById.delete(id);
+    if (isPenById.size === 0) handlers.onFinalize(event, phase === 'up');
+  };
+}
+
 /**
- * Draws `points` (`{x, y, t, p?}` in canvas units) through the callbacks of the canvas's gesture, in
- * the order that phones call them. Points with `p` come from a stylus. Requires fake timers.
+ * Returns `sendPointer(phase, {id?, x, y, p?, reportedType?})`, which feeds the canvas's gestures.
+ * Positions are in canvas units, and a pointer with `p` is a pen. `reportedType` overrides the
+ * event's PointerType. `mapHandlers` converts each gesture's callbacks before use.
  */
-export async function drawGesture(points) {
-  const { handlers } = getByGestureTestId('canvas-gesture');
-  const scale = VIEW_SIZE / CANVAS_SIZE;
-  const createEvent = ({ x, y, p }) => ({
-    pointerType: p === undefined ? PointerType.TOUCH : PointerType.STYLUS,
-    changedTouches: [{ id: 0, x: x * scale, y: y * scale }],
-    stylusData: p === undefined ? undefined : { pressure: p },
-  });
+export function createPointerSender(mapHandlers = (handlers) => handlers) {
+  const recognizers = GESTURE_TEST_IDS.map((testId) =>
+    createRecognizer(mapHandlers(getByGestureTestId(testId).handlers)),
+  );
+  return function sendPointer(phase, { id = 0, x, y, p, reportedType }) {
+    const isPen = p !== undefined;
+    const event = {
+      pointerType: reportedType ?? (isPen ? PointerType.STYLUS : PointerType.TOUCH),
+      changedTouches: [{ id, x: x * VIEW_SCALE, y: y * VIEW_SCALE }],
+      stylusData: isPen ? { pressure: p } : undefined,
+    };
+    for (const receivePointer of recognizers) receivePointer(phase, { id, isPen, event });
+  };
+}
 
-  const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-  handlers.onTouchesDown(createEvent(points[0]));
-  handlers.onBegin(createEvent(points[0]));
+/** Draws `points` (`{x, y, t, p?}` in canvas units) as one stroke. Requires fake timers. */
+export async function drawGesture(points, sendPointer = createPointerSender()) {
+  sendPointer('down', points[0]);
   for (let index = 1; index < points.length; index++) {
     const intervalMs = points[index].t - points[index - 1].t;
     if (intervalMs > 0) await advanceTime(intervalMs);
-    handlers.onTouchesMove(createEvent(points[index]));
-    handlers.onUpdate(createEvent(points[index]));
+    sendPointer('move', points[index]);
   }
-  handlers.onTouchesUp(createEvent(points.at(-1)));
-  handlers.onFinalize(createEvent(points.at(-1)));
+  sendPointer('up', points.at(-1));
   await advanceTime(LIFT_MS);
 }
