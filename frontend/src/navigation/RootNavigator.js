@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { getLinkingURL } from 'expo-linking';
 import { useMemo, useRef } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
@@ -42,7 +43,12 @@ export function RootNavigator() {
   // Only the first stack opens the launch URL. Later ones start at Main or at a deferred link.
   const nextInitialStateRef = useRef(undefined);
   const linking = useMemo(
-    () => createLinking(role, (state) => (nextInitialStateRef.current = state)),
+    () =>
+      createLinking({
+        role,
+        getLaunchUrl: () => (nextInitialStateRef.current ? null : getLinkingURL()),
+        onDeferredLink: (state) => (nextInitialStateRef.current = state),
+      }),
     [role],
   );
 

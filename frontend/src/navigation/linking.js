@@ -23,11 +23,15 @@ const LINKING_CONFIG = {
   },
 };
 
-/** `onDeferredLink(state)` receives a visitor's link to an `opensAfterSignIn` route. */
-export function createLinking(role, onDeferredLink) {
+/**
+ * `getLaunchUrl()` gives the link that a new stack opens on phones.
+ * `onDeferredLink(state)` receives a visitor's link to an `opensAfterSignIn` route.
+ */
+export function createLinking({ role, getLaunchUrl, onDeferredLink }) {
   return {
     prefixes: [createURL('/'), getServices().serverUrl],
     config: LINKING_CONFIG,
+    getInitialURL: getLaunchUrl,
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const matches = routes.filter(({ name }) => name === state?.routes.at(-1).name);
