@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { enableScreens } from 'react-native-screens';
 import { App } from './App';
-import { configureServices, getServices } from './config/services';
+import { configureServices } from './config/services';
 import { watchConnectivity } from './platform/connectivity';
 import { getServerUrl } from './platform/serverUrl';
 
@@ -13,6 +13,6 @@ export function startApp(vendors = {}) {
   // On by default on phones. On the web it keeps hidden tabs out of the keyboard's focus order.
   enableScreens();
   configureServices({ serverUrl: getServerUrl(), ...vendors });
-  watchConnectivity(getServices().serverUrl);
+  watchConnectivity();
   registerRootComponent(App);
 }

@@ -1,6 +1,8 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
-const VOICE_OPTIONS = { language: 'en-GB', rate: 0.9 };
+// On Android, expo-speech cannot parse a region and falls back to the device's own language.
+const VOICE_OPTIONS = { language: Platform.OS === 'android' ? 'en' : 'en-GB', rate: 0.9 };
 
 let utteranceCount = 0;
 

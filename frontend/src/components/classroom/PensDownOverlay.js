@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { blockBackButton } from '../../platform/backButton';
 import { speakText } from '../../platform/speech';
 import { colors, radii, spacing } from '../../styles';
 import { Avatar } from '../family/Avatar';
@@ -11,6 +12,7 @@ export function PensDownOverlay({ avatarId }) {
   const { width, height } = useLayout();
   const avatarSize = Math.min(260, Math.min(width, height) * 0.45);
   useEffect(() => speakText('Pens down. Look at your teacher.'), []);
+  useEffect(() => blockBackButton(), []);
 
   return (
     <GradientView

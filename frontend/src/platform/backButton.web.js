@@ -1,0 +1,4 @@
+/** A page cannot disable the browser's back button. */
+export function blockBackButton() {
+  return () => {};
+}
