@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, pressedStyle, radii, sizes, spacing } from '../../styles';
-import { AppButton, AppText, Dialog, Picture, Surface, confirmAction } from '../ui';
+import { AppButton, AppText, ConfirmationPrompt, Dialog, Picture, Surface } from '../ui';
 
 const MIN_CARD_WIDTH = 150;
 const MAX_CARD_WIDTH = 300;
 /** Height of the app bar, step header and coach card that share the screen with ReferenceCard. */
-const OTHER_CONTENT_HEIGHT = 500;
+const OTHER_CONTENT_HEIGHT = 450;
 
 const RESTART_CONFIRMATION = {
   title: 'Start again?',
@@ -17,15 +17,38 @@ const RESTART_CONFIRMATION = {
   isDestructive: true,
 };
 
+function ReferenceDialog({ lesson, onRestart, onClose }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleAnswer(isConfirmed) {
+    onClose();
+    if (isConfirmed) onRestart();
+  }
+
+  if (isConfirming) {
+    return (
+      <Dialog title={RESTART_CONFIRMATION.title} onClose={onClose}>
+        <ConfirmationPrompt options={RESTART_CONFIRMATION} onAnswer={handleAnswer} />
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog title="What you're drawing" onClose={onClose}>
+      <Picture shapes={lesson.picture} label={lesson.title} style={styles.picture} />
+      {onRestart && (
+        <AppButton
+          title="Start this lesson again"
+          variant="outline"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+    </Dialog>
+  );
+}
+
 /** The finished picture as an app bar thumbnail that enlarges. `onRestart` adds "Start again". */
 export function ReferenceButton({ lesson, onRestart }) {
   const [isOpen, setIsOpen] = useState(false);
-
-  async function handleRestart() {
-    setIsOpen(false);
-    if (await confirmAction(RESTART_CONFIRMATION)) onRestart();
-  }
-
   return (
     <>
       <Pressable
@@ -37,12 +60,7 @@ export function ReferenceButton({ lesson, onRestart }) {
         <Picture shapes={lesson.picture} style={styles.thumbnail} />
       </Pressable>
       {isOpen && (
-        <Dialog title="What you're drawing" onClose={() => setIsOpen(false)}>
-          <Picture shapes={lesson.picture} label={lesson.title} style={styles.picture} />
-          {onRestart && (
-            <AppButton title="Start this lesson again" variant="outline" onPress={handleRestart} />
-          )}
-        </Dialog>
+        <ReferenceDialog lesson={lesson} onRestart={onRestart} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -8,13 +8,32 @@ const useConfirmationStore = create(() => ({ request: null }));
 /**
  * Asks a yes/no question and resolves to the answer.
  * `options` is `{ title, message, confirmTitle, cancelTitle?, isDestructive? }`.
- * iOS presents one modal at a time, so close any open Dialog first.
+ * iOS cannot present it while another Dialog is open or closing: use ConfirmationPrompt there.
  */
 export function confirmAction(options) {
   useConfirmationStore.getState().request?.resolve(false);
   return new Promise((resolve) => {
     useConfirmationStore.setState({ request: { ...options, resolve } });
   });
+}
+
+/** The message and buttons of confirmAction's `options`. Calls `onAnswer(isConfirmed)`. */
+export function ConfirmationPrompt({ options, onAnswer }) {
+  return (
+    <>
+      <AppText>{options.message}</AppText>
+      <AppButton
+        title={options.confirmTitle}
+        variant={options.isDestructive ? 'danger' : 'primary'}
+        onPress={() => onAnswer(true)}
+      />
+      <AppButton
+        title={options.cancelTitle ?? 'Cancel'}
+        variant="outline"
+        onPress={() => onAnswer(false)}
+      />
+    </>
+  );
 }
 
 export function ConfirmationHost() {
@@ -28,17 +47,7 @@ export function ConfirmationHost() {
 
   return (
     <Dialog title={request.title} onClose={() => resolveRequest(false)}>
-      <AppText>{request.message}</AppText>
-      <AppButton
-        title={request.confirmTitle}
-        variant={request.isDestructive ? 'danger' : 'primary'}
-        onPress={() => resolveRequest(true)}
-      />
-      <AppButton
-        title={request.cancelTitle ?? 'Cancel'}
-        variant="outline"
-        onPress={() => resolveRequest(false)}
-      />
+      <ConfirmationPrompt options={request} onAnswer={resolveRequest} />
     </Dialog>
   );
 }

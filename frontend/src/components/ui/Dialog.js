@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { OverlayModal } from './OverlayModal';
 
 const MAX_WIDTHS = { medium: sizes.formMaxWidth, large: 760 };
 
@@ -14,13 +15,7 @@ export function Dialog({ visible = true, title, size = 'medium', onClose, childr
     marginBottom: insets.bottom + spacing.lg,
   };
   return (
-    <Modal
-      transparent
-      visible={visible}
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <OverlayModal visible={visible} label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.card, cardStyle]}>
           <View style={styles.header}>
@@ -40,7 +35,7 @@ export function Dialog({ visible = true, title, size = 'medium', onClose, childr
           onPress={onClose}
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

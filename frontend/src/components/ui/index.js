@@ -12,6 +12,7 @@ export * from './IconButton';
 export * from './IconDisc';
 export * from './ListRow';
 export * from './MetricCard';
+export * from './OverlayModal';
 export * from './Picture';
 export * from './ProgressBar';
 export * from './QueryView';

@@ -1,7 +1,7 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colors, radii, spacing } from '../../../styles';
-import { AppText, IconButton } from '../../ui';
+import { AppText, IconButton, OverlayModal } from '../../ui';
 
 const SIDE_TOOLBAR_CLEARANCE = 80;
 
@@ -10,12 +10,7 @@ export function ToolPopover({ title, edge, size, onClose, children }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const margins = { marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left };
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={title} onClose={onClose}>
       <View style={[styles.frame, styles[edge], margins]}>
         <View style={[styles.card, edge === 'bottom' && styles.sheet]}>
           <View style={styles.header}>
@@ -38,7 +33,7 @@ export function ToolPopover({ title, edge, size, onClose, children }) {
           onPress={onClose}
         />
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 
