@@ -104,6 +104,11 @@ describe('fills', () => {
       assert.equal(coachStroke(drawPath(pathData), step).fault, expectedFault);
     });
   }
+
+  test('shading to and fro is told to loop instead', () => {
+    const stroke = drawPath('M350 360L550 400L350 440L550 480L350 520L550 550');
+    assert.match(coachStroke(stroke, step).message, /No need to shade/);
+  });
 });
 
 describe('sentences', () => {
@@ -117,6 +122,7 @@ describe('sentences', () => {
       /inside the guide/,
     ],
     ['a squashed circle', 'M275 500a225 175 0 1 1 450 0a225 175 0 1 1 -450 0', CIRCLE, /too wide/],
+    ['the bow that cost the score, before a short end', 'M200 500Q450 580 700 500', LINE, /bows/],
     ['scratching without lifts', 'M200 500H450H380H650H580H800', LINE, /back and forth/],
   ];
   for (const [name, pathData, guidePath, expectedMessage] of cases) {

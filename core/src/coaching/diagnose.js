@@ -14,16 +14,27 @@ import { measureShapeFaults } from './shapeFaults.js';
 const MIN_GREEN_SEVERITY = 1;
 const MIN_SEVERITY = 0.7;
 const MAX_SHORT_PIECE_DISTANCE_RATIO = 0.25;
+/** These faults do not lower a stroke's own score, so they do not explain a lost green halo. */
+const UNSCORED_FAULT_IDS = ['stoppedShort', 'unclosed'];
 
 function isGreen({ scores }) {
   return scores.score >= GREEN_SCORE;
 }
 
+function findMostSevere(findings, minSeverity) {
+  const worst = findMaxBy(findings, ({ severity }) => severity);
+  return worst?.severity >= minSeverity ? worst : null;
+}
+
 /** Returns the most severe finding worth naming; otherwise `fallback`, or null if green. */
 function selectFinding(analysis, findings, fallback) {
-  const worst = findMaxBy(findings, ({ severity }) => severity);
-  if (isGreen(analysis)) return worst?.severity >= MIN_GREEN_SEVERITY ? worst : null;
-  return worst?.severity >= MIN_SEVERITY ? worst : fallback;
+  if (isGreen(analysis)) return findMostSevere(findings, MIN_GREEN_SEVERITY);
+  const scoredFindings = findings.filter(({ fault }) => !UNSCORED_FAULT_IDS.includes(fault));
+  return (
+    findMostSevere(scoredFindings, MIN_GREEN_SEVERITY) ??
+    findMostSevere(findings, MIN_SEVERITY) ??
+    fallback
+  );
 }
 
 /** Returns the finding that matters most for an ink stroke, or null when it deserves praise. */

@@ -5,6 +5,7 @@ import { findNearestForEach } from '../scoring/sampledCurve.js';
 
 const MEAN_ERROR_RATIO = 0.25;
 const MIN_PATCH_GAIN = 5;
+const MIN_SHADING_REVERSAL_COUNT = 3;
 const PROBE_COUNT = 24;
 
 function clampToCanvas({ x, y }) {
@@ -42,5 +43,7 @@ export function measureFillFault(context) {
   const meanError = (overlap.spill + overlap.gap) / guide.length;
   const severity = Math.max(meanError / MEAN_ERROR_RATIO, distance) / tolerance;
   if (isSpill) return { fault: 'spill', severity, spot };
+  const isShading = analysis.motion.reversals.length >= MIN_SHADING_REVERSAL_COUNT;
+  if (isShading) return { fault: 'gaps', variant: 'shading', severity, spot };
   return { fault: 'gaps', variant: isPatch(context) ? 'patch' : undefined, severity, spot };
 }

@@ -21,7 +21,7 @@ const GENERAL_TIPS = {
 /**
  * Picks one tip for the weaker metric of a lesson, from its most frequent fault in that metric.
  *
- * @param {{accuracy: number, confidence: number}[]} stepScores
+ * @param {{accuracy: number, confidence: number, score: number}[]} stepScores
  * @param {(string | null)[]} faultIds the fault of each stroke, repeats included
  * @returns {{metric: 'accuracy' | 'confidence', text: string, trainerId: string}}
  */
@@ -32,10 +32,12 @@ export function pickLessonTip(stepScores, faultIds = []) {
   const relevantIds = faultIds.filter((id) => FAULTS[id]?.metric === metric);
   const countOccurrences = (id) => relevantIds.filter((other) => other === id).length;
   const fault = FAULTS[findMaxBy([...new Set(relevantIds)], countOccurrences)];
-  if (fault) return { metric, text: fault.tip, trainerId: fault.trainerId };
+  // A skipped step costs more accuracy than any fault, and the general tip covers it.
+  const isSkipWorst = metric === 'accuracy' && stepScores.some(({ score }) => score === 0);
+  if (fault && !isSkipWorst) return { metric, text: fault.tip, trainerId: fault.trainerId };
 
   const general = GENERAL_TIPS[metric];
-  return getMetricMean(metric) >= EXCELLENT_MEAN
+  return getMetricMean(metric) >= EXCELLENT_MEAN && !isSkipWorst
     ? { metric, text: general.nextChallenge, trainerId: general.challengeTrainerId }
     : { metric, text: general.tip, trainerId: general.trainerId };
 }

@@ -16,6 +16,14 @@ test('a weak lesson with no named fault gets a general tip', () => {
   assert.match(pickLessonTip([{ accuracy: 40, confidence: 90 }], []).text, /every guide/);
 });
 
+test('a skipped step outranks a fault', () => {
+  const stepScores = [
+    { accuracy: 80, confidence: 90, score: 84 },
+    { accuracy: 0, confidence: 0, score: 0 },
+  ];
+  assert.match(pickLessonTip(stepScores, ['bow']).text, /every guide/);
+});
+
 test('an excellent lesson gets a next challenge', () => {
   assert.match(pickLessonTip([{ accuracy: 95, confidence: 97 }], []).text, /Next/);
 });

@@ -105,7 +105,7 @@ export const FAULT_SENTENCES = {
   ],
   offGuide: [
     'That landed away from the guide, so begin on the start dot.',
-    'Watch the ghost pen, then follow it along the guide.',
+    'That missed the guide, so aim for it before you land.',
   ],
   strayed: [
     'It strays from the guide here, so look a little way ahead.',
@@ -125,6 +125,7 @@ export const FAULT_SENTENCES = {
     'Some colour spilled out here, so hug the outline.',
     'It spills over the edge here, so loop a little tighter.',
   ],
+  shading: ['No need to shade: one loop round the edge fills it.'],
   patch: ['That patches a gap, and one loop round the edge is even neater.'],
   gaps: ['There is a gap here, so loop right round the edge.', 'A wider loop will fill this gap.'],
 };

@@ -20,6 +20,13 @@ const UNRELATED_SCORE = 30;
 const DIRECTION_JITTER = 0.4;
 /** Spacing at which a stroke's outline is read, wide enough that digitiser jitter is no corner. */
 const OUTLINE_SPACING = 12;
+const EXCELLENT_SCORE = 90;
+const ENCOURAGEMENTS = [
+  'Keep that same easy movement.',
+  'Remember how that one felt.',
+  'Nothing to correct there.',
+  'That is the move to make a habit of.',
+];
 
 /**
  * Creates the exercise of `trainerId` for `seed`. Equal arguments give an equal exercise.
@@ -65,21 +72,23 @@ function getStrokeConfidence(trainer, points) {
   return measureConfidence(points, { guidePolylines }).confidence;
 }
 
-/** Returns the message for an attempt without a named mistake. */
-function getEncouragement({ confidence, isReversed }) {
+/** Returns the message for an attempt without a named mistake. `attemptIndex` varies its wording. */
+function getEncouragement(metrics, { confidence, isReversed, attemptIndex }) {
   if (isReversed) return 'Next time follow the arrow, so that every direction gets its turn.';
   if (confidence < GOOD_SCORE) return 'Now try it at one steady speed, without pausing.';
-  return 'Keep that same easy movement for the next one.';
+  const weakest = findMaxBy(metrics, ({ score }) => -score);
+  if (weakest.score < EXCELLENT_SCORE) return `Your ${weakest.label} score has the most to gain.`;
+  return ENCOURAGEMENTS[attemptIndex % ENCOURAGEMENTS.length];
 }
 
 const getChordHeading = (points) => getHeading(points[0], getLastItem(points));
 
-function createFeedback(trainer, exercise, metrics, motion) {
+function createFeedback(trainer, exercise, metrics, attempt) {
   const bestMetric = findMaxBy(metrics, ({ score }) => score);
   if (bestMetric.score < UNRELATED_SCORE) {
     return {
       headline: 'That one got away.',
-      message: 'Compare yours with the dashed line, then have another go.',
+      message: 'Compare yours with the dashed line to see what was asked.',
     };
   }
 
@@ -92,7 +101,8 @@ function createFeedback(trainer, exercise, metrics, motion) {
     const message = [worst.detail, trainer.advice[worst.mistakeId]].filter(Boolean).join(' ');
     return { headline, message, mistakeId: worst.mistakeId, spot: worst.spot };
   }
-  return { headline: metrics[0].praise, message: getEncouragement(motion) };
+  const { praise } = metrics[0].score >= EXCELLENT_SCORE ? metrics[0] : bestMetric;
+  return { headline: praise, message: getEncouragement(metrics, attempt) };
 }
 
 /**
@@ -130,6 +140,7 @@ export function judgeAttempt(exercise, strokes, recentAttempts = []) {
   const { spot, ...feedback } = createFeedback(trainer, exercise, metrics, {
     confidence,
     isReversed,
+    attemptIndex: recentAttempts.length,
   });
   return {
     ...feedback,

@@ -141,3 +141,13 @@ describe('judgeAttempt', () => {
     }
   });
 });
+
+describe('encouragement', () => {
+  const exercise = createExercise('dotToDot', OPTIONS);
+
+  it('differs between consecutive clean attempts', () => {
+    const strokes = drawIdealAttempt(exercise);
+    const first = judgeAttempt(exercise, strokes);
+    assert.notEqual(judgeAttempt(exercise, strokes, [first]).message, first.message);
+  });
+});
