@@ -44,7 +44,7 @@ export async function playLesson(page, lesson, options) {
 
 export async function readStepScore(page) {
   const text = await page.getByText(/Step score \d+/).textContent();
-  return Number(text.match(/\d+$/)[0]);
+  return Number(text.match(/Step score (\d+)/)[1]);
 }
 
 /** Returns a decoded screenshot of the canvas, after pending frames have been drawn. */

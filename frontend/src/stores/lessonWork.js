@@ -39,6 +39,11 @@ export function isScoredStroke(stroke, step) {
   return step.scored && stroke.kind === getStepStrokeKind(step);
 }
 
+/** `stepResult` is an entry of a work's `stepResults` or of its summary's `stepScores`. */
+export function isSkippedStep(stepResult) {
+  return stepResult.score === 0;
+}
+
 function setStrokes(work, strokes) {
   return { ...work, drawing: { ...work.drawing, strokes } };
 }

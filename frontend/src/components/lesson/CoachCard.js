@@ -4,15 +4,25 @@ import { useCanvasLayout } from '../canvas';
 import { AppButton, AppText, IconButton, Surface, TipCard } from '../ui';
 
 const STACKED_MIN_HEIGHT = 560;
+/** In a narrower space the buttons wrap below the sentence. */
+const MIN_TEXT_WIDTH = 140;
 const HALO_ICONS = { green: 'checkmark-circle', amber: 'bulb', blue: 'refresh' };
 
-function getPrompt({ step, tool }) {
+function getPrompt({ step, tool, isStepDrawn }) {
   if (!step.scored) {
     return {
       icon: 'sparkles',
       tone: 'purple',
       title: 'That was the last guide.',
       message: 'Finish whenever you are happy with it.',
+    };
+  }
+  if (isStepDrawn) {
+    return {
+      icon: 'checkmark-circle',
+      tone: 'green',
+      title: 'This step is done.',
+      message: 'Move on when you are ready.',
     };
   }
   if (step.kind === 'fill') {
@@ -41,8 +51,13 @@ function getPrompt({ step, tool }) {
       };
 }
 
+function describeRemainingGuides({ step, remainingGuideIndexes: { length: count } }) {
+  const noun = step.kind === 'fill' ? 'shape' : 'stroke';
+  return `${count} more ${noun}${count === 1 ? '' : 's'} to go.`;
+}
+
 /** Returns `{icon, tone, title, message}`: feedback on the last stroke, or what to do next. */
-export function getCoachAdvice(session) {
+function getCoachAdvice(session) {
   const { feedback, hasTappedLasso } = session;
   if (hasTappedLasso) {
     return {
@@ -61,18 +76,26 @@ export function getCoachAdvice(session) {
 export function CoachCard({ session, action }) {
   const { isCompact, isLandscape, isTablet, height } = useCanvasLayout();
   const advice = getCoachAdvice(session);
-  const { feedback } = session;
+  const { feedback, isStepDrawn } = session;
   const canRetry = feedback !== null && (feedback.halo !== 'green' || feedback.fault !== null);
   const retryButton = canRetry && (
     <AppButton title="Try again" icon="refresh" variant="outline" onPress={session.undo} />
+  );
+  // Praise beside a Next button would otherwise read as the end of the step.
+  const remainder = feedback !== null && !canRetry && !isStepDrawn && (
+    <AppText variant="label" color={colors.primary}>
+      {describeRemainingGuides(session)}
+    </AppText>
   );
 
   if (isLandscape && height >= STACKED_MIN_HEIGHT) {
     return (
       <>
-        <TipCard {...advice} />
-        {retryButton}
-        {action}
+        <TipCard {...advice}>{remainder}</TipCard>
+        <View style={styles.buttonRow}>
+          {retryButton}
+          <View style={styles.action}>{action}</View>
+        </View>
       </>
     );
   }
@@ -86,19 +109,23 @@ export function CoachCard({ session, action }) {
             {action}
           </>
         }
-      />
+      >
+        {remainder}
+      </TipCard>
     );
   }
   if (!isCompact) {
     return (
       <>
-        <TipCard {...advice} action={action} />
+        <TipCard {...advice} action={action}>
+          {remainder}
+        </TipCard>
         {retryButton}
       </>
     );
   }
   return (
-    <Surface variant="row" style={styles.compactCard}>
+    <Surface variant="row" style={[styles.compactCard, isLandscape && styles.panelCard]}>
       <View style={styles.text} aria-live="polite">
         <AppText variant="small">
           <AppText variant="label" color={tones[advice.tone].foreground}>
@@ -106,6 +133,7 @@ export function CoachCard({ session, action }) {
           </AppText>{' '}
           {advice.message}
         </AppText>
+        {remainder}
       </View>
       {canRetry && (
         <IconButton
@@ -123,9 +151,15 @@ export function CoachCard({ session, action }) {
 const styles = StyleSheet.create({
   compactCard: {
     minHeight: 84,
-    paddingVertical: 0,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: 2,
     paddingHorizontal: spacing.md,
     gap: spacing.xs,
   },
-  text: { flex: 1 },
+  panelCard: { paddingVertical: spacing.sm },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
 });

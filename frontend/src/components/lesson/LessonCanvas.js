@@ -16,7 +16,7 @@ export function LessonCanvas({ session, showsScore = !session.lesson.isCalm, dis
     return [
       ...createFeedbackMarks(attempts, {
         strokes: drawing.strokes,
-        nextGuidePath: step.guidePaths[remainingGuideIndexes[0]],
+        remainingPaths: remainingGuideIndexes.map((index) => step.guidePaths[index]),
         showsScore,
       }),
       ...createStepMarks(step, remainingGuideIndexes),

@@ -6,7 +6,7 @@ import { StepProgress } from './StepProgress';
 
 /** The progress, title and instruction of the current step, for the `header` of CanvasLayout. */
 export function StepHeader({ session, showsScore = !session.lesson.isCalm }) {
-  const { lesson, step, stepIndex, stepScore, attempts } = session;
+  const { lesson, step, stepIndex, stepScore, attempts, isStepDrawn } = session;
   const { isCompact, isTablet } = useCanvasLayout();
   const textVariant = isCompact ? 'small' : 'body';
   // Reserving the usual number of lines keeps the canvas still from step to step.
@@ -20,7 +20,9 @@ export function StepHeader({ session, showsScore = !session.lesson.isCalm }) {
           <View style={styles.titles}>
             <AppText variant="caption" muted>
               {`Step ${stepIndex + 1} of ${lesson.steps.length}`}
-              {showsScore && attempts.length > 0 && ` · Step score ${stepScore.score}`}
+              {showsScore &&
+                attempts.length > 0 &&
+                ` · Step score ${stepScore.score}${isStepDrawn ? '' : ' so far'}`}
             </AppText>
             <AppText role="heading" aria-level={2} variant="heading">
               {step.title}

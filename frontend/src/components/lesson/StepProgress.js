@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { isSkippedStep } from '../../stores/lessonWork';
 import { colors, radii, spacing } from '../../styles';
 
 const MIN_CURRENT_PERCENT = 15;
 
 /** One segment for each step of `session`. The current one fills as its guides are covered. */
 export function StepProgress({ session }) {
-  const { lesson, stepIndex, stepScore } = session;
+  const { lesson, work, stepIndex, stepScore } = session;
+  const isDone = (index) => index < stepIndex && !isSkippedStep(work.stepResults[index]);
   const currentPercent = Math.max(MIN_CURRENT_PERCENT, stepScore?.coverage ?? 100);
   return (
     <View
@@ -18,7 +20,7 @@ export function StepProgress({ session }) {
       style={styles.row}
     >
       {lesson.steps.map((step, index) => (
-        <View key={step.id} style={[styles.segment, index < stepIndex && styles.done]}>
+        <View key={step.id} style={[styles.segment, isDone(index) && styles.done]}>
           {index === stepIndex && (
             <View style={[styles.current, { width: `${currentPercent}%` }]} />
           )}

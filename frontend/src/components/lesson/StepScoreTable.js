@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { isSkippedStep } from '../../stores/lessonWork';
 import { colors, spacing } from '../../styles';
 import { AppText, ProgressBar, Surface } from '../ui';
 
@@ -7,7 +8,25 @@ const METRICS = [
   { key: 'confidence', title: 'Confidence', color: colors.green },
 ];
 
-/** Accuracy and confidence bars for `stepScores`, each `{stepIndex, label, accuracy, confidence}`. */
+function MetricBars({ stepScore, showsValues }) {
+  return METRICS.map(({ key, color }) => (
+    <View key={key} style={[styles.metric, styles.row]}>
+      <ProgressBar
+        label={`${stepScore.label} ${key}`}
+        value={stepScore[key] / 100}
+        color={color}
+        style={styles.metric}
+      />
+      {showsValues && (
+        <AppText aria-hidden variant="label" muted style={styles.value}>
+          {stepScore[key]}
+        </AppText>
+      )}
+    </View>
+  ));
+}
+
+/** Accuracy and confidence bars. Each of `stepScores` has its step's `label`. */
 export function StepScoreTable({ stepScores, size = 'medium' }) {
   const isLarge = size === 'large';
   return (
@@ -25,21 +44,13 @@ export function StepScoreTable({ stepScores, size = 'medium' }) {
           <AppText variant={isLarge ? 'strong' : 'label'} style={styles[size]}>
             {stepScore.label}
           </AppText>
-          {METRICS.map(({ key, color }) => (
-            <View key={key} style={[styles.metric, styles.row]}>
-              <ProgressBar
-                label={`${stepScore.label} ${key}`}
-                value={stepScore[key] / 100}
-                color={color}
-                style={styles.metric}
-              />
-              {isLarge && (
-                <AppText aria-hidden variant="label" muted style={styles.value}>
-                  {stepScore[key]}
-                </AppText>
-              )}
-            </View>
-          ))}
+          {isSkippedStep(stepScore) ? (
+            <AppText variant="small" muted>
+              Skipped
+            </AppText>
+          ) : (
+            <MetricBars stepScore={stepScore} showsValues={isLarge} />
+          )}
         </View>
       ))}
     </Surface>

@@ -1,6 +1,7 @@
 import { drawingSchema } from '@sureline/core/drawing';
 import { progressSchema } from '@sureline/core/progress';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
 import { createErrorHandler, createUser, startMemoryApi } from '../../../../test/native/memoryApi';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
@@ -17,8 +18,8 @@ const EXPIRED = { ...PREMIUM, expiresAt: '2000-01-01T00:00:00.000Z' };
 
 jest.useFakeTimers();
 
-function startApi({ lessonFields, courseFields, ...apiOptions } = {}) {
-  const lesson = createLesson([{ guidePaths: [GUIDE_PATH] }], lessonFields);
+function startApi({ guidePaths = [GUIDE_PATH], lessonFields, courseFields, ...apiOptions } = {}) {
+  const lesson = createLesson([{ guidePaths }], lessonFields);
   return startMemoryApi({ courses: [createCourse([lesson], courseFields)], ...apiOptions });
 }
 
@@ -53,6 +54,17 @@ test('scores a steady gesture on the guide at 80 or more', async () => {
   await openLesson();
   await drawGesture(STEADY_POINTS);
   expect(screen.getByText(/Step score (8\d|9\d|100)$/)).toBeOnTheScreen();
+});
+
+test('says how many guides remain after a good stroke', async () => {
+  await openLesson(startApi({ guidePaths: [GUIDE_PATH, 'M100 700H900', 'M100 900H900'] }));
+  await drawGesture(STEADY_POINTS);
+  expect(screen.getByText('2 more strokes to go.')).toBeOnTheScreen();
+});
+
+test('lists a step with no strokes as skipped', async () => {
+  await finishLesson(await openLesson());
+  expect(screen.getByText('Skipped')).toBeOnTheScreen();
 });
 
 test('offers a retry after a gesture far from the guide', async () => {
@@ -134,4 +146,14 @@ describe('a premium lesson', () => {
     await openLesson(api);
     expect(screen.getByLabelText('Drawing canvas, 1 stroke')).toBeOnTheScreen();
   });
+});
+
+test('confirms a restart in the open modal, because iOS cannot swap two at once', async () => {
+  await openLesson();
+  await drawGesture(STEADY_POINTS);
+  await pressButton('See the finished picture');
+  const { instance: pictureModal } = screen.UNSAFE_getByType(Modal);
+  fireEvent.press(screen.getByText('Start this lesson again'));
+  await screen.findByText('Start again?');
+  expect(screen.UNSAFE_getByType(Modal).instance).toBe(pictureModal);
 });
