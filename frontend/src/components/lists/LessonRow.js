@@ -6,7 +6,7 @@ import { LessonArt } from './LessonPicture';
 const ART_SIZE = 88;
 
 export function formatLessonDetails(lesson) {
-  return [lesson.focus, `${lesson.minutes}\u00a0min`].filter(Boolean).join(' · ');
+  return [lesson.focus, `${lesson.minutes}\u00a0min`].filter(Boolean).join('\u00a0· ');
 }
 
 /** `action` is a separate control that replaces the chevron. */

@@ -1,24 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../styles';
+import { spacing, tones } from '../../styles';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 import { Surface } from './Surface';
 
-/** Advice beside an icon. `children` follow the message; `action` sits at the right edge. */
+/**
+ * Advice beside an icon, which `size` 'small' leaves out. `children` follow the message; `action`
+ * sits at the right edge.
+ */
 export function TipCard({
   icon = 'bulb',
   tone = 'amber',
+  size = 'medium',
   title,
   message,
   action,
   children,
   style,
 }) {
+  const titleColor = size === 'small' ? tones[tone].foreground : undefined;
   return (
-    <Surface variant="row" style={[styles.card, style]}>
-      <IconDisc icon={icon} tone={tone} />
+    <Surface variant="row" style={[styles[size], style]}>
+      {size === 'medium' && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.text} aria-live="polite">
-        {title ? <AppText variant="label">{title}</AppText> : null}
+        {title ? (
+          <AppText variant="label" color={titleColor}>
+            {title}
+          </AppText>
+        ) : null}
         {message ? <AppText variant="small">{message}</AppText> : null}
         {children}
       </View>
@@ -28,6 +37,7 @@ export function TipCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  small: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  medium: { padding: spacing.md },
   text: { flex: 1 },
 });

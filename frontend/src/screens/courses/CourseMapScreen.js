@@ -13,14 +13,14 @@ import { CourseDownloadControl, LessonDownloadButton } from './DownloadControls'
 function CourseMap({ course }) {
   const progressByLessonId = useProgress();
   const { isLessonLocked, openLesson } = useLessonAccess();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const status = getCourseStatus(course, progressByLessonId);
   const openLessonIds = course.lessons.map(({ id }) => id).filter((id) => !isLessonLocked(id));
 
   return (
     <View style={[styles.page, isTablet && styles.columns]}>
       <View style={isTablet && styles.summaryColumn}>
-        <CourseSummary course={course} status={status} artHeight={isTablet ? 290 : 160}>
+        <CourseSummary course={course} status={status} artHeight={isTablet && !isShort ? 290 : 160}>
           {openLessonIds.length > 0 && (
             <CourseDownloadControl course={course} lessonIds={openLessonIds} />
           )}

@@ -4,13 +4,16 @@ import { AppButton, AppText, GradientView, Surface, Tag } from '../../components
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../styles';
 
+const SHORT_PICTURE_SIZE = 170;
+
 export function DailyCard({ lesson, isDone, onPress, style }) {
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  const isLarge = isTablet && !isShort;
   return (
     <Surface variant="flush" style={style}>
       <GradientView
         gradient={lesson.course.category}
-        style={[styles.card, isTablet && styles.tabletCard]}
+        style={[styles.card, isLarge && styles.tabletCard]}
       >
         <View style={styles.text}>
           {isDone ? (
@@ -19,8 +22,8 @@ export function DailyCard({ lesson, isDone, onPress, style }) {
             <Tag label="Today's lesson" tone="white" />
           )}
           <View>
-            <AppText variant={isTablet ? 'display' : 'title'}>{lesson.title}</AppText>
-            <AppText variant={isTablet ? 'body' : 'small'}>{formatLessonDetails(lesson)}</AppText>
+            <AppText variant={isLarge ? 'display' : 'title'}>{lesson.title}</AppText>
+            <AppText variant={isLarge ? 'body' : 'small'}>{formatLessonDetails(lesson)}</AppText>
           </View>
           <AppButton
             title={isDone ? 'Draw again' : 'Draw'}
@@ -29,7 +32,7 @@ export function DailyCard({ lesson, isDone, onPress, style }) {
             style={styles.button}
           />
         </View>
-        <LessonPicture lessonId={lesson.id} size="48%" />
+        <LessonPicture lessonId={lesson.id} size={isShort ? SHORT_PICTURE_SIZE : '48%'} />
       </GradientView>
     </Surface>
   );

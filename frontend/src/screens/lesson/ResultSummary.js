@@ -12,7 +12,8 @@ const MAX_PICTURE_SIZE = 480;
 /** Space beside the picture, so that the replay button does not cover it. */
 const REPLAY_BUTTON_GUTTER = 60;
 
-function getPictureSize({ isTablet, isLandscape, height, contentWidth }) {
+function getPictureSize({ isTablet, isLandscape, isShort, height, contentWidth }) {
+  if (isShort) return height * 0.42;
   if (isTablet && isLandscape)
     return Math.min(
       MAX_PICTURE_SIZE,
@@ -30,7 +31,10 @@ function ResultHero({ result, category, style }) {
   const layout = useLayout();
   const { streakDays } = useStreak();
   return (
-    <GradientView gradient={category} style={[styles.hero, style]}>
+    <GradientView
+      gradient={category}
+      style={[styles.hero, layout.isShort && styles.columns, style]}
+    >
       <DrawingReplay
         drawing={result.drawing}
         label={`Your drawing: ${result.title}`}
@@ -69,16 +73,16 @@ function ResultTip({ tip }) {
   );
 }
 
-/** The picture, score, step bars and tip of `result`. */
+/** The picture, score, tip and step bars of `result`. */
 export function ResultSummary({ result, category = 'doodling' }) {
-  const { isTablet, isLandscape } = useLayout();
-  const hasColumns = isTablet && isLandscape;
+  const { isTablet, isLandscape, isShort } = useLayout();
+  const hasColumns = isTablet && isLandscape && !isShort;
   return (
     <View style={[styles.stack, hasColumns && styles.columns]}>
       <ResultHero result={result} category={category} style={hasColumns && styles.fill} />
       <View style={[styles.stack, hasColumns && styles.fill]}>
-        <StepScoreTable stepScores={result.stepScores} size={isTablet ? 'large' : 'medium'} />
         <ResultTip tip={result.tip} />
+        <StepScoreTable stepScores={result.stepScores} size={isTablet ? 'large' : 'medium'} />
       </View>
     </View>
   );

@@ -42,11 +42,14 @@ function getTip({ round, strokes, rejection, lastAdvice }, introduction) {
 }
 
 export function RoundFeedback({ session, introduction }) {
-  const { isCompact } = useCanvasLayout();
+  const { isCompact, isTablet } = useCanvasLayout();
   return (
     <>
       <FigureRow figures={getFigures(session.round)} size={isCompact ? 'small' : 'medium'} />
-      <TipCard {...getTip(session, introduction)} />
+      <TipCard
+        {...getTip(session, introduction)}
+        size={isCompact && !isTablet ? 'small' : 'medium'}
+      />
     </>
   );
 }

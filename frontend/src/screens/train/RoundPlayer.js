@@ -93,7 +93,7 @@ export function RoundPlayer({ trainerId, introduction, progress, ...buttonProps 
             {isLandscape && button}
           </>
         }
-        footerHeight={isCompact ? 176 : 210}
+        footerHeight={isCompact ? 148 : 210}
       >
         <TrainerCanvas ref={canvasRef} session={session} example={example} />
       </CanvasLayout>

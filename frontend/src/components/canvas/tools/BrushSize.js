@@ -16,7 +16,7 @@ export function BrushSizeIcon({ width }) {
   );
 }
 
-export function BrushSizeSlider({ width, size, onChange }) {
+export function BrushSizeSlider({ width, size, disabled, onChange }) {
   return (
     <StepSlider
       label="Brush size"
@@ -26,6 +26,7 @@ export function BrushSizeSlider({ width, size, onChange }) {
       min={MIN_BRUSH_WIDTH}
       max={MAX_BRUSH_WIDTH}
       size={size}
+      disabled={disabled}
       onChange={onChange}
       style={styles.slider}
     />

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { clamp } from '@sureline/core/geometry';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes } from '../../../styles';
+import { colors, disabledStyle, sizes } from '../../../styles';
 import { IconButton } from '../../ui';
 
 /** A slider between two step buttons, which also make it usable with a keyboard on the web. */
@@ -15,6 +15,7 @@ export function StepSlider({
   buttonStep = 1,
   color = colors.blue,
   size,
+  disabled = false,
   onChange,
   style,
 }) {
@@ -25,7 +26,7 @@ export function StepSlider({
         icon="remove"
         label={decreaseLabel}
         size={size}
-        disabled={value <= min}
+        disabled={disabled || value <= min}
         onPress={() => stepValue(-1)}
       />
       <Slider
@@ -37,18 +38,19 @@ export function StepSlider({
         minimumValue={min}
         maximumValue={max}
         step={1}
+        disabled={disabled}
         tapToSeek
         minimumTrackTintColor={color}
         maximumTrackTintColor={colors.border}
         thumbTintColor={color}
         onValueChange={onChange}
-        style={styles.slider}
+        style={[styles.slider, disabled && disabledStyle]}
       />
       <IconButton
         icon="add"
         label={increaseLabel}
         size={size}
-        disabled={value >= max}
+        disabled={disabled || value >= max}
         onPress={() => stepValue(1)}
       />
     </View>

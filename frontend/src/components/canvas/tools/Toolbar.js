@@ -67,11 +67,18 @@ export function Toolbar({
   onRedo,
   onReplay,
 }) {
-  const { toolbarEdge, isLeftHanded, width: screenWidth } = useCanvasLayout();
+  const { toolbarEdge, isLeftHanded, width: screenWidth, height } = useCanvasLayout();
   const [popover, setPopover] = useState(null);
   const buttonCount = tools.length + [onUndo, onRedo, onReplay].filter(Boolean).length;
   const trackWidth = screenWidth - (buttonCount + SLIDER_BUTTON_COUNT) * BUTTON_DIAMETERS[size];
   const hasInlineSlider = toolbarEdge === 'bottom' && trackWidth >= MIN_TRACK_WIDTH;
+  // A side toolbar that would hide Undo below the screen's edge takes a second column.
+  const columnHeight = (buttonCount + 1) * (BUTTON_DIAMETERS[size] + spacing.sm);
+  const sideStyle =
+    columnHeight > height - sizes.header
+      ? [styles.grid, { width: 2 * (BUTTON_DIAMETERS[size] + spacing.xs) }]
+      : styles.column;
+  const isSizeDisabled = tool.kind === 'fill';
 
   function selectColor(color) {
     onToolChange({ color, kind: tool.kind === 'erase' ? 'ink' : tool.kind });
@@ -87,11 +94,12 @@ export function Toolbar({
         onChange={(kind) => onToolChange({ kind })}
       />
       {hasInlineSlider ? (
-        <BrushSizeSlider {...sliderProps} />
+        <BrushSizeSlider {...sliderProps} disabled={isSizeDisabled} />
       ) : (
         <IconButton
           label={`Brush size, ${tool.width}`}
           size={size}
+          disabled={isSizeDisabled}
           onPress={() => setPopover('size')}
         >
           <BrushSizeIcon width={tool.width} />
@@ -137,7 +145,7 @@ export function Toolbar({
       {toolbarEdge === 'bottom' ? (
         <View style={[styles.row, isLeftHanded && styles.mirrored]}>{buttons}</View>
       ) : (
-        <ScrollView contentContainerStyle={styles.column}>{buttons}</ScrollView>
+        <ScrollView contentContainerStyle={sideStyle}>{buttons}</ScrollView>
       )}
       {popover && (
         <ToolPopover
@@ -174,4 +182,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
   mirrored: { flexDirection: 'row-reverse' },
   column: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
+  grid: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: spacing.sm,
+    padding: spacing.xs,
+  },
 });
