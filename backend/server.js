@@ -1,3 +1,5 @@
+// Compiles the schemas of the later imports, which validate every point of every stroke.
+import 'zod/compile';
 import { once } from 'node:events';
 import http from 'node:http';
 import { isIPv6 } from 'node:net';

@@ -1,4 +1,4 @@
-/** Returns today's UTC date as YYYY-MM-DD. Every local date on Earth is within one day of it. */
-export function getUtcDate() {
-  return new Date().toISOString().slice(0, 10);
+/** Returns the UTC date of `time` as YYYY-MM-DD. Every local date is within one day of it. */
+export function getUtcDate(time = new Date()) {
+  return time.toISOString().slice(0, 10);
 }

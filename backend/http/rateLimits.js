@@ -20,13 +20,7 @@ export function createRateLimit(pool, { name, limit, windowSeconds }) {
 
   return {
     /** Counts one use, or throws a 429. Call it outside of transactions: it uses the pool. */
-    async consume(key) {
-      try {
-        await limiter.consume(hashKey(key));
-      } catch (rejection) {
-        throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection) : rejection;
-      }
-    },
+    consume: (key) => consumeRateLimit(limiter, hashKey(key)),
     /** Throws a 429 if `key` has no uses left, without counting one. */
     async assertAvailable(key) {
       const usage = await limiter.get(hashKey(key));
@@ -37,7 +31,16 @@ export function createRateLimit(pool, { name, limit, windowSeconds }) {
   };
 }
 
-export function createRateLimitError({ msBeforeNext }) {
+/** Counts one use of `key` in a rate-limiter-flexible `limiter`, or throws a 429. */
+export async function consumeRateLimit(limiter, key) {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    throw rejection instanceof RateLimiterRes ? createRateLimitError(rejection) : rejection;
+  }
+}
+
+function createRateLimitError({ msBeforeNext }) {
   const retryAfterSeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
   const delay = formatDistanceStrict(retryAfterSeconds * 1000, 0, { roundingMethod: 'ceil' });
   return new ApiError(429, 'rate_limited', `Too many tries. Please try again in ${delay}.`, {

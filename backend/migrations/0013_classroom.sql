@@ -45,6 +45,7 @@ CREATE UNLOGGED TABLE board_tiles (
   pupil_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   version integer NOT NULL DEFAULT 1,
   socket_id text, -- null while disconnected
+  seen_at timestamptz NOT NULL DEFAULT now(), -- renewed by the process that holds the socket
   activity text NOT NULL,
   lesson json,
   reported_at timestamptz NOT NULL DEFAULT now()

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { MAX_STROKE_POINTS } from '@sureline/core/drawing';
-import { appendStroke } from '../../backend/apps/rooms/logQueries.js';
+import { appendStroke } from '../../backend/apps/rooms/strokeWriter.js';
 import { startServerWithCourses } from '../support/content.js';
 import { buildStroke, createRoomHelpers, waitUntil } from '../support/rooms.js';
 import { startTcpProxy } from '../support/tcpProxy.js';

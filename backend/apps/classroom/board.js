@@ -1,8 +1,9 @@
 import { queryRow, queryRows } from '../../database/pool.js';
-import { getBoardChannel } from './channels.js';
+import { emitTile, getBoardChannel } from './channels.js';
 
+export const PRESENCE_INTERVAL_MS = 10_000;
+const PRESENCE_TIMEOUT_SECONDS = 35;
 const OFFLINE_TILE_HOURS = 2;
-/** Also bounds the life of a tile whose server process ended before it recorded the disconnect. */
 const MAX_TILE_HOURS = 8;
 
 const TILE_COLUMNS = `
@@ -22,7 +23,7 @@ export function saveTile(database, { pupilId, socketId, activity, lesson }) {
     database,
     `INSERT INTO board_tiles AS tile (pupil_id, socket_id, activity, lesson) VALUES ($1, $2, $3, $4)
            ON CONFLICT (pupil_id) DO UPDATE SET version = tile.version + 1, socket_id = $2,
-             activity = $3, lesson = coalesce($4, tile.lesson), reported_at = now()
+             activity = $3, lesson = coalesce($4, tile.lesson), reported_at = now(), seen_at = now()
            RETURNING ${TILE_COLUMNS}`,
     [pupilId, socketId, activity, lesson],
   );
@@ -36,6 +37,22 @@ export function markTileOffline(database, { pupilId, socketId }) {
      WHERE pupil_id = $1 AND socket_id = $2 RETURNING ${TILE_COLUMNS}`,
     [pupilId, socketId],
   );
+}
+
+/** Renews the tiles of this process's sockets, and marks those of a process that died as offline. */
+export async function syncTilePresence({ pool, io }) {
+  await pool.query('UPDATE board_tiles SET seen_at = now() WHERE socket_id = ANY($1)', [
+    [...io.sockets.sockets.keys()],
+  ]);
+  const rows = await queryRows(
+    pool,
+    `UPDATE board_tiles SET version = version + 1, socket_id = NULL FROM users
+     WHERE users.id = pupil_id AND socket_id IS NOT NULL
+       AND seen_at < now() - make_interval(secs => $1)
+     RETURNING class_id AS "classId", ${TILE_COLUMNS}`,
+    [PRESENCE_TIMEOUT_SECONDS],
+  );
+  for (const { classId, ...tile } of rows) emitTile(io, classId, tile);
 }
 
 export async function deleteExpiredTiles({ pool, io }) {

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { getOutcome } from '../../../test/support/api.js';
 import { buildLessonReport, createTestClass } from '../../../test/support/classroom.js';
 import { startTestServer } from '../../../test/support/server.js';
-import { deleteExpiredTiles } from './board.js';
+import { deleteExpiredTiles, saveTile, syncTilePresence } from './board.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -150,4 +150,29 @@ test('a pupil of another class cannot join a group, even with its code', async (
 test('groups need two connected pupils', async () => {
   const { request } = await createConnectedClass();
   assert.deepEqual(getOutcome(await request('post', '/groups', {})), [409, 'too_few_pupils']);
+});
+
+test('simultaneous requests for groups leave one set of rooms', async () => {
+  const { pupils, connectPupil, request } = await createConnectedClass();
+  await connectPupil(pupils[1]);
+  await Promise.all([request('post', '/groups', {}), request('post', '/groups', {})]);
+  assert.equal((await request('get', '')).body.groups.length, 1);
+});
+
+test('only a tile whose socket no process holds goes offline', async () => {
+  const { pupils, watchBoard } = await createConnectedClass();
+  await saveTile(server.pool, {
+    pupilId: pupils[1].id,
+    socketId: 'dead-process',
+    activity: 'home',
+  });
+  await server.pool.query(`UPDATE board_tiles SET seen_at = now() - interval '1 minute'`);
+
+  await syncTilePresence(server.context);
+
+  const onlineTiles = (await watchBoard()).tiles.filter(({ isOnline }) => isOnline);
+  assert.deepEqual(
+    onlineTiles.map(({ pupilId }) => pupilId),
+    [pupils[0].id],
+  );
 });

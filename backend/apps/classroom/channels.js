@@ -8,3 +8,7 @@ export const getBoardChannel = (classId) => `class:${classId}:board`;
 export function emitClassChanged(io, classId) {
   io.to(getBoardChannel(classId)).emit('class:changed');
 }
+
+export function emitTile(io, classId, tile) {
+  io.to(getBoardChannel(classId)).emit('board:tile', tile);
+}

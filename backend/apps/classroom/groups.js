@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { splitIntoGroups } from '@sureline/core/classroom';
 import { createRandom } from '@sureline/core/random';
 import { ApiError } from '../../http/errors.js';
-import { endClassRooms, openRoomForUsers } from '../rooms/invitations.js';
+import { replaceClassRooms } from '../rooms/invitations.js';
 import { listTiles } from './board.js';
 
 /** Ends the class's groups, then invites the connected pupils to new ones, chosen at random. */
@@ -12,8 +12,9 @@ export async function startGroups(context, { teacher, classId, prompt }) {
   if (pupilIds.length < 2)
     throw new ApiError(409, 'too_few_pupils', 'At least two pupils need to be signed in.');
 
-  await endClassRooms(context, classId);
-  for (const userIds of splitIntoGroups(createRandom(randomUUID()).shuffleItems(pupilIds))) {
-    await openRoomForUsers(context, { owner: teacher, userIds, prompt: prompt || undefined });
-  }
+  await replaceClassRooms(context, {
+    circle: { ownerId: teacher.id, classId },
+    groups: splitIntoGroups(createRandom(randomUUID()).shuffleItems(pupilIds)),
+    prompt: prompt || null,
+  });
 }

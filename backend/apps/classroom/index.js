@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { listAssignedLessonIds } from './assignments.js';
-import { deleteExpiredTiles } from './board.js';
+import { PRESENCE_INTERVAL_MS, deleteExpiredTiles, syncTilePresence } from './board.js';
 import { createRoutes } from './routes.js';
 import { attachSockets } from './sockets.js';
 
@@ -8,5 +8,8 @@ export const classroomDomain = {
   createRoutes,
   attachSockets,
   listAssignedLessonIds,
-  jobs: [{ name: 'deleteExpiredTiles', intervalMs: millisecondsInMinute, run: deleteExpiredTiles }],
+  jobs: [
+    { name: 'syncTilePresence', intervalMs: PRESENCE_INTERVAL_MS, run: syncTilePresence },
+    { name: 'deleteExpiredTiles', intervalMs: millisecondsInMinute, run: deleteExpiredTiles },
+  ],
 };

@@ -2,10 +2,9 @@ import { boardReportSchema } from '@sureline/core/classroom';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { z } from 'zod';
 import { createNotFoundError } from '../../http/errors.js';
-import { createRateLimitError } from '../../http/rateLimits.js';
-import { handleEvent } from '../../sockets/events.js';
+import { handleDisconnect, handleEvent } from '../../sockets/events.js';
 import { listTiles, markTileOffline, saveTile } from './board.js';
-import { getBoardChannel, getPupilChannel } from './channels.js';
+import { emitTile, getBoardChannel, getPupilChannel } from './channels.js';
 import { findClass, getOwnedClass } from './classes.js';
 
 const MAX_REPORTS_PER_SECOND = 10;
@@ -27,7 +26,6 @@ function attachPupilEvents(context, socket, reportLimiter) {
   const { pool, io } = context;
   const { id: pupilId, classId } = socket.data.user;
   const connection = { pupilId, socketId: socket.id };
-  const emitTile = (tile) => io.to(getBoardChannel(classId)).emit('board:tile', tile);
 
   function assertIsPupil() {
     if (!classId) throw createNotFoundError('class');
@@ -35,7 +33,7 @@ function attachPupilEvents(context, socket, reportLimiter) {
 
   async function recordDisconnect() {
     const tile = await markTileOffline(pool, connection);
-    if (tile) emitTile(tile);
+    if (tile) emitTile(io, classId, tile);
   }
 
   handleEvent(context, socket, {
@@ -52,18 +50,16 @@ function attachPupilEvents(context, socket, reportLimiter) {
     name: 'board:report',
     access: 'child',
     schema: boardReportSchema,
+    rateLimiter: reportLimiter,
     async handler({ payload }) {
       assertIsPupil();
-      await reportLimiter.consume(socket.id).catch((rejection) => {
-        throw createRateLimitError(rejection);
-      });
-      emitTile(await saveTile(pool, { ...payload, ...connection }));
-      // A disconnect during the write may have been recorded before it.
+      emitTile(io, classId, await saveTile(pool, { ...payload, ...connection }));
+      // The disconnect can overtake a report that is waiting for the rate limiter.
       if (socket.disconnected) await recordDisconnect();
     },
   });
 
-  if (classId) socket.on('disconnect', () => context.runTask('recordDisconnect', recordDisconnect));
+  if (classId) handleDisconnect(context, socket, recordDisconnect);
 }
 
 export function attachSockets(context) {

@@ -5,10 +5,20 @@ export async function hasLesson(database, lessonId) {
   return (await queryRow(database, 'SELECT 1 FROM lessons WHERE id = $1', [lessonId])) !== null;
 }
 
-/** Returns the complete Lesson record, even if it is unpublished or removed, or null. */
+/** Returns complete Lesson records in the order of `lessonIds`, even unpublished or removed ones. */
+export async function listLessons(database, lessonIds) {
+  const rows = await queryRows(
+    database,
+    `SELECT summary || content AS lesson
+     FROM unnest($1::text[]) WITH ORDINALITY requested (id, index) JOIN lessons USING (id)
+     ORDER BY index`,
+    [lessonIds],
+  );
+  return rows.map(({ lesson }) => lesson);
+}
+
 export async function findLesson(database, lessonId) {
-  const query = 'SELECT summary || content AS lesson FROM lessons WHERE id = $1';
-  return (await queryRow(database, query, [lessonId]))?.lesson ?? null;
+  return (await listLessons(database, [lessonId]))[0] ?? null;
 }
 
 export async function getLibraryRevision(database) {

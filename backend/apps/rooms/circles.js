@@ -1,15 +1,10 @@
 // A circle is `{ownerId, classId}`: an adult with their family (`classId` null) or with one class.
-import { queryRow, queryRows } from '../../database/pool.js';
+import { queryRow } from '../../database/pool.js';
 import { createRoomError } from './errors.js';
 
-/** Returns the distinct circles of the children among `userIds`. */
-export function listChildCircles(database, userIds) {
-  return queryRows(
-    database,
-    `SELECT DISTINCT owner_id AS "ownerId", class_id AS "classId"
-     FROM users WHERE id = ANY($1) AND kind = 'child'`,
-    [userIds],
-  );
+/** Returns the circle of `user`, or null unless `user` is a child. */
+export function getCircle({ ownerId, classId }) {
+  return ownerId && { ownerId, classId };
 }
 
 /** Returns whether nobody but `userId` has joined or drawn in `room`, deleted accounts included. */
@@ -31,7 +26,7 @@ export async function enforceCircle(client, room, user) {
     if (room.ownerId === null || room.ownerId === user.id) return;
     throw createRoomError('room_not_found');
   }
-  const [{ ownerId, classId }] = await listChildCircles(client, [user.id]);
+  const { ownerId, classId } = user;
   if (room.ownerId === ownerId && room.classId === classId) return;
   if (room.ownerId !== null || !(await isUsedOnlyBy(client, room, ownerId))) {
     throw createRoomError('room_not_found');

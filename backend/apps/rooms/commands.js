@@ -6,7 +6,7 @@ import { queryRow, queryRows, transaction } from '../../database/pool.js';
 import { parseInput } from '../../http/validation.js';
 import { getAccountArgument } from '../accounts/accountArgument.js';
 import { expelMember } from './moderation.js';
-import { lockRoom } from './queries.js';
+import { lockUserRooms } from './queries.js';
 
 const OTHER_STROKE_OPACITY = 0.2;
 const reportArgumentSchema = z.object({ report: z.coerce.number().pipe(z.int32()) });
@@ -63,14 +63,8 @@ async function banUser({ pool }, account) {
       'UPDATE room_reports SET resolved_at = now() WHERE reported_user_id = $1 AND resolved_at IS NULL',
       [userId],
     );
-    const rooms = await queryRows(
-      client,
-      `SELECT id FROM rooms JOIN room_members ON room_id = id
-       WHERE type = 'public' AND user_id = $1 ORDER BY id`,
-      [userId],
-    );
-    for (const { id } of rooms) {
-      if (await lockRoom(client, id)) await expelMember(client, id, userId);
+    for (const room of await lockUserRooms(client, userId)) {
+      if (room.type === 'public') await expelMember(client, room.id, userId);
     }
   });
   console.log(`Banned ${account} from public rooms.`);

@@ -1,69 +1,72 @@
-import { ROOM_CAPACITIES } from '@sureline/core/rooms';
-import { transaction } from '../../database/pool.js';
-import { createNotFoundError } from '../../http/errors.js';
+import { queryRows, transaction } from '../../database/pool.js';
 import { getUserRoom } from '../../sockets/socketServer.js';
-import { findUser } from '../accounts/users.js';
-import { listChildCircles } from './circles.js';
-import { createRoomError } from './errors.js';
-import { endRooms } from './presence.js';
-import { insertRoom, listRooms, listUserRooms } from './queries.js';
+import { lockUser } from '../accounts/users.js';
+import { getOwnedChild } from '../family/children.js';
+import { getCircle } from './circles.js';
+import { endRooms, evictUnseatedSockets } from './presence.js';
+import { insertRoom, insertRooms, listRooms, listUserRooms } from './queries.js';
 import { resolveRaceLessonId } from './raceLessons.js';
 import { findMember } from './records.js';
 import { assignSeat } from './seats.js';
 import { consumeSession } from './usage.js';
 
-/**
- * Opens a room for `userIds`, who are children of one of `owner`'s circles and optionally `owner`,
- * and sends `room:invited` to the children. A family's room counts as a session of each person now,
- * so that a limit is reported to the adult and never to a child. A class's room counts for nobody.
- */
-export async function openRoomForUsers(
-  context,
-  { owner, userIds, type = 'canvas', lessonId, prompt, utcOffsetMinutes = 0 },
-) {
-  const { pool, io } = context;
-  if (userIds.length > ROOM_CAPACITIES[type]) throw createRoomError('room_full');
-  const childIds = [...new Set(userIds)].filter((userId) => userId !== owner.id);
-  const children = await Promise.all(childIds.map((childId) => findUser(pool, childId)));
-  const circles = await listChildCircles(pool, childIds);
-  if (circles.length !== 1 || children.some((child) => child?.ownerId !== owner.id))
-    throw createNotFoundError('child');
+/** `invitations` holds `{roomId, userId}` records. */
+async function insertInvitations(client, invitations) {
+  await client.query(
+    `INSERT INTO room_members (room_id, user_id, name, status)
+     SELECT room_id, id, display_name, 'invited'
+     FROM unnest($1::uuid[], $2::uuid[]) invitation (room_id, id) JOIN users USING (id)`,
+    [invitations.map(({ roomId }) => roomId), invitations.map(({ userId }) => userId)],
+  );
+}
 
-  const [circle] = circles;
-  const isClassRoom = circle.classId !== null;
-  const raceLessonId =
-    type === 'race' ? await resolveRaceLessonId(context, owner, lessonId, 'kids') : null;
-  const { id, code } = await transaction(pool, async (client) => {
-    const room = await insertRoom(client, {
-      type,
-      prompt,
-      circle,
-      isClassRoom,
-      lessonId: raceLessonId,
-    });
-    if (userIds.includes(owner.id))
-      await assignSeat(client, room, { user: owner, utcOffsetMinutes });
-    for (const child of children) {
-      if (!isClassRoom) await consumeSession(client, child.id, utcOffsetMinutes);
-      await client.query(
-        `INSERT INTO room_members (room_id, user_id, name, status) VALUES ($1, $2, $3, 'invited')`,
-        [room.id, child.id, child.displayName],
-      );
-    }
-    return room;
-  });
-  io.to(childIds.map(getUserRoom)).emit('room:invited', { code });
-  return { id, code };
+function emitInvitation({ io }, userIds, { code }) {
+  io.to(userIds.map(getUserRoom)).emit('room:invited', { code });
+}
+
+/**
+ * A family's room counts as a session of both people now, so that a limit is reported to the adult
+ * and never to the child. A teacher's room counts for nobody.
+ */
+async function insertChildRoom(client, { owner, child, utcOffsetMinutes, ...fields }) {
+  const isClassRoom = child.classId !== null;
+  const room = await insertRoom(client, { ...fields, circle: getCircle(child), isClassRoom });
+  await assignSeat(client, room, { user: owner, utcOffsetMinutes });
+  if (!isClassRoom) await consumeSession(client, child.id, utcOffsetMinutes);
+  await insertInvitations(client, [{ roomId: room.id, userId: child.id }]);
+  return room;
 }
 
 /** Invites one child to draw with `owner`, in their latest room if it is open and of that `type`. */
-export async function inviteChild(context, { owner, childId, type, ...options }) {
-  const [room] = await listUserRooms(context.pool, childId, 1);
-  if (room?.ownerId !== owner.id || room.type !== type || !findMember(room, owner.id)) {
-    return openRoomForUsers(context, { ...options, owner, type, userIds: [owner.id, childId] });
-  }
-  context.io.to(getUserRoom(childId)).emit('room:invited', { code: room.code });
+export async function inviteChild(context, { owner, childId, type, utcOffsetMinutes }) {
+  const child = await getOwnedChild(context.pool, owner.id, childId);
+  const lessonId = type === 'race' ? await resolveRaceLessonId(context, owner, null, 'kids') : null;
+  const room = await transaction(context.pool, async (client) => {
+    await lockUser(client, owner.id);
+    const [latestRoom] = await listUserRooms(client, child.id, 1);
+    if (latestRoom?.type === type && findMember(latestRoom, owner.id)) return latestRoom;
+    return insertChildRoom(client, { owner, child, type, lessonId, utcOffsetMinutes });
+  });
+  emitInvitation(context, [child.id], room);
   return { id: room.id, code: room.code };
+}
+
+/** Ends the rooms of the class `circle`, and invites each list of pupil ids in `groups` to a new one. */
+export async function replaceClassRooms(context, { circle, groups, prompt }) {
+  const { endedRooms, rooms } = await transaction(context.pool, async (client) => {
+    await lockUser(client, circle.ownerId);
+    const deleteQuery = 'DELETE FROM rooms WHERE class_id = $1 RETURNING id';
+    const endedRooms = await queryRows(client, deleteQuery, [circle.classId]);
+    const fields = { type: 'canvas', prompt, circle, isClassRoom: true };
+    const rooms = await insertRooms(client, fields, groups.length);
+    await insertInvitations(
+      client,
+      rooms.flatMap(({ id }, index) => groups[index].map((userId) => ({ roomId: id, userId }))),
+    );
+    return { endedRooms, rooms };
+  });
+  await evictUnseatedSockets(context, endedRooms);
+  rooms.forEach((room, index) => emitInvitation(context, groups[index], room));
 }
 
 /** Repeats the invitation to the child's newest room, if the child has not joined it yet. */
@@ -79,7 +82,9 @@ export function endClassRooms(context, classId) {
 }
 
 export async function listClassRooms(database, classId) {
-  const rooms = await listRooms(database, 'WHERE class_id = $1 ORDER BY created_at', [classId]);
+  const rooms = await listRooms(database, 'WHERE class_id = $1 ORDER BY created_at, code', [
+    classId,
+  ]);
   return rooms.map(({ id, code, prompt, members }) => ({
     id,
     code,

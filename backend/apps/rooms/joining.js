@@ -2,7 +2,7 @@ import { ROOM_CAPACITIES, SEAT_COLORS } from '@sureline/core/rooms';
 import { acquireLock, transaction } from '../../database/pool.js';
 import { assertAccess } from '../../http/routes.js';
 import { broadcastRoom, subscribeSocket, unsubscribeSocket, updateRoom } from './channels.js';
-import { listChildCircles } from './circles.js';
+import { getCircle } from './circles.js';
 import { limitWrongCodes } from './codeGuard.js';
 import { createRoomError } from './errors.js';
 import { listBlocks } from './moderation.js';
@@ -38,7 +38,7 @@ async function enterRoom(context, socket, { utcOffsetMinutes, skipReplay }, getR
   const color = SEAT_COLORS[findMember(room, user.id).seat];
   subscribeSocket(socket, { roomId: room.id, type: room.type, color });
   broadcastRoom(context, room);
-  if (previousSocketId) await evictUnseatedSockets(context, room.id);
+  if (previousSocketId) await evictUnseatedSockets(context, [room]);
   if (isNewSubscription && !skipReplay) await replayStrokes(context, socket, room);
 
   const blocks = room.type === 'public' ? await listBlocks(pool, user.id) : [];
@@ -60,9 +60,8 @@ export async function createRoom(context, socket, request) {
   }
   const lessonId =
     type === 'race' ? await resolveRaceLessonId(context, user, request.lessonId) : null;
-  const [circle] = user.kind === 'child' ? await listChildCircles(context.pool, [user.id]) : [];
   return enterRoom(context, socket, request, (client) =>
-    insertRoom(client, { type, lessonId, circle }),
+    insertRoom(client, { type, lessonId, circle: getCircle(user) }),
   );
 }
 

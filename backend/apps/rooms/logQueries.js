@@ -1,36 +1,9 @@
-import { MAX_DRAWING_POINTS, MAX_DRAWING_STROKES } from '@sureline/core/drawing';
-import { MAX_LOG_ENTRIES } from '@sureline/core/rooms';
 import { queryRow, queryRows } from '../../database/pool.js';
 import { LOG_PAGE_ENTRIES, LOG_PAGE_POINTS } from './limits.js';
 
-const UNIQUE_VIOLATION_CODE = '23505';
-
-// The room's row lock makes sequence numbers gapless, and commits them in order.
-const APPEND_STROKE_QUERY = `
-  WITH room AS (
-    UPDATE rooms
-    SET sequence = sequence + 1, stroke_count = stroke_count + 1, point_count = point_count + $6
-    WHERE id = $1 AND sequence < ${MAX_LOG_ENTRIES} AND stroke_count < ${MAX_DRAWING_STROKES}
-      AND point_count + $6 <= ${MAX_DRAWING_POINTS}
-      AND EXISTS (SELECT 1 FROM room_members WHERE room_id = $1 AND user_id = $2 AND socket_id = $3)
-      AND NOT EXISTS (SELECT 1 FROM room_log WHERE room_id = $1 AND stroke_id = $4)
-    RETURNING sequence
-  )
-  INSERT INTO room_log (room_id, sequence, stroke_id, author_id, stroke, point_count)
-  SELECT $1, sequence, $4, $2, $5, $6 FROM room RETURNING sequence`;
-
-/**
- * Stores `stroke` and returns its sequence. Returns null, with nothing changed, if its id is
- * already in the log, the room is at a limit, or `socketId` holds no seat.
- */
-export async function appendStroke(pool, { roomId, authorId, socketId, stroke }) {
-  const values = [roomId, authorId, socketId, stroke.id, stroke, stroke.points.length];
-  try {
-    return (await queryRow(pool, APPEND_STROKE_QUERY, values))?.sequence ?? null;
-  } catch (error) {
-    if (error.code === UNIQUE_VIOLATION_CODE) return null;
-    throw error;
-  }
+/** Locks the room's log until the transaction ends, without advancing the room's version. */
+export async function lockLog(client, roomId) {
+  await client.query('SELECT 1 FROM rooms WHERE id = $1 FOR NO KEY UPDATE', [roomId]);
 }
 
 /** Returns `{sequence, authorId}` of the entry that added `strokeId`, or null. */
@@ -45,7 +18,7 @@ export function findStrokeEntry(database, roomId, strokeId) {
 
 /** Removes one stroke of `authorId`, or all of them without `strokeId`. Returns the new entries. */
 export async function removeStrokes(client, { roomId, authorId, strokeId }) {
-  await client.query('SELECT 1 FROM rooms WHERE id = $1 FOR NO KEY UPDATE', [roomId]);
+  await lockLog(client, roomId);
   return queryRows(
     client,
     `WITH removed AS (

@@ -23,7 +23,7 @@ export async function expelMember(client, roomId, userId) {
 }
 
 export async function removeMember(context, socket, { userId }) {
-  const { id } = await updateSocketRoom(
+  const updatedRoom = await updateSocketRoom(
     context,
     socket,
     SHARED_CANVAS_TYPES,
@@ -32,7 +32,7 @@ export async function removeMember(context, socket, { userId }) {
       return expelMember(client, room.id, getOtherMember(room, member, userId).id);
     },
   );
-  await evictUnseatedSockets(context, id);
+  await evictUnseatedSockets(context, [updatedRoom]);
 }
 
 export async function blockMember(context, socket, { userId }) {

@@ -46,17 +46,19 @@ async function verifySeats({ pool }, sockets) {
   });
 }
 
-export function verifyRoomSeats(context, roomId) {
+export function verifyRoomSeats(context, roomIds) {
   return verifySeats(
     context,
-    listSeatedSockets(context.io).filter((socket) => socket.data.seat.roomId === roomId),
+    listSeatedSockets(context.io).filter((socket) => roomIds.includes(socket.data.seat.roomId)),
   );
 }
 
-/** Makes every process check the room's sockets now, instead of at its next syncSockets. */
-export function evictUnseatedSockets(context, roomId) {
-  context.io.serverSideEmit(EVICTION_EVENT, roomId);
-  return verifyRoomSeats(context, roomId);
+/** Makes every process check the sockets of `rooms` now, instead of at its next syncSockets. */
+export async function evictUnseatedSockets(context, rooms) {
+  if (rooms.length === 0) return;
+  const roomIds = rooms.map(({ id }) => id);
+  context.io.serverSideEmit(EVICTION_EVENT, roomIds);
+  await verifyRoomSeats(context, roomIds);
 }
 
 /**
@@ -81,7 +83,7 @@ export async function endRooms(context, condition, values) {
     `DELETE FROM rooms WHERE ${condition} RETURNING id`,
     values,
   );
-  for (const { id } of rooms) await evictUnseatedSockets(context, id);
+  await evictUnseatedSockets(context, rooms);
 }
 
 /** Frees the seats that no process has renewed, and ends empty and old rooms. */

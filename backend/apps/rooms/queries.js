@@ -35,26 +35,42 @@ export async function lockRoom(client, roomId) {
   return findRoom(client, roomId);
 }
 
-/** Inserts an empty room under an unused code and returns it. */
-export async function insertRoom(client, { type, prompt, lessonId, circle, isClassRoom = false }) {
-  let row = null;
-  while (!row) {
-    row = await queryRow(
-      client,
-      `INSERT INTO rooms (code, type, prompt, lesson_id, owner_id, class_id, is_class_room)
-       VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (code) DO NOTHING RETURNING id`,
-      [
-        generateJoinCode(randomInt),
-        type,
-        prompt,
-        lessonId,
-        circle?.ownerId,
-        circle?.classId,
-        isClassRoom,
-      ],
+/** Inserts `roomCount` empty rooms under unused codes, and returns the `{id, code}` of each. */
+export async function insertRooms(
+  client,
+  { type, prompt, lessonId, circle, isClassRoom = false },
+  roomCount,
+) {
+  const rooms = [];
+  while (rooms.length < roomCount) {
+    const codes = Array.from({ length: roomCount - rooms.length }, () =>
+      generateJoinCode(randomInt),
     );
+    const rows = await queryRows(
+      client,
+      `INSERT INTO rooms (code, type, prompt, lesson_id, owner_id, class_id, is_class_room, created_at)
+       SELECT code, $2, $3, $4, $5, $6, $7, clock_timestamp() FROM unnest($1::text[]) code
+       ON CONFLICT (code) DO NOTHING RETURNING id, code`,
+      [codes, type, prompt, lessonId, circle?.ownerId, circle?.classId, isClassRoom],
+    );
+    rooms.push(...rows);
   }
-  return findRoom(client, row.id);
+  return rooms;
+}
+
+/** Inserts an empty room and returns it. */
+export async function insertRoom(client, fields) {
+  const [{ id }] = await insertRooms(client, fields, 1);
+  return findRoom(client, id);
+}
+
+/** Locks the rooms of which `userId` is or was a member, and returns them. */
+export async function lockUserRooms(client, userId) {
+  const query = 'SELECT room_id AS id FROM room_members WHERE user_id = $1 ORDER BY room_id';
+  const rooms = [];
+  for (const { id } of await queryRows(client, query, [userId]))
+    rooms.push(await lockRoom(client, id));
+  return rooms.filter(Boolean);
 }
 
 /** Returns the open rooms that `userId` was invited to or may rejoin, newest first. */

@@ -5,7 +5,7 @@ import { buildRaceLesson, getRaceSteps, isOfferedForRace } from '@sureline/core/
 import { findUser } from '../accounts/users.js';
 import { assertCanOpenLesson } from '../courses/access.js';
 import { getCatalogue } from '../courses/catalogue.js';
-import { findLesson } from '../courses/queries.js';
+import { findLesson, listLessons } from '../courses/queries.js';
 import { createRoomError } from './errors.js';
 import { pickItem } from './names.js';
 
@@ -17,21 +17,21 @@ export async function loadRaceLesson(database, lessonId, user) {
 
 /** Returns `{lesson, course}` for those of the catalogue's `entries` that make a good race. */
 export async function selectOfferedLessons(database, entries) {
-  const offered = [];
-  for (const {
-    lesson: { id },
-    course,
-  } of entries) {
-    const lesson = await loadRaceLesson(database, id);
-    if (isOfferedForRace(lesson, course)) offered.push({ lesson, course });
-  }
-  return offered;
+  const lessons = await listLessons(
+    database,
+    entries.map(({ lesson }) => lesson.id),
+  );
+  return entries
+    .map(({ course }, index) => ({ lesson: buildRaceLesson(lessons[index]), course }))
+    .filter(({ lesson, course }) => isOfferedForRace(lesson, course));
 }
 
 /** Picks a free lesson, preferring offered ones, and among them those for `audience`. */
 async function pickFreeLessonId(database, catalogue, audience) {
   const freeEntries = [...catalogue.entriesByLessonId.values()].filter(isLessonFree);
-  const offered = await selectOfferedLessons(database, freeEntries);
+  const offered = await catalogue.getCachedValue('freeRaceLessons', () =>
+    selectOfferedLessons(database, freeEntries),
+  );
   const preferred = offered.filter(({ course }) => course.audience === audience);
   const candidates = [preferred, offered, freeEntries].find((entries) => entries.length > 0);
   if (!candidates) throw createRoomError('lesson_not_raceable');

@@ -1,28 +1,25 @@
-const BATCH_EVENT = 'rooms:relay';
-const BATCH_INTERVAL_MS = 25;
-
 /**
- * Returns `relayEvent(channel, name, payload)` for frequent events. It reaches this process's
- * sockets at once and other processes in batches, because each adapter broadcast costs a query.
+ * Returns a function that calls `deliverMessage` with its JSON arguments in every server process:
+ * in this one at once, and in the others in batches, because each adapter broadcast costs queries.
+ * `name` identifies the relay between processes.
  */
-export function createRelay(io) {
+export function createRelay(io, { name, batchIntervalMs }, deliverMessage) {
   const batch = [];
 
   async function publishBatch() {
-    const events = batch.splice(0);
+    const messages = batch.splice(0);
     if ((await io.of('/').adapter.serverCount()) === 1) return;
     // As one buffer, the batch is not traversed point by point by the adapter's encoders.
-    io.serverSideEmit(BATCH_EVENT, Buffer.from(JSON.stringify(events)));
+    io.serverSideEmit(name, Buffer.from(JSON.stringify(messages)));
   }
 
-  io.on(BATCH_EVENT, (bytes) => {
-    for (const [channel, name, payload] of JSON.parse(Buffer.from(bytes)))
-      io.local.to(channel).emit(name, payload);
+  io.on(name, (bytes) => {
+    for (const args of JSON.parse(Buffer.from(bytes))) deliverMessage(...args);
   });
 
-  return function relayEvent(channel, name, payload) {
-    io.local.to(channel).emit(name, payload);
-    if (batch.length === 0) setTimeout(publishBatch, BATCH_INTERVAL_MS).unref();
-    batch.push([channel, name, payload]);
+  return function relayMessage(...args) {
+    deliverMessage(...args);
+    if (batch.length === 0) setTimeout(publishBatch, batchIntervalMs).unref();
+    batch.push(args);
   };
 }

@@ -18,7 +18,7 @@ const invitationSchema = seatRequestSchema
   .extend({ childId: z.uuid(), type: z.enum(['canvas', 'race']) });
 
 async function listRaceLessons(pool, catalogue) {
-  const offered = await selectOfferedLessons(pool, catalogue.entriesByLessonId.values());
+  const offered = await selectOfferedLessons(pool, [...catalogue.entriesByLessonId.values()]);
   return offered.map(({ lesson, course }) => ({
     id: lesson.id,
     title: lesson.title,

@@ -10,14 +10,8 @@ import {
   seatRequestSchema,
   undoStrokeSchema,
 } from '@sureline/core/rooms';
-import pLimit from 'p-limit';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { z } from 'zod';
-import { convertToApiError } from '../../http/errors.js';
-import { createRateLimitError } from '../../http/rateLimits.js';
-import { assertAccess } from '../../http/routes.js';
-import { parseInput } from '../../http/validation.js';
-import { handleEvent } from '../../sockets/events.js';
+import { handleDisconnect, handleEvent } from '../../sockets/events.js';
 import { readSocketRoom } from './channels.js';
 import { resendInvitation } from './invitations.js';
 import { createRoom, joinRoom, leaveRoom, markDisconnected, quickJoinRoom } from './joining.js';
@@ -27,10 +21,9 @@ import { blockMember, removeMember, reportMember } from './moderation.js';
 import { EVICTION_EVENT, verifyRoomSeats } from './presence.js';
 import { completeRaceStep, requestRematch } from './race.js';
 import { buildRoomRecord } from './records.js';
-import { createRelay } from './relay.js';
-import { addStroke, readLog, requestSave, undoStroke } from './strokes.js';
+import { createStrokeWriter } from './strokeWriter.js';
+import { addStroke, createEntryRelay, readLog, requestSave, undoStroke } from './strokes.js';
 
-const unparsedPayloadSchema = z.unknown();
 const ignoreRejection = () => {};
 
 async function resendRoomState(context, socket) {
@@ -63,54 +56,37 @@ function emitRefusal(socket, eventName, apiError) {
 }
 
 export function attachSockets(serverContext) {
-  const { io, logger, runTask } = serverContext;
-  const context = { ...serverContext, relayEvent: createRelay(io) };
+  const { io, pool, runTask } = serverContext;
+  const context = {
+    ...serverContext,
+    writeStroke: createStrokeWriter(pool),
+    relayEntry: createEntryRelay(io),
+  };
   const handleLiveInk = createLiveInkHandler(context);
   const limiters = Object.fromEntries(
     Object.entries(EVENT_RATES).map(([rate, options]) => [rate, new RateLimiterMemory(options)]),
   );
 
-  io.on(EVICTION_EVENT, (roomId) =>
-    runTask('verifyRoomSeats', () => verifyRoomSeats(context, roomId)),
+  io.on(EVICTION_EVENT, (roomIds) =>
+    runTask('verifyRoomSeats', () => verifyRoomSeats(context, roomIds)),
   );
 
   io.on('connection', (socket) => {
     const { user } = socket.data;
-    // A socket's events take effect in the order sent, even if it does not wait for each.
-    const runInOrder = pLimit(1);
-
-    async function runEvent(
-      { name, schema, handler, access = 'anyUser', rate = 'control' },
-      input,
-    ) {
-      try {
-        await limiters[rate]
-          .consume(user.id)
-          .catch((rejection) => Promise.reject(createRateLimitError(rejection)));
-        assertAccess(user, access);
-        const payload = schema && parseInput(schema, input);
-        return await runInOrder(() => handler(context, socket, payload));
-      } catch (error) {
-        const apiError = convertToApiError(error, logger);
-        emitRefusal(socket, name, apiError);
-        throw apiError;
-      }
-    }
-
-    for (const event of EVENTS) {
+    for (const { name, schema, handler, access = 'anyUser', rate = 'control' } of EVENTS) {
       handleEvent(context, socket, {
-        name: event.name,
-        access: 'anyUser',
-        schema: unparsedPayloadSchema,
-        handler: ({ payload }) => runEvent(event, payload),
+        name,
+        access,
+        schema,
+        rateLimiter: limiters[rate],
+        handler: ({ payload }) => handler(context, socket, payload),
+        onError: (apiError) => emitRefusal(socket, name, apiError),
       });
     }
     socket.on('stroke:live', (input) =>
       limiters.liveInk.consume(user.id).then(() => handleLiveInk(socket, input), ignoreRejection),
     );
-    socket.on('disconnect', () =>
-      runTask('markDisconnected', () => runInOrder(() => markDisconnected(context, socket))),
-    );
+    handleDisconnect(context, socket, () => markDisconnected(context, socket));
     if (user.kind === 'child') runTask('resendInvitation', () => resendInvitation(context, socket));
   });
 }

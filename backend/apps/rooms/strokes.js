@@ -2,29 +2,31 @@ import { MAIN_LAYER_ID } from '@sureline/core/drawing';
 import { transaction } from '../../database/pool.js';
 import { getRoomChannel, getSeat, readSocketRoom, updateSocketRoom } from './channels.js';
 import { createRoomError } from './errors.js';
-import {
-  appendStroke,
-  findStrokeEntry,
-  readLogPage,
-  readStrokeEntries,
-  removeStrokes,
-} from './logQueries.js';
+import { findStrokeEntry, readLogPage, readStrokeEntries, removeStrokes } from './logQueries.js';
+import { createRelay } from './relay.js';
 
 export const SHARED_CANVAS_TYPES = ['canvas', 'public'];
 
+const RELAY_OPTIONS = { name: 'rooms:logEntries', batchIntervalMs: 20 };
+
+/** Returns `relayEntry(roomId, entry)`, which sends a log entry to the room's sockets. */
+export function createEntryRelay(io) {
+  return createRelay(io, RELAY_OPTIONS, (roomId, entry) => {
+    const eventName = entry.stroke ? 'stroke:added' : 'stroke:removed';
+    io.local.to(getRoomChannel(roomId)).emit(eventName, entry);
+  });
+}
+
 /** Acknowledges a stroke only once it is committed. A repeat returns the first one's sequence. */
 export async function addStroke(context, socket, payload) {
-  const { pool, relayEvent } = context;
+  const { pool, writeStroke, relayEntry } = context;
   const { roomId, color } = getSeat(socket, SHARED_CANVAS_TYPES);
   const authorId = socket.data.user.id;
   const stroke = { ...payload.stroke, color, layerId: MAIN_LAYER_ID };
 
-  const sequence = await appendStroke(pool, { roomId, authorId, socketId: socket.id, stroke });
+  const sequence = await writeStroke({ roomId, authorId, socketId: socket.id, stroke });
   if (sequence !== null) {
-    relayEvent(getRoomChannel(roomId), 'stroke:added', {
-      sequence,
-      stroke: { ...stroke, authorId },
-    });
+    relayEntry(roomId, { sequence, stroke: { ...stroke, authorId } });
     return { sequence };
   }
 
@@ -36,7 +38,7 @@ export async function addStroke(context, socket, payload) {
 }
 
 export async function undoStroke(context, socket, { strokeId }) {
-  const { pool, relayEvent } = context;
+  const { pool, relayEntry } = context;
   const { room, member } = await readSocketRoom(context, socket, SHARED_CANVAS_TYPES);
   const addedEntry = await findStrokeEntry(pool, room.id, strokeId);
   if (addedEntry?.authorId !== member.id) throw createRoomError('not_your_stroke');
@@ -44,7 +46,7 @@ export async function undoStroke(context, socket, { strokeId }) {
   const [entry] = await transaction(pool, (client) =>
     removeStrokes(client, { roomId: room.id, authorId: member.id, strokeId }),
   );
-  if (entry) relayEvent(getRoomChannel(room.id), 'stroke:removed', entry);
+  if (entry) relayEntry(room.id, entry);
 }
 
 export async function readLog(context, socket, { afterSequence }) {

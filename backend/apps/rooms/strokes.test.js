@@ -8,13 +8,20 @@ import {
 } from '@sureline/core/drawing';
 import { MAX_LOG_ENTRIES } from '@sureline/core/rooms';
 import { startServerWithCourses } from '../../../test/support/content.js';
-import { buildStroke, createRoomHelpers, deliverLiveInk } from '../../../test/support/rooms.js';
+import { waitForBlockedQuery } from '../../../test/support/database.js';
+import {
+  buildStroke,
+  createRoomHelpers,
+  deliverLiveInk,
+  waitUntil,
+} from '../../../test/support/rooms.js';
+import { transaction } from '../../database/pool.js';
 import { EVENT_RATES } from './limits.js';
 import { readLogPage } from './logQueries.js';
-import { findRoom } from './queries.js';
+import { findRoom, lockRoom } from './queries.js';
 
 const server = await startServerWithCourses();
-const { connectPeer, openRoom, closeClients } = createRoomHelpers(server);
+const { connectPeer, openRoom, connectRoomClient, closeClients } = createRoomHelpers(server);
 afterEach(closeClients);
 after(() => server.close());
 
@@ -93,14 +100,45 @@ test('a late joiner gets a picture that spans several log pages', async () => {
   assert.deepEqual(await listLateJoinerStrokeIds(code), expectedIds);
 });
 
-test('the strokes of a deleted account stay in the picture without an author', async () => {
-  const { peers } = await openRoom();
+test('a deleted account leaves the room with its strokes', async () => {
+  const { code, peers } = await openRoom();
+  const expectedStrokeId = await addStroke(peers[0]);
   await addStroke(peers[1]);
+  const client = await connectRoomClient(peers[0], code);
+  await waitUntil(() => client.listStrokeIds().length === 2);
+
   await server.request('delete', '/me', { token: peers[1].token });
 
-  const { entries } = await peers[0].sendEvent('room:log', { afterSequence: 0 });
+  await waitUntil(() => client.getState().room.members.length === 1);
+  await waitUntil(() => client.listStrokeIds().length === 1);
+  assert.deepEqual(client.listStrokeIds(), [expectedStrokeId]);
+});
 
-  assert.equal(strokeSchema.parse(entries[0].stroke).authorId, undefined);
+test('simultaneous strokes in several rooms are numbered without gaps in each', async () => {
+  const rooms = await Promise.all(
+    [1, 2, 3].map(() => openRoom({ sessions: Array.from({ length: 4 }) })),
+  );
+  const addStrokes = ({ peers }) =>
+    Promise.all(peers.map((peer) => peer.sendEvent('stroke:add', { stroke: buildStroke() })));
+
+  for (const responses of await Promise.all(rooms.map(addStrokes))) {
+    assert.deepEqual(responses.map(({ sequence }) => sequence).sort(), [1, 2, 3, 4]);
+  }
+});
+
+test('a locked room delays only its own strokes', async () => {
+  const [lockedRoom, otherRoom] = [await openRoom(), await openRoom()];
+  const sendStroke = ({ peers }) => peers[0].sendEvent('stroke:add', { stroke: buildStroke() });
+  let delayedResponse;
+
+  await transaction(server.pool, async (client) => {
+    await lockRoom(client, lockedRoom.room.id);
+    delayedResponse = sendStroke(lockedRoom);
+    await waitForBlockedQuery(client);
+    assert.deepEqual(await sendStroke(otherRoom), { sequence: 1 });
+  });
+
+  assert.deepEqual(await delayedResponse, { sequence: 1 });
 });
 
 test('room:save marks the picture for the other members', async () => {

@@ -1,12 +1,13 @@
 import { canStartSession } from '@sureline/core/access';
 import { addMinutes } from 'date-fns/addMinutes';
 import { queryRow } from '../../database/pool.js';
+import { getUtcDate } from '../../utcDate.js';
 import { findUser } from '../accounts/users.js';
 import { createRoomError } from './errors.js';
 
 /** Counts one session in the user's local day. Over the limit it throws, to roll `client` back. */
 export async function consumeSession(client, userId, utcOffsetMinutes) {
-  const localDate = addMinutes(new Date(), utcOffsetMinutes).toISOString().slice(0, 10);
+  const localDate = getUtcDate(addMinutes(new Date(), utcOffsetMinutes));
   // The upsert locks the row, so simultaneous requests are counted one after the other.
   const { count } = await queryRow(
     client,
