@@ -1,8 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing, tones } from '../../styles';
 import { AppText, Icon } from '../ui';
 
 export function FormError({ message }) {
+  // Only browsers announce an alert by its role.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View role="alert" style={styles.row}>
