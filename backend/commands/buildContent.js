@@ -1,13 +1,12 @@
 import {
   CONTENT_DIRECTORY,
-  loadLessons,
+  importLessons,
   scanLibrary,
   writeLessonBundle,
 } from '../apps/library/index.js';
 
 const { courses, problems } = await scanLibrary(CONTENT_DIRECTORY);
-const resultsByFile = await loadLessons(courses.flatMap((course) => course.lessonFiles));
-const results = [...resultsByFile.values()];
+const results = await importLessons(courses.flatMap((course) => course.lessonFiles));
 const lessons = results.flatMap((result) => result.lesson ?? []);
 problems.push(...results.flatMap((result) => result.problems ?? []));
 

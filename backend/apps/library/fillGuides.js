@@ -5,9 +5,9 @@ import { flattenPath, getPolylineLength, resamplePolyline } from '@sureline/core
 import { flattenSubpath, formatSubpath, isClosedSubpath } from './geometry/curves.js';
 import { fitOutline } from './geometry/fitOutline.js';
 import {
-  bufferPolylines,
   containsRegion,
   createContainmentTest,
+  createProximityTest,
   getArea,
   getPerimeter,
   getPolygons,
@@ -99,9 +99,10 @@ function chooseSolids({ depth, region, frontRegions, visibleRegion }, { layers, 
   const paperRegions = layers
     .filter((other) => other.depth > depth && isPaperFill(other))
     .map((other) => other.visibleRegion);
-  const wholeSolids = findVisibleSolids(subtractRegions(region, paperRegions));
-  if (getArea(region) - getArea(visibleRegion) <= MAX_SLIVER_AREA) return wholeSolids;
+  const wholeRegion = subtractRegions(region, paperRegions);
+  if (getArea(region) - getArea(visibleRegion) <= MAX_SLIVER_AREA) return findSolids(wholeRegion);
 
+  const wholeSolids = findVisibleSolids(wholeRegion);
   const cuttingRegions = frontRegions.filter((front) => !containsRegion(region, front));
   const bleedRegion = offsetRegion(
     findSolids(subtractRegions(region, cuttingRegions)).flat(),
@@ -128,7 +129,9 @@ function findColorBehind(hole, layer, layers) {
 function buildLayerGuides(layer, scene) {
   const { element, color, depth, region, frontRegions } = layer;
   const solids = chooseSolids(layer, scene);
-  const openRegion = subtractRegions(solids.flat(), [region, ...frontRegions]);
+  // A region of a single ring has no holes.
+  const openRegion =
+    region.length > 1 ? subtractRegions(solids.flat(), [region, ...frontRegions]) : [];
   const holes = findSolids(openRegion).filter(
     (hole) => !isSliver(intersectRegions(hole, openRegion)),
   );
@@ -153,7 +156,7 @@ export function buildFillGuides(elements, lineGuides) {
     .flatMap(({ path }) => flattenPath(path));
   const scene = {
     layers,
-    isInked: createContainmentTest(bufferPolylines(inkPolylines, INK_DISTANCE)),
+    isInked: createProximityTest(inkPolylines, INK_DISTANCE),
   };
   const colorGuides = layers
     .filter((layer) => !isPaperFill(layer))

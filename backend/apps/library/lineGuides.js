@@ -7,12 +7,7 @@ import {
   sampleSubpath,
   sliceSubpath,
 } from './geometry/curves.js';
-import {
-  bufferPolylines,
-  createContainmentTest,
-  intersectRegions,
-  offsetRegion,
-} from './geometry/regions.js';
+import { createContainmentTest, createProximityTest, offsetRegion } from './geometry/regions.js';
 
 /** A line less than this far inside a fill is on its edge, and the fill does not hide it. */
 const EDGE_MARGIN = 1.5;
@@ -25,11 +20,15 @@ const MIN_OUTLINE_WIDTH_RATIO = 0.7;
 const MIN_PIECE_LENGTH = 12;
 
 function createOccluder({ fill, stroke, subpaths, clipRegion }) {
-  const outline = stroke ? bufferPolylines(subpaths.map(flattenSubpath), OUTLINE_MARGIN) : [];
+  const isNearOutline = createProximityTest(
+    stroke ? subpaths.map(flattenSubpath) : [],
+    OUTLINE_MARGIN,
+  );
+  const isInClip = createContainmentTest(clipRegion);
   return {
     outlineWidth: stroke?.width ?? 0,
     isInInterior: createContainmentTest(offsetRegion(fill.region, -EDGE_MARGIN)),
-    isOnOutline: createContainmentTest(intersectRegions(outline, clipRegion)),
+    isOnOutline: (point) => isNearOutline(point) && isInClip(point),
   };
 }
 

@@ -35,10 +35,9 @@ export function createRegion(polygons, fillRule = 'nonzero') {
   return executeClipper(ClipType.ctUnion, rings, [], fillType);
 }
 
-/** Returns the region within `distance` of `polylines`. */
-export function bufferPolylines(polylines, distance) {
-  const paths = polylines.map((polyline) => polyline.map(convertToIntPoint));
-  return executeOffset(paths, distance, EndType.etOpenSquare);
+/** Returns the region within `distance` of `polyline`. */
+function bufferPolyline(polyline, distance) {
+  return executeOffset([polyline.map(convertToIntPoint)], distance, EndType.etOpenSquare);
 }
 
 /** Dilates `region` by `distance`, or erodes it if `distance` is negative. */
@@ -102,4 +101,23 @@ export function createContainmentTest(region) {
     const intPoint = convertToIntPoint(point);
     return region.filter((ring) => Clipper.PointInPolygon(intPoint, ring) !== 0).length % 2 === 1;
   };
+}
+
+/**
+ * Returns a predicate that tells whether a point is within `distance` of `polylines`. Buffering is
+ * slow, so a polyline is buffered only once a point falls within its bounds.
+ */
+export function createProximityTest(polylines, distance) {
+  const margin = MITER_LIMIT * distance;
+  const tests = polylines.map((polyline) => {
+    const { left, right, top, bottom } = JS.BoundsOfPath(polyline.map(convertToIntPoint), SCALE);
+    let isInBuffer;
+    return ({ x, y }) => {
+      if (x < left - margin || x > right + margin || y < top - margin || y > bottom + margin)
+        return false;
+      isInBuffer ??= createContainmentTest(bufferPolyline(polyline, distance));
+      return isInBuffer({ x, y });
+    };
+  });
+  return (point) => tests.some((isNear) => isNear(point));
 }
