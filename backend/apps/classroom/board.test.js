@@ -127,6 +127,33 @@ test('groups hold each connected pupil once, and no absent pupil', async () => {
   ]);
 });
 
+/** Starts groups for `earlyCount` pupils, connects `lateCount` more and returns the group sizes. */
+async function connectLatePupils({ earlyCount, lateCount, isGroupInUse = true }) {
+  const { pupils, connectPupil, request } = await createTestClass(server, {
+    pupilNames: [...'ABCDEF'].slice(0, earlyCount + lateCount),
+  });
+  const [socket] = await Promise.all(pupils.slice(0, earlyCount).map(connectPupil));
+  const invitation = await captureEvent(socket, 'room:invited', () =>
+    request('post', '/groups', {}),
+  );
+  if (isGroupInUse) await socket.emitWithAck('room:join', invitation);
+  await Promise.all(pupils.slice(earlyCount).map(connectPupil));
+  return (await request('get', '')).body.groups.map(({ members }) => members.length);
+}
+
+test('a late pupil is invited to the smallest group', async () => {
+  assert.deepEqual(await connectLatePupils({ earlyCount: 5, lateCount: 1 }), [3, 3]);
+});
+
+test('simultaneous late pupils share one new group when the others are full', async () => {
+  assert.deepEqual(await connectLatePupils({ earlyCount: 4, lateCount: 2 }), [4, 2]);
+});
+
+test('a late pupil is not invited to groups in which nobody is drawing', async () => {
+  const options = { earlyCount: 2, lateCount: 1, isGroupInUse: false };
+  assert.deepEqual(await connectLatePupils(options), [2]);
+});
+
 test('a free class can join new groups repeatedly', async () => {
   const { pupils, pupilSocket, connectPupil, request } = await createConnectedClass();
   await connectPupil(pupils[1]);

@@ -3,6 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { z } from 'zod';
 import { createNotFoundError } from '../../http/errors.js';
 import { handleDisconnect, handleEvent } from '../../sockets/events.js';
+import { inviteLatePupil } from '../rooms/invitations.js';
 import { listTiles, markTileOffline, saveTile } from './board.js';
 import { emitTile, getBoardChannel, getPupilChannel } from './channels.js';
 import { findClass, getOwnedClass } from './classes.js';
@@ -42,6 +43,7 @@ function attachPupilEvents(context, socket, reportLimiter) {
     async handler() {
       assertIsPupil();
       socket.join(getPupilChannel(classId));
+      await inviteLatePupil(context, socket.data.user);
       return { pensDownMs: (await findClass(pool, classId))?.pensDownMs ?? 0 };
     },
   });

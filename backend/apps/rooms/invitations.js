@@ -1,12 +1,13 @@
+import { ROOM_CAPACITIES } from '@sureline/core/rooms';
 import { queryRows, transaction } from '../../database/pool.js';
 import { getUserRoom } from '../../sockets/socketServer.js';
 import { lockUser } from '../accounts/users.js';
 import { getOwnedChild } from '../family/children.js';
 import { getCircle } from './circles.js';
 import { endRooms, evictUnseatedSockets } from './presence.js';
-import { insertRoom, insertRooms, listRooms, listUserRooms } from './queries.js';
+import { insertRoom, insertRooms, listRooms, listUserRooms, lockRoom } from './queries.js';
 import { resolveRaceLessonId } from './raceLessons.js';
-import { findMember } from './records.js';
+import { findMember, getSeatedMembers } from './records.js';
 import { assignSeat } from './seats.js';
 import { consumeSession } from './usage.js';
 
@@ -67,6 +68,34 @@ export async function replaceClassRooms(context, { circle, groups, prompt }) {
   });
   await evictUnseatedSockets(context, endedRooms);
   rooms.forEach((room, index) => emitInvitation(context, groups[index], room));
+}
+
+/** Returns the groups of the pupil's class, smallest first, if they are in use and none has `pupil`. */
+async function listGroupsMissingPupil(database, pupil) {
+  const rooms = await listRooms(database, 'WHERE class_id = $1', [pupil.classId]);
+  const groups = rooms.filter((room) => !findMember(room, pupil.ownerId));
+  const areInUse = groups.some((room) => getSeatedMembers(room).length > 0);
+  if (!areInUse || groups.some((room) => findMember(room, pupil.id))) return [];
+  return groups.sort((first, second) => first.members.length - second.members.length);
+}
+
+/** Invites a `pupil` who connects during groups to the smallest, or to a new one if all are full. */
+export async function inviteLatePupil(context, pupil) {
+  // Most pupils connect outside groups, and need not wait for the teacher's row lock.
+  if ((await listGroupsMissingPupil(context.pool, pupil)).length === 0) return;
+  const room = await transaction(context.pool, async (client) => {
+    await lockUser(client, pupil.ownerId);
+    const [smallestGroup] = await listGroupsMissingPupil(client, pupil);
+    if (!smallestGroup) return null;
+    const { type, prompt, members } = smallestGroup;
+    const group =
+      members.length < ROOM_CAPACITIES[type]
+        ? await lockRoom(client, smallestGroup.id)
+        : await insertRoom(client, { type, prompt, circle: getCircle(pupil), isClassRoom: true });
+    if (group) await insertInvitations(client, [{ roomId: group.id, userId: pupil.id }]);
+    return group;
+  });
+  if (room) emitInvitation(context, [pupil.id], room);
 }
 
 /** Repeats the invitation to the child's newest room, if the child has not joined it yet. */
