@@ -15,6 +15,11 @@ const MISSING_FILE_ERROR = {
   message: 'This picture is no longer stored on this device.',
 };
 
+const EMPTY_GALLERY = {
+  pages: [{ artworks: [], totalCount: 0, nextCursor: null }],
+  pageParams: [null],
+};
+
 export const getArtworksQueryKey = (ownerId) => ['artworks', ownerId];
 
 function omitArtwork(gallery, artworkId) {
@@ -41,8 +46,11 @@ async function sendArtwork(userId, metadata) {
   if (!drawing || !imagePart) throw new ApiError(MISSING_FILE_ERROR);
   try {
     const artwork = await uploadArtwork(userId, { metadata, drawing, imagePart });
-    await updateCachedData(userId, getArtworksQueryKey(userId), (gallery) =>
-      prependArtwork(gallery, artwork),
+    await updateCachedData(
+      userId,
+      getArtworksQueryKey(userId),
+      (gallery) => prependArtwork(gallery, artwork),
+      { defaultData: EMPTY_GALLERY },
     );
   } catch (error) {
     if (error.code !== 'artwork_deleted') throw error;

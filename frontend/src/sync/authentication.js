@@ -1,7 +1,11 @@
+import { exportDrawingPng } from '../components/canvas';
+import { createId } from '../platform/createId';
 import { listFileNames, moveFileToUser } from '../platform/fileStore';
 import { getSession, startSession } from '../stores/sessionStore';
 import { eraseDeviceData, signOut } from './accountLifecycle';
+import { saveArtwork } from './artworkSync';
 import { reassignDownloads } from './downloads';
+import { listDraftLessonIds, openDraftStorage } from './lessonDrafts';
 import { reassignOutboxItems } from './outbox';
 import { isQueryFileName } from './queryCache';
 import { createRecordStore } from './recordStore';
@@ -13,7 +17,37 @@ import { createRecordStore } from './recordStore';
  */
 const guestMerges = createRecordStore('guestMerge/', (merge) => merge.userId);
 
+/** Deletes the user's draft of `lessonId`, if there is one, after saving its picture as an artwork. */
+async function archiveDraft(userId, lessonId) {
+  const draftStorage = openDraftStorage(userId, lessonId);
+  const draft = await draftStorage.readDraft();
+  const drawing = draft?.work.drawing;
+  if (drawing?.strokes.length > 0) {
+    await saveArtwork(userId, {
+      id: createId(),
+      title: `${draft.lesson.title} (unfinished)`,
+      drawing,
+      pngBytes: await exportDrawingPng(drawing),
+    });
+  }
+  if (draft) await draftStorage.deleteDraft();
+}
+
+/** A lesson has one draft. The guest's is the more recent, so it displaces the account's. */
+async function moveGuestDrafts(guestId, userId) {
+  for (const lessonId of await listDraftLessonIds(guestId)) {
+    const guestStorage = openDraftStorage(guestId, lessonId);
+    const draft = await guestStorage.readDraft();
+    if (draft?.work.drawing.strokes.length > 0) {
+      await archiveDraft(userId, lessonId);
+      await openDraftStorage(userId, lessonId).writeDraft(draft);
+    }
+    await guestStorage.deleteDraft();
+  }
+}
+
 async function moveGuestData(guestId, userId) {
+  await moveGuestDrafts(guestId, userId);
   // Cached responses describe the guest, so they are not moved.
   const fileNames = (await listFileNames(guestId)).filter((name) => !isQueryFileName(name));
   for (const fileName of fileNames) await moveFileToUser(guestId, fileName, userId);

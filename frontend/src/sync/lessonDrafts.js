@@ -6,6 +6,7 @@ import { deleteFile, listFileNames, readJsonFile, writeJsonFile } from '../platf
 
 const INDEX_PART = 'index';
 const LESSON_PART = 'lesson';
+const INDEX_FILE_PATTERN = /^draft\.(.+)\.index\.json$/;
 
 let lastOperation = Promise.resolve();
 
@@ -13,6 +14,11 @@ let lastOperation = Promise.resolve();
 function enqueueOperation(operation) {
   lastOperation = lastOperation.then(operation, operation);
   return lastOperation;
+}
+
+export async function listDraftLessonIds(userId) {
+  const matches = (await listFileNames(userId)).map((name) => name.match(INDEX_FILE_PATTERN));
+  return matches.filter(Boolean).map((match) => decodeURIComponent(match[1]));
 }
 
 /** Returns `readDraft()`, `writeDraft(draft)` and `deleteDraft()` for one user's lesson. */

@@ -20,9 +20,8 @@ export function indexProgress(records) {
 
 async function sendProgress(userId, progress) {
   const storedProgress = await putProgress(userId, progress);
-  await updateCachedData(userId, PROGRESS_QUERY_KEY, (records) =>
-    Object.values(indexProgress([...records, storedProgress])),
-  );
+  const addProgress = (records) => Object.values(indexProgress([...records, storedProgress]));
+  await updateCachedData(userId, PROGRESS_QUERY_KEY, addProgress, { defaultData: [] });
 
   const dailyDates = getSession(userId)?.user.dailyDates;
   if (progress.dailyDate && dailyDates && !dailyDates.includes(progress.dailyDate)) {

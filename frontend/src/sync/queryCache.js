@@ -64,8 +64,11 @@ export function isQueryFileName(fileName) {
   return fileName.startsWith(`${KEY_PREFIX}-`);
 }
 
-/** After a write to the server, applies `updateData` to a query's data in memory and on the device. */
-export async function updateCachedData(userId, queryKey, updateData) {
+/**
+ * After a write to the server, applies `updateData` to a query's data in memory and on the device.
+ * A query that was never fetched starts from `defaultData`, if given.
+ */
+export async function updateCachedData(userId, queryKey, updateData, { defaultData } = {}) {
   const { queryClient, persister } = getCache(userId);
   const storedData = await persister.retrieveQuery(hashKey(queryKey));
   // A fetch that started before the write would bring back older data, so it is restarted.
@@ -73,13 +76,14 @@ export async function updateCachedData(userId, queryKey, updateData) {
   const wasFetching = queryClient.isFetching(filters) > 0;
   await queryClient.cancelQueries(filters);
 
-  const data = queryClient.getQueryData(queryKey) ?? storedData;
+  const cachedData = queryClient.getQueryData(queryKey) ?? storedData;
+  const data = cachedData ?? defaultData;
   if (data !== undefined) {
     queryClient.setQueryData(queryKey, updateData(data));
     // The server holds the change, so a full device must not keep its item in the outbox.
     await persister.persistQueryByKey(queryKey, queryClient).catch(() => {});
   }
-  const refetchType = wasFetching || data === undefined ? 'active' : 'none';
+  const refetchType = wasFetching || cachedData === undefined ? 'active' : 'none';
   queryClient.invalidateQueries({ ...filters, refetchType });
 }
 

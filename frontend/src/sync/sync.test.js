@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DEFAULT_LAYERS } from '@sureline/core/drawing';
 import { onlineManager } from '@tanstack/react-query';
 import { createErrorHandler, createUser, startMemoryApi } from '../../../test/native/memoryApi';
 import { createCourse, createLesson } from '../../../test/native/sampleLibrary';
@@ -14,6 +15,8 @@ import {
   updateStoredUser,
 } from '../stores/sessionStore';
 import { deleteAccount, signOut } from './accountLifecycle';
+import { loadDrawing } from './artworkFiles';
+import { getArtworksQueryKey, saveArtwork } from './artworkSync';
 import { authenticate } from './authentication';
 import {
   downloadLessons,
@@ -22,9 +25,11 @@ import {
   refreshDownloads,
   removeDownloads,
 } from './downloads';
+import { openDraftStorage } from './lessonDrafts';
 import { flushOutbox, getOutboxItems, restoreOutbox } from './outbox';
 import { refreshProfile, saveProfileFields } from './profileSync';
-import { saveProgress } from './progressSync';
+import { PROGRESS_QUERY_KEY, saveProgress } from './progressSync';
+import { getQueryClient } from './queryCache';
 
 const CREDENTIALS = { email: 'adult@sureline.test', password: 'a long password' };
 const respondUnavailable = createErrorHandler(503, 'unavailable');
@@ -110,6 +115,24 @@ describe('the outbox', () => {
   test('rejects a new item with a message when storage is full', async () => {
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await expect(queueProgress('first')).rejects.toThrow('out of space');
+  });
+});
+
+describe('a query that was never fetched', () => {
+  const getCachedData = (queryKey) => getQueryClient(userId).getQueryData(queryKey);
+
+  test('holds an artwork after its upload', async () => {
+    const drawing = { strokes: [], layers: DEFAULT_LAYERS };
+    await saveArtwork(userId, { id: 'fox', title: 'Fox', drawing, pngBytes: new Uint8Array(1) });
+    await reconnectDevice();
+    const { pages } = getCachedData(getArtworksQueryKey(userId));
+    expect(pages[0].artworks).toMatchObject([{ id: 'fox' }]);
+  });
+
+  test('holds progress after it is sent', async () => {
+    await queueProgress('first');
+    await reconnectDevice();
+    expect(getCachedData(PROGRESS_QUERY_KEY)).toMatchObject([{ lessonId: 'first' }]);
   });
 });
 
@@ -251,6 +274,49 @@ describe("a guest's data", () => {
     expect(listDownloadedIds()).toEqual(['second']);
     expect(await fileStore.readJsonFile(userId, 'draft.json')).toEqual({ strokeIds: [] });
     expect(getSession(guestId)).toBeNull();
+  });
+
+  describe('when the account has a draft of the same lesson', () => {
+    const listStrokeIds = ({ strokes }) => strokes.map(({ id }) => id);
+
+    function writeDraft(ownerId, strokeIds) {
+      const strokes = strokeIds.map((id) => ({
+        id,
+        kind: 'ink',
+        points: [{ x: 500, y: 500, t: 0 }],
+        width: 10,
+        color: '#000000',
+        layerId: 'main',
+      }));
+      const work = { drawing: { strokes, layers: DEFAULT_LAYERS }, stepResults: [] };
+      return openDraftStorage(ownerId, 'first').writeDraft({ lesson: { title: 'Fox' }, work });
+    }
+
+    async function readDraftStrokeIds() {
+      return listStrokeIds((await openDraftStorage(userId, 'first').readDraft()).work.drawing);
+    }
+
+    beforeEach(() => writeDraft(userId, ['account-stroke']));
+
+    test("resumes the guest's draft", async () => {
+      await writeDraft(guestId, ['guest-stroke']);
+      await authenticate(signIn, CREDENTIALS);
+      expect(await readDraftStrokeIds()).toEqual(['guest-stroke']);
+    });
+
+    test("saves the account's draft to the Gallery", async () => {
+      await writeDraft(guestId, ['guest-stroke']);
+      await authenticate(signIn, CREDENTIALS);
+      const [{ payload: artwork }] = getOutboxItems(userId, 'artwork');
+      expect(artwork.title).toBe('Fox (unfinished)');
+      expect(listStrokeIds(await loadDrawing(userId, artwork.id))).toEqual(['account-stroke']);
+    });
+
+    test("keeps the account's draft if the guest's is empty", async () => {
+      await writeDraft(guestId, []);
+      await authenticate(signIn, CREDENTIALS);
+      expect(await readDraftStrokeIds()).toEqual(['account-stroke']);
+    });
   });
 
   test('moves at the next sign-in after a lost response', async () => {

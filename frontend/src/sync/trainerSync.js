@@ -8,9 +8,8 @@ export const TRAINER_RESULT_TYPE = 'trainerResult';
 
 async function sendTrainerResult(userId, result) {
   await postTrainerResult(userId, result);
-  await updateCachedData(userId, TRAINER_HISTORY_QUERY_KEY, (history) =>
-    addResultToHistory(history, result),
-  );
+  const addResult = (history) => addResultToHistory(history, result);
+  await updateCachedData(userId, TRAINER_HISTORY_QUERY_KEY, addResult, { defaultData: {} });
 }
 
 /** `saveTrainerResult(userId, result)` queues a body for POST /trainers/results. */
