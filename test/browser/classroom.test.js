@@ -163,9 +163,10 @@ test('two pupils who share an offline tablet each get their own work back', asyn
   );
 });
 
-test('after "Next pupil", neither Back nor a link reopens the last profile', async () => {
+test('after "Next pupil", no profile reopens without its password or the parental gate', async () => {
   const { code, pupils } = await createTestClass(app.server);
-  const page = await app.openPage({ path: `/app/class/${code}` });
+  const guest = await app.server.createGuest();
+  const page = await app.openPage({ session: guest, path: `/app/class/${code}` });
   await signInByPictures(page, pupils[0]);
   await openTab(page, 'Gallery');
   await getButton(page, 'Next pupil').tap();
@@ -177,6 +178,12 @@ test('after "Next pupil", neither Back nor a link reopens the last profile', asy
   await tapPictures(page, pupils[0].picturePassword.toReversed());
   await waitForText(page, 'Not quite');
   await assertAccessible(page);
+
+  await getButton(page, 'Grown-ups').tap();
+  const [multiplicand, multiplier] = (await page.getByText('×').innerText()).split('×');
+  for (const digit of String(multiplicand * multiplier)) await getButton(page, digit).tap();
+  await page.getByRole('tab', { name: 'Profile' }).waitFor();
+  assert.equal(await page.evaluate(() => localStorage.activeUserId), guest.user.id);
 });
 
 test('"Pens down" keeps the stroke in progress and blocks new ones', async () => {

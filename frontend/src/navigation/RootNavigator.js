@@ -8,6 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ErrorScreen } from '../screens/ErrorScreen';
 import { useCurrentUser } from '../stores/sessionStore';
 import { colors } from '../styles';
+import { useLatestDeviceClass } from '../sync/deviceClasses';
 import { createLinking } from './linking';
 import { routes } from './routes';
 import { SessionEffects } from './SessionEffects';
@@ -26,8 +27,8 @@ const THEME = {
   },
 };
 
-function getRole(user) {
-  if (!user) return 'visitor';
+function getRole(user, deviceClass) {
+  if (!user) return deviceClass?.isStartScreen ? 'classDevice' : 'visitor';
   return user.kind === 'child' ? 'child' : 'learner';
 }
 
@@ -38,7 +39,7 @@ function renderScreenLayout({ children }) {
 /** Mounts a fresh stack for each user, so that no screen state passes from one person to the next. */
 export function RootNavigator() {
   const user = useCurrentUser();
-  const role = getRole(user);
+  const role = getRole(user, useLatestDeviceClass());
   const isMotionReduced = useReducedMotion();
   // Only the first stack opens the launch URL. Later ones start at Main or at a deferred link.
   const nextInitialStateRef = useRef(undefined);
@@ -59,7 +60,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
-      key={user?.id}
+      key={user?.id ?? role}
       theme={THEME}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}

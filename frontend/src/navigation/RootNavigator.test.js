@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { createUser, startMemoryApi } from '../../../test/native/memoryApi';
 import { activateUser, startSession } from '../stores/sessionStore';
+import { leaveStartClass, saveStartClass } from '../sync/deviceClasses';
 import { RootNavigator } from './RootNavigator';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'sureline:///', getLinkingURL: jest.fn() }));
@@ -26,6 +27,7 @@ async function launchApp(url) {
 
 beforeEach(async () => {
   startMemoryApi();
+  await leaveStartClass();
   await signOut();
 });
 
@@ -51,3 +53,12 @@ test("a link does not take a child to an adult's screen", async () => {
   await launchApp('sureline://app/premium');
   expect(screen.getByText('Main')).toBeOnTheScreen();
 });
+
+test.each(['start', 'register', 'sign-in'])(
+  'a class device does not open the link /app/%s between pupils',
+  async (path) => {
+    await saveStartClass({ id: 'class', code: 'CDF234', pupils: [] }, 'teacher');
+    await launchApp(`sureline://app/${path}`);
+    expect(screen.getByText('Main')).toBeOnTheScreen();
+  },
+);

@@ -36,9 +36,10 @@ export function createLinking({ role, getLaunchUrl, onDeferredLink }) {
       const state = getStateFromPath(path, config);
       const matches = routes.filter(({ name }) => name === state?.routes.at(-1).name);
       if (matches.some(({ roles }) => roles.includes(role))) return state;
-      if (role === 'visitor' && matches.some((route) => route.opensAfterSignIn))
-        onDeferredLink(state);
-      return undefined;
+      if (role !== 'visitor' || !matches.some((route) => route.opensAfterSignIn)) return undefined;
+      onDeferredLink(state);
+      // `path` stays in the browser's address bar, so the link also survives a reload.
+      return { routes: [{ name: 'Main', path, params: { isInvited: true } }] };
     },
   };
 }

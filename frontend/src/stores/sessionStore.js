@@ -30,6 +30,12 @@ export function getSession(userId = getActiveUserId()) {
   return useSessionStore.getState().sessions[userId] ?? null;
 }
 
+/** Returns a user of `kind` who is signed in on this device, active or not. */
+export function findSignedInUser(kind) {
+  const users = Object.values(useSessionStore.getState().sessions).map(({ user }) => user);
+  return users.find((user) => user.kind === kind && !user.isSignedOut);
+}
+
 export function useCurrentUser() {
   return useSessionStore((state) => state.sessions[state.activeUserId]?.user ?? null);
 }

@@ -1,5 +1,5 @@
 import { fetchSignInRoster } from '../api/classroomService';
-import { activateUser, useSessionStore } from '../stores/sessionStore';
+import { activateUser, findSignedInUser } from '../stores/sessionStore';
 import { eraseDeviceData } from './accountLifecycle';
 import { createRecordStore } from './recordStore';
 
@@ -40,11 +40,9 @@ export function saveStartClass(roster, teacherId) {
 
 /** Returns to Welcome, or to the guest who had the device before the first pupil. */
 export async function leaveStartClass() {
-  await deviceClasses.saveRecord({ ...deviceClasses.getRecords().at(-1), isStartScreen: false });
-  const guestSession = Object.values(useSessionStore.getState().sessions).find(
-    ({ user }) => user.kind === 'guest' && !user.isSignedOut,
-  );
-  await activateUser(guestSession?.user.id ?? null);
+  for (const record of deviceClasses.getRecords())
+    await deviceClasses.saveRecord({ ...record, isStartScreen: false });
+  await activateUser(findSignedInUser('guest')?.id ?? null);
 }
 
 /** Erases deleted pupils, and forgets passwords that the teacher has reset. */

@@ -3,10 +3,10 @@ import { createPinVerifier, NO_PIN_FAILURES, verifyPin } from '@sureline/core/fa
 import { ApiError } from '../api/client';
 import { createPupilSession } from '../api/classroomService';
 import { createId } from '../platform/createId';
-import { activateUser, getSession, startSession } from '../stores/sessionStore';
+import { activateUser, addSession, findSignedInUser, getSession } from '../stores/sessionStore';
 import { signOut } from './accountLifecycle';
 import { devicePupils, saveStartClass } from './deviceClasses';
-import { getFamilyAdultId, isSignedIn } from './familySync';
+import { isSignedIn } from './familySync';
 
 /** A device that can check the password itself waits only this long for the server. */
 const FALLBACK_TIMEOUT_MS = 5000;
@@ -50,8 +50,9 @@ async function startPupilSession(roster, { passwordVersion, ...session }, pictur
     verifier: createPinVerifier(formatSecret(picturePassword), createId()),
     failures: NO_PIN_FAILURES,
   });
+  await addSession(session);
   await saveStartClass(roster, session.user.ownerId);
-  await startSession(session);
+  await activateUser(session.user.id);
 }
 
 /**
@@ -61,7 +62,7 @@ async function startPupilSession(roster, { passwordVersion, ...session }, pictur
  */
 export async function signInPupil(roster, pupilId, picturePassword) {
   const devicePupil = findDevicePupil(pupilId);
-  const adultId = getFamilyAdultId(getSession()?.user);
+  const adultId = findSignedInUser('adult')?.id;
   // Signing a teacher out also revokes the stored tokens of their pupils.
   const reusablePupil = adultId ? undefined : devicePupil;
   let response;

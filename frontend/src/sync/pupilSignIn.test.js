@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PIN_ATTEMPTS } from '@sureline/core/family';
 import { createErrorHandler, createUser, startMemoryApi } from '../../../test/native/memoryApi';
-import { activateUser, getActiveUserId, getSession, startSession } from '../stores/sessionStore';
+import {
+  activateUser,
+  addSession,
+  getActiveUserId,
+  getSession,
+  startSession,
+} from '../stores/sessionStore';
 import { leaveStartClass, loadSignInRoster } from './deviceClasses';
 import { isSignedIn } from './familySync';
 import { signInPupil } from './pupilSignIn';
@@ -119,4 +125,11 @@ test('leaving the class returns to the guest who had the device', async () => {
   await setUpClassDevice();
   await leaveStartClass();
   expect(getActiveUserId()).toBe(guest.id);
+});
+
+test('a pupil’s sign-in also signs out an adult who is not the active user', async () => {
+  const adult = createUser({ kind: 'adult' });
+  await addSession({ token: 'adult-token', user: adult });
+  await setUpClassDevice();
+  expect(isSignedIn(adult.id)).toBe(false);
 });

@@ -19,8 +19,8 @@ function PadKey({ label, disabled, onPress, children }) {
   );
 }
 
-/** An on-screen keypad that shows `value` as dots. */
-export function PinPad({ value, disabled, onChange }) {
+/** An on-screen keypad that shows `value` as `length` dots. */
+export function PinPad({ value, length = PIN_LENGTH, disabled, onChange }) {
   const renderDigit = (digit) => (
     <PadKey key={digit} label={digit} disabled={disabled} onPress={() => onChange(value + digit)}>
       <AppText variant="title">{digit}</AppText>
@@ -31,10 +31,10 @@ export function PinPad({ value, disabled, onChange }) {
       <View
         accessible
         role="img"
-        aria-label={`${value.length} of ${PIN_LENGTH} digits`}
+        aria-label={`${value.length} of ${length} digits`}
         style={styles.dots}
       >
-        {Array.from({ length: PIN_LENGTH }, (_value, index) => (
+        {Array.from({ length }, (_value, index) => (
           <View key={index} style={[styles.dot, index < value.length && styles.filledDot]} />
         ))}
       </View>

@@ -1,6 +1,7 @@
 export * from './Avatar';
 export * from './ChildFields';
 export * from './ConsentCheckbox';
+export * from './ParentalGateDialog';
 export * from './PinDialog';
 export * from './PinResetForm';
 export * from './PracticeChart';

@@ -4,7 +4,7 @@ import { RegisterScreen } from '../../screens/account/RegisterScreen';
 import { SignInScreen } from '../../screens/account/SignInScreen';
 import { SkillQuestionScreen } from '../../screens/account/SkillQuestionScreen';
 import { SyncScreen } from '../../screens/account/SyncScreen';
-import { VisitorHomeScreen } from '../../screens/classroom/JoinClassScreen';
+import { WelcomeScreen } from '../../screens/account/WelcomeScreen';
 import { DownloadsScreen } from '../../screens/courses/DownloadsScreen';
 import { ArtworkScreen } from '../../screens/gallery/ArtworkScreen';
 import { PaywallScreen } from '../../screens/premium/PaywallScreen';
@@ -13,7 +13,7 @@ import { PaywallScreen } from '../../screens/premium/PaywallScreen';
 const SIGN_IN_ROLES = ['visitor', 'learner'];
 
 export const accountRoutes = [
-  { name: 'Main', component: VisitorHomeScreen, roles: ['visitor'] },
+  { name: 'Main', component: WelcomeScreen, roles: ['visitor'] },
   { name: 'SkillQuestion', component: SkillQuestionScreen, roles: ['visitor'], path: 'start' },
   { name: 'FamilyIntro', component: FamilyIntroScreen, roles: SIGN_IN_ROLES, path: 'start/family' },
   { name: 'ClassIntro', component: ClassIntroScreen, roles: SIGN_IN_ROLES, path: 'start/class' },

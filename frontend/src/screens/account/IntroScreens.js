@@ -1,7 +1,6 @@
 import { ShowcaseLayout } from '../../components/account';
 import { AppButton, AppText, ListGroup, ListRow, Screen, Surface } from '../../components/ui';
 import { useIsMailEnabled } from '../../hooks/useIsMailEnabled';
-import { useCurrentUser } from '../../stores/sessionStore';
 import { MailDisabledNotice } from './MailDisabledNotice';
 
 function AccountButtons({ navigation, next, registerTitle, variant }) {
@@ -55,7 +54,6 @@ export function FamilyIntroScreen({ navigation }) {
 }
 
 export function ClassIntroScreen({ navigation }) {
-  const isVisitor = useCurrentUser() === null;
   return (
     <Screen title="Drawing in class" back="arrow">
       <ShowcaseLayout
@@ -64,14 +62,12 @@ export function ClassIntroScreen({ navigation }) {
         title="Draw with your class"
         message="Pupils need only the code from their teacher."
       >
-        {isVisitor && (
-          <AppButton
-            title="Join my class"
-            icon="school"
-            size="large"
-            onPress={() => navigation.navigate('JoinClass')}
-          />
-        )}
+        <AppButton
+          title="Join my class"
+          icon="school"
+          size="large"
+          onPress={() => navigation.navigate('JoinClass')}
+        />
         <Surface>
           <AppText variant="strong">Are you the teacher?</AppText>
           <AppText variant="small" muted>

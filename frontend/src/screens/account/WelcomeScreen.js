@@ -15,6 +15,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSessionStore } from '../../stores/sessionStore';
 import { cardShadow, radii, sizes, spacing } from '../../styles';
 
+const HEADING = {
+  title: 'Draw with a sure hand',
+  message: 'Short lessons that coach every line you make.',
+};
+const INVITATION_HEADING = {
+  title: "You're invited to draw",
+  message: 'Choose Me or sign in to join your friend.',
+};
+
 const AUDIENCES = [
   {
     routeName: 'SkillQuestion',
@@ -60,7 +69,7 @@ function WelcomeNotice({ hasSessionExpired }) {
   );
 }
 
-export function WelcomeScreen({ navigation }) {
+export function WelcomeScreen({ navigation, route }) {
   const isMailEnabled = useIsMailEnabled();
   const hasSessionExpired = useSessionStore((state) => state.hasSessionExpired);
   return (
@@ -86,8 +95,7 @@ export function WelcomeScreen({ navigation }) {
         badge={
           <Tag label="Smooth and sure" icon="checkmark-circle" tone="green" style={cardShadow} />
         }
-        title="Draw with a sure hand"
-        message="Short lessons that coach every line you make."
+        {...(route.params?.isInvited ? INVITATION_HEADING : HEADING)}
       >
         <Section title="Who's drawing?">
           <ListGroup>

@@ -4,10 +4,30 @@ import { PinDialog } from '../../components/family';
 import { Screen, TipCard } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { leaveStartClass, useLatestDeviceClass } from '../../sync/deviceClasses';
+import { useLatestDeviceClass } from '../../sync/deviceClasses';
 import { getFamilyAdultId } from '../../sync/familySync';
-import { WelcomeScreen } from '../account/WelcomeScreen';
 import { ClassSignIn } from './join/ClassSignIn';
+
+/** Says what a pupil's sign-in does to `user`, who has the device now. */
+function HandoverNotice({ user }) {
+  if (user?.kind === 'guest') {
+    return (
+      <TipCard
+        icon="lock-closed"
+        title="Your guest pictures stay on this device."
+        message="To get back to them, tap Next pupil, then the padlock."
+      />
+    );
+  }
+  if (!getFamilyAdultId(user)) return null;
+  return (
+    <TipCard
+      icon="log-out"
+      title="A grown-up is signed in on this device."
+      message="When a pupil signs in, the grown-up is signed out. Nothing is lost."
+    />
+  );
+}
 
 /** Opened from Welcome, or from a class's link by whoever is signed in. */
 export function JoinClassScreen({ route }) {
@@ -27,29 +47,12 @@ export function JoinClassScreen({ route }) {
       </Screen>
     );
   }
-  const notice = adultId && (
-    <TipCard
-      icon="log-out"
-      title="A grown-up is signed in on this device."
-      message="When a pupil signs in, the grown-up is signed out. Nothing is lost."
-    />
-  );
   return (
     <ClassSignIn
       key={linkCode}
       initialCode={linkCode ?? defaultCode}
-      notice={notice}
-      onExit={goBack}
+      notice={<HandoverNotice user={user} />}
+      onBack={goBack}
     />
-  );
-}
-
-/** The first screen while nobody is signed in: the class's names on a class tablet, or Welcome. */
-export function VisitorHomeScreen(screenProps) {
-  const deviceClass = useLatestDeviceClass();
-  return deviceClass?.isStartScreen ? (
-    <ClassSignIn initialCode={deviceClass.roster.code} onExit={leaveStartClass} />
-  ) : (
-    <WelcomeScreen {...screenProps} />
   );
 }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useSpokenText } from '../../../components/child';
 import {
   AppButton,
   ControlSizeContext,
-  IconButton,
   LoadingView,
   Screen,
   StatusView,
@@ -31,13 +31,22 @@ function useSignInRoster(code) {
   });
 }
 
-/** A pupil's three steps: the class code, their name and their pictures. `notice` goes above them. */
-export function ClassSignIn({ initialCode, notice, onExit }) {
+/**
+ * A pupil's three steps: the class code, their name and their pictures. `notice` goes above them,
+ * and `right` in the app bar. Without `onBack`, the first step has no Back button.
+ */
+export function ClassSignIn({ initialCode, notice, right, onBack }) {
   const [code, setCode] = useState(initialCode);
   const [pupilId, setPupilId] = useState(null);
   const { data, error, refetch } = useSignInRoster(code);
   const roster = error ? undefined : data;
   const pupil = roster?.pupils.find(({ id }) => id === pupilId);
+  useSpokenText(error?.message);
+
+  function getBackHandler() {
+    if (pupil) return () => setPupilId(null);
+    return code === initialCode ? onBack : () => setCode(initialCode);
+  }
 
   function renderStep() {
     if (!code) return <ClassCodeForm onFound={setCode} />;
@@ -66,18 +75,15 @@ export function ClassSignIn({ initialCode, notice, onExit }) {
     );
   }
 
+  const handleBack = getBackHandler();
   return (
     <ControlSizeContext value="large">
       <Screen
         key={pupil?.id}
         title={roster?.name ?? 'Join my class'}
-        left={
-          <IconButton
-            icon="arrow-back"
-            label="Back"
-            onPress={pupil ? () => setPupilId(null) : onExit}
-          />
-        }
+        back={handleBack && 'arrow'}
+        onBack={handleBack}
+        right={right}
       >
         {!pupil && notice}
         {renderStep()}
