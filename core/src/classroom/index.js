@@ -1,3 +1,4 @@
+export * from './artWall.js';
 export * from './assignments.js';
 export * from './board.js';
 export * from './boardReport.js';

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { mergeGroupArtworks } from '@sureline/core/classroom';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   fetchArtWallPage,
@@ -52,12 +53,17 @@ export function useClassProgress(classId) {
   });
 }
 
+const selectWallArtworks = ({ pages }) =>
+  mergeGroupArtworks(pages.flatMap((page) => page.artworks));
+
+/** A paged query whose data is the list of artworks loaded so far. */
 export function useArtWall(classId) {
   return useInfiniteQuery({
     queryKey: [...getClassQueryKey(classId), 'artworks'],
     queryFn: ({ pageParam }) => fetchArtWallPage(classId, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+    select: selectWallArtworks,
     persister: undefined,
     ...useLiveOptions(ART_WALL_POLL_INTERVAL_MS),
   });

@@ -2,8 +2,7 @@ import { groupsSchema, MAX_GROUP_PROMPT_LENGTH, splitIntoGroups } from '@surelin
 import { endGroups, startGroups } from '../../api/classroomService';
 import { useClassMutation } from '../../hooks/useClasses';
 import { FormError, FormField, useSchemaForm } from '../forms';
-import { AppButton, AppText, Dialog, ListGroup, ListRow } from '../ui';
-import { formatCount } from './formatting';
+import { AppButton, AppText, Dialog, formatCount, ListGroup, ListRow } from '../ui';
 
 function StartGroupsForm({ classId, onlineCount }) {
   const { mutateAsync } = useClassMutation(classId, startGroups);
@@ -62,7 +61,8 @@ function OpenGroups({ classId, groups, onEnded }) {
         ))}
       </ListGroup>
       <AppText variant="small" muted>
-        When you end the groups, their pictures go on the art wall.
+        A pupil who signs in late joins the smallest group. When you end the groups, their pictures
+        go on the art wall.
       </AppText>
       <FormError message={ending.error?.message} />
       <AppButton title="End groups" loading={ending.isPending} onPress={() => ending.mutate()} />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSum } from '@sureline/core/geometry';
 import { useClasses } from '../../hooks/useClasses';
-import { ListGroup, ListRow } from '../ui';
-import { formatCount } from './formatting';
+import { formatCount, ListGroup, ListRow } from '../ui';
 
 /** Opens the user's only class, or their dashboard. It renders nothing for a user without classes. */
 export function TeacherShortcut({ style }) {

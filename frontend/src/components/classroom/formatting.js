@@ -2,9 +2,6 @@ import { addLocalDays } from '@sureline/core/streak';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count} ${count === 1 ? singular : plural}`;
-
 /** `dueDate` and `today` are YYYY-MM-DD dates. */
 export function formatDueDate(dueDate, today) {
   if (dueDate === today) return 'Due today';

@@ -1,7 +1,5 @@
 import { useLayout } from '../../hooks/useLayout';
-import { Grid, MetricCard } from '../ui';
-
-const pickNoun = (count, noun) => (count === 1 ? noun : `${noun}s`);
+import { Grid, MetricCard, pluralizeNoun } from '../ui';
 
 /** The stat cards of a child or a whole family. */
 export function PracticeMetrics({ minutes, lessonCount, pictureCount, starCount }) {
@@ -11,21 +9,26 @@ export function PracticeMetrics({ minutes, lessonCount, pictureCount, starCount 
         icon="time"
         tone="blue"
         value={minutes}
-        label={`${pickNoun(minutes, 'minute')} this week`}
+        label={`${pluralizeNoun(minutes, 'minute')} this week`}
       />
       <MetricCard
         icon="brush"
         tone="green"
         value={lessonCount}
-        label={`${pickNoun(lessonCount, 'lesson')} this week`}
+        label={`${pluralizeNoun(lessonCount, 'lesson')} this week`}
       />
       <MetricCard
         icon="images"
         tone="orange"
         value={pictureCount}
-        label={pickNoun(pictureCount, 'picture')}
+        label={pluralizeNoun(pictureCount, 'picture')}
       />
-      <MetricCard icon="star" tone="amber" value={starCount} label={pickNoun(starCount, 'star')} />
+      <MetricCard
+        icon="star"
+        tone="amber"
+        value={starCount}
+        label={pluralizeNoun(starCount, 'star')}
+      />
     </Grid>
   );
 }

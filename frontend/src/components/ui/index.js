@@ -14,6 +14,7 @@ export * from './ListRow';
 export * from './MetricCard';
 export * from './OverlayModal';
 export * from './Picture';
+export * from './plurals';
 export * from './ProgressBar';
 export * from './QueryView';
 export * from './Screen';

@@ -1,10 +1,11 @@
 import { searchCourses } from '@sureline/core/curriculum';
-import { TRAINER_CATALOGUE } from '@sureline/core/trainers';
+import { findGame } from '@sureline/core/family';
+import { getTrainer, TRAINER_CATALOGUE } from '@sureline/core/trainers';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AssignmentDialog, formatCount } from '../../components/classroom';
+import { AssignmentDialog } from '../../components/classroom';
 import { TextField } from '../../components/forms';
-import { ChipRow, GridList, QueryView, Screen, StatusView } from '../../components/ui';
+import { ChipRow, formatCount, GridList, QueryView, Screen, StatusView } from '../../components/ui';
 import { useAssignmentAccess } from '../../hooks/useAssignmentAccess';
 import { useCourses } from '../../hooks/useCourses';
 import { useLayout } from '../../hooks/useLayout';
@@ -17,14 +18,20 @@ const KIND_OPTIONS = [
   { value: 'trainer', label: 'Trainers' },
 ];
 
+function describeTrainer({ id, blurb }) {
+  if (getTrainer(id).needsPressure) return 'Each pupil needs a pressure pen.';
+  const game = findGame(id);
+  return game ? `Pupils play it as ${game.title}.` : blurb;
+}
+
 /** Lists what can be assigned as `{ kind, targetId, title, caption }`, children's courses first. */
 function listCandidates(courses, kind, query) {
   if (kind === 'trainer')
-    return TRAINER_CATALOGUE.map(({ id, title, blurb }) => ({
+    return TRAINER_CATALOGUE.map((trainer) => ({
       kind,
-      targetId: id,
-      title,
-      caption: blurb,
+      targetId: trainer.id,
+      title: trainer.title,
+      caption: describeTrainer(trainer),
     }));
 
   const getRank = ({ audience, level }) => (audience === 'kids' ? 0 : level);

@@ -1,15 +1,12 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { patchClass } from '../../api/classroomService';
-import { formatCount, GroupsDialog } from '../../components/classroom';
-import { AppButton } from '../../components/ui';
+import { AppButton, formatCount } from '../../components/ui';
 import { useClassMutation } from '../../hooks/useClasses';
 import { spacing } from '../../styles';
 
 /** The two actions that apply to every pupil at once. */
-export function ClassActions({ schoolClass, onlineCount }) {
+export function ClassActions({ schoolClass, onShowGroups }) {
   const { id, groups, pensDownMs } = schoolClass;
-  const [isGroupsVisible, setIsGroupsVisible] = useState(false);
   const update = useClassMutation(id, patchClass, "That didn't reach the class");
   const arePensDown = pensDownMs > 0;
 
@@ -19,7 +16,7 @@ export function ClassActions({ schoolClass, onlineCount }) {
         title={groups.length > 0 ? `See ${formatCount(groups.length, 'group')}` : 'Draw in groups'}
         icon="people-outline"
         variant="outline"
-        onPress={() => setIsGroupsVisible(true)}
+        onPress={onShowGroups}
         style={styles.button}
       />
       <AppButton
@@ -29,13 +26,6 @@ export function ClassActions({ schoolClass, onlineCount }) {
         onPress={() => update.mutate({ arePensDown: !arePensDown })}
         style={styles.button}
       />
-      {isGroupsVisible && (
-        <GroupsDialog
-          schoolClass={schoolClass}
-          onlineCount={onlineCount}
-          onClose={() => setIsGroupsVisible(false)}
-        />
-      )}
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ClassCodeDialog } from '../../components/classroom';
+import { ClassCodeDialog, GroupsDialog } from '../../components/classroom';
 import { ChipRow, IconButton, QueryView, Screen, StatusView } from '../../components/ui';
 import { useClass } from '../../hooks/useClasses';
 import { useLayout } from '../../hooks/useLayout';
 import { useLiveBoard } from '../../hooks/useLiveBoard';
 import { colors, sizes, spacing } from '../../styles';
 import { ClassActions } from './ClassActions';
+import { ClassTabBar } from './ClassTabBar';
 import { ArtWallTab } from './tabs/ArtWallTab';
 import { AssignmentsTab } from './tabs/AssignmentsTab';
 import { BoardTab } from './tabs/BoardTab';
@@ -14,11 +15,11 @@ import { ProgressTab } from './tabs/ProgressTab';
 import { PupilsTab } from './tabs/PupilsTab';
 
 const TABS = [
-  { value: 'board', label: 'Live board', Content: BoardTab },
-  { value: 'progress', label: 'Progress', Content: ProgressTab },
-  { value: 'assignments', label: 'Assignments', Content: AssignmentsTab },
-  { value: 'art', label: 'Art wall', Content: ArtWallTab },
-  { value: 'pupils', label: 'Pupils', Content: PupilsTab },
+  { value: 'board', label: 'Live board', icon: 'grid', Content: BoardTab },
+  { value: 'progress', label: 'Progress', icon: 'stats-chart', Content: ProgressTab },
+  { value: 'assignments', label: 'Assignments', icon: 'clipboard', Content: AssignmentsTab },
+  { value: 'art', label: 'Art wall', icon: 'images', Content: ArtWallTab },
+  { value: 'pupils', label: 'Pupils', icon: 'people', Content: PupilsTab },
 ];
 
 /** From this width the actions fit beside the tabs. */
@@ -26,29 +27,42 @@ const INLINE_ACTIONS_MIN_WIDTH = 920;
 
 function ClassTabs({ schoolClass, tab, onTabChange, onShowCode }) {
   const board = useLiveBoard(schoolClass);
-  const hasInlineActions = useLayout().width >= INLINE_ACTIONS_MIN_WIDTH;
+  const [isGroupsVisible, setIsGroupsVisible] = useState(false);
+  const { width, isTablet } = useLayout();
+  const hasInlineActions = width >= INLINE_ACTIONS_MIN_WIDTH;
   const { value, Content } = TABS.find((candidate) => candidate.value === tab) ?? TABS[0];
   const hasFooter = !hasInlineActions && (value === 'board' || schoolClass.pensDownMs > 0);
   const actions = (
-    <ClassActions schoolClass={schoolClass} onlineCount={board.summary.onlineCount} />
+    <ClassActions schoolClass={schoolClass} onShowGroups={() => setIsGroupsVisible(true)} />
   );
 
   return (
     <>
-      <View style={[styles.toolbar, hasInlineActions && styles.wideToolbar]}>
-        <ChipRow
-          options={TABS}
-          value={value}
-          onChange={onTabChange}
-          style={styles.tabs}
-          contentStyle={styles.tabsContent}
-        />
-        {hasInlineActions && actions}
-      </View>
+      {isTablet ? (
+        <View style={[styles.toolbar, hasInlineActions && styles.wideToolbar]}>
+          <ChipRow
+            options={TABS}
+            value={value}
+            onChange={onTabChange}
+            style={styles.tabs}
+            contentStyle={styles.tabsContent}
+          />
+          {hasInlineActions && actions}
+        </View>
+      ) : (
+        <ClassTabBar tabs={TABS} value={value} onChange={onTabChange} />
+      )}
       <View style={styles.content}>
         <Content schoolClass={schoolClass} board={board} onShowCode={onShowCode} />
       </View>
       {hasFooter && <View style={styles.footer}>{actions}</View>}
+      {isGroupsVisible && (
+        <GroupsDialog
+          schoolClass={schoolClass}
+          onlineCount={board.summary.onlineCount}
+          onClose={() => setIsGroupsVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { getSum } from '@sureline/core/geometry';
 import { formatJoinCode } from '@sureline/core/rooms';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../components/classroom';
 import { ArtworkTile } from '../../components/gallery';
 import {
   AppButton,
   AppText,
+  formatCount,
   GradientView,
   Grid,
   Icon,
   ListGroup,
   ListRow,
   MetricCard,
+  pluralizeNoun,
   QueryView,
   Screen,
   Section,
@@ -29,10 +30,10 @@ import { AvatarRow } from './AvatarRow';
 const MAX_PICTURE_ROWS = 3;
 
 const METRICS = [
-  { field: 'pupilCount', label: 'pupils', icon: 'people', tone: 'blue' },
-  { field: 'assignmentCount', label: 'assignments', icon: 'clipboard', tone: 'purple' },
-  { field: 'weekPictureCount', label: 'pictures this week', icon: 'images', tone: 'green' },
-  { field: 'weekMinutes', label: 'minutes this week', icon: 'time', tone: 'orange' },
+  { field: 'pupilCount', noun: 'pupil', icon: 'people', tone: 'blue' },
+  { field: 'assignmentCount', noun: 'assignment', icon: 'clipboard', tone: 'purple' },
+  { field: 'weekPictureCount', noun: 'picture', isWeekly: true, icon: 'images', tone: 'green' },
+  { field: 'weekMinutes', noun: 'minute', isWeekly: true, icon: 'time', tone: 'orange' },
 ];
 
 /** The empty state. `children` are its buttons. */
@@ -93,7 +94,7 @@ function ClassCard({ overview, gradient, onPress }) {
 function LatestPictures({ overview: { id: classId, name } }) {
   const navigation = useNavigation();
   const columnCount = useLayout().getColumnCount(150);
-  const artworks = useArtWall(classId).data?.pages[0].artworks.slice(0, columnCount);
+  const artworks = useArtWall(classId).data?.slice(0, columnCount);
   if (!artworks) return null;
   return (
     <Section
@@ -110,7 +111,11 @@ function LatestPictures({ overview: { id: classId, name } }) {
     >
       <Grid columnCount={columnCount}>
         {artworks.map((artwork) => (
-          <ArtworkTile key={artwork.id} artwork={artwork} caption={artwork.authorName} />
+          <ArtworkTile
+            key={artwork.id}
+            artwork={artwork}
+            caption={artwork.authorNames.join(', ')}
+          />
         ))}
       </Grid>
     </Section>
@@ -134,14 +139,19 @@ export function ClassesScreen({ navigation }) {
     return (
       <>
         <Grid columnCount={isTablet ? 4 : 2}>
-          {METRICS.map(({ field, ...metric }) => (
-            <MetricCard
-              key={field}
-              value={getSum(classes.map((overview) => overview[field]))}
-              style={!isTablet && styles.narrowMetric}
-              {...metric}
-            />
-          ))}
+          {METRICS.map(({ field, noun, isWeekly, ...cardProps }) => {
+            const total = getSum(classes.map((overview) => overview[field]));
+            const label = pluralizeNoun(total, noun);
+            return (
+              <MetricCard
+                key={field}
+                value={total}
+                label={isWeekly ? `${label} this week` : label}
+                style={!isTablet && styles.narrowMetric}
+                {...cardProps}
+              />
+            );
+          })}
         </Grid>
         <Section
           title="Your classes"

@@ -85,19 +85,19 @@ function FamilyDashboard({ overviews }) {
           {overviews.map(({ child }, index) => (
             <ChildCard key={child.id} child={child} week={weeks[index]} />
           ))}
+          <ListGroup>
+            {overviews.length < MAX_FAMILY_CHILDREN && (
+              <ListRow
+                icon="person-add"
+                tone="green"
+                title="Add a child"
+                onPress={() => navigation.navigate('AddChild')}
+              />
+            )}
+            <ListRow icon="keypad" title="Change PIN" onPress={() => setIsChangingPin(true)} />
+          </ListGroup>
         </Grid>
       </Section>
-      <ListGroup>
-        {overviews.length < MAX_FAMILY_CHILDREN && (
-          <ListRow
-            icon="person-add"
-            tone="green"
-            title="Add a child"
-            onPress={() => navigation.navigate('AddChild')}
-          />
-        )}
-        <ListRow icon="keypad" title="Change PIN" onPress={() => setIsChangingPin(true)} />
-      </ListGroup>
       {isChangingPin && (
         <Dialog title="Change PIN" onClose={() => setIsChangingPin(false)}>
           <PinResetForm adultId={adultId} onSaved={handlePinSaved} />

@@ -1,9 +1,9 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@sureline/core/accounts';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { formatCount } from '../../../components/classroom';
 import {
   AppText,
   Chip,
+  formatCount,
   Grid,
   IconButton,
   Section,

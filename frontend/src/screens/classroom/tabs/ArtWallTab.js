@@ -13,12 +13,14 @@ export function ArtWallTab({ schoolClass }) {
 
   return (
     <QueryView query={query}>
-      {({ pages }) => (
+      {(artworks) => (
         <GridList
-          data={pages.flatMap((page) => page.artworks)}
+          data={artworks}
           minItemWidth={isTablet ? 190 : 135}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ArtworkTile artwork={item} caption={item.authorName} />}
+          renderItem={({ item }) => (
+            <ArtworkTile artwork={item} caption={item.authorNames.join(', ')} />
+          )}
           ListEmptyComponent={
             <StatusView
               icon="images"

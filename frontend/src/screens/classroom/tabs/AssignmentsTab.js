@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { AssignmentDialog, formatCount, formatDueDate } from '../../../components/classroom';
-import { AppButton, Grid, Section } from '../../../components/ui';
+import { AssignmentDialog, formatDueDate } from '../../../components/classroom';
+import { AppButton, formatCount, Grid, Section } from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { useToday } from '../../../hooks/useToday';
 import { AssignmentCard } from '../AssignmentCard';

@@ -3,13 +3,13 @@ import { createClassSchema } from '@sureline/core/classroom';
 import { formatJoinCode } from '@sureline/core/rooms';
 import { useState } from 'react';
 import { deleteClass, patchClass, replaceClassCode } from '../../../api/classroomService';
-import { formatCount } from '../../../components/classroom';
 import { FormError, FormField, useSchemaForm } from '../../../components/forms';
 import { SwitchRow } from '../../../components/lists';
 import {
   AppButton,
   confirmAction,
   Dialog,
+  formatCount,
   ListGroup,
   ListRow,
   showErrorToast,

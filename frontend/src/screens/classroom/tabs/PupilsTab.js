@@ -1,9 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, PupilDialog } from '../../../components/classroom';
+import { PupilDialog } from '../../../components/classroom';
 import { Avatar } from '../../../components/family';
-import { AppButton, AppText, Grid, Icon, Section, Surface } from '../../../components/ui';
+import {
+  AppButton,
+  AppText,
+  formatCount,
+  Grid,
+  Icon,
+  Section,
+  Surface,
+} from '../../../components/ui';
 import { useLayout } from '../../../hooks/useLayout';
 import { spacing, tones } from '../../../styles';
 import { ClassSettings, SignInSettings } from './ClassSettings';
