@@ -10,7 +10,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmationHost, ControlSizeContext, ToastHost } from './components/ui';
+import { ChildStatusView } from './components/child';
+import {
+  ConfirmationHost,
+  ControlSizeContext,
+  StatusViewContext,
+  ToastHost,
+} from './components/ui';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSessions, useCurrentUser } from './stores/sessionStore';
 import { restoreOutbox, watchOutboxTriggers } from './sync/outbox';
@@ -28,6 +34,7 @@ export function App() {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [isStorageRestored, setIsStorageRestored] = useState(false);
   const user = useCurrentUser();
+  const isChild = user?.kind === 'child';
   const isReady = isStorageRestored && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
@@ -46,9 +53,11 @@ export function App() {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <ControlSizeContext value={user?.kind === 'child' ? 'large' : 'medium'}>
+        <ControlSizeContext value={isChild ? 'large' : 'medium'}>
           <QueryClientProvider client={getQueryClient(user?.id ?? null)}>
-            <RootNavigator />
+            <StatusViewContext value={isChild ? ChildStatusView : null}>
+              <RootNavigator />
+            </StatusViewContext>
           </QueryClientProvider>
           <ConfirmationHost />
         </ControlSizeContext>

@@ -12,8 +12,7 @@ import {
 } from '../support/browser.js';
 import { playChildLesson } from '../support/childLesson.js';
 import { FAMILY_PIN, createFamily } from '../support/family.js';
-import { fetchLesson, openLesson } from '../support/lesson.js';
-import { buildArtworkForm } from '../support/records.js';
+import { fetchArtwork, fetchLesson, openLesson } from '../support/lesson.js';
 import { drawPath, getCanvas, waitForFrames, waitForStrokeCount } from '../support/pointer.js';
 
 const LESSON_ID = 'splashy-whale';
@@ -122,6 +121,9 @@ test('offline, profiles switch and each child keeps their own work', async () =>
   await waitForText(page, 'Hello, Wren!');
   await openTab(page, 'Stickers');
   await getButton(page, `${lesson.title} sticker, still to win`).waitFor();
+  const speech = await recordSpeech(page);
+  await openTab(page, 'Gallery');
+  await page.waitForFunction((texts) => texts.join().includes("You're offline"), speech);
   await page.context().setOffline(false);
 
   await waitForPicture(children[0]);
@@ -166,15 +168,35 @@ test('finishing a game earns its sticker, however the lines went', async () => {
   await getButton(page, 'Busy bee sticker, collected').waitFor();
 });
 
-test('a parent exports a child’s data, then deletes it from the server and the device', async () => {
+/** Shares a canvas from the parent's Family screen. Each draws one stroke, and the parent leaves. */
+async function drawTogether(parentPage, childPage) {
+  await getButton(parentPage, 'Draw together').click();
+  await drawPath(childPage, 'M200 300L800 300', { pointerType: 'touch' });
+  await waitForStrokeCount(parentPage, 1);
+  await drawPath(parentPage, 'M200 700L800 700');
+  await waitForStrokeCount(childPage, 2);
+  await assertChildScreen(childPage);
+  await getButton(parentPage, 'Close').click();
+  await getButton(parentPage, 'Leave without saving').click();
+  await waitForText(childPage, "It's just you now!");
+  await getButton(childPage, 'Finish').click();
+}
+
+test('a parent draws with a child’s device, exports that picture and deletes the profile', async () => {
   const { adult, child } = await createFamily(app.server);
-  const { body: artwork } = await app.server.request('post', '/artworks', {
-    token: child.token,
-    body: await buildArtworkForm(),
-  });
-  const page = await app.openPage({ session: adult, path: '/app/family' });
+  const [page, childPage] = await Promise.all([
+    app.openPage({ session: adult, path: '/app/family' }),
+    app.openPage({ session: child }),
+  ]);
+  await drawTogether(page, childPage);
+  const artwork = await fetchArtwork(app.server, child);
+  assert.deepEqual(
+    artwork.drawing.strokes.map(({ authorId }) => authorId),
+    [child.user.id, adult.user.id],
+  );
+
   await getButton(page, /^Robin/).click();
-  await getButton(page, /^Sample picture/)
+  await getButton(page, /^Drawn together/)
     .locator('img')
     .waitFor({ state: 'attached' });
   const downloadEvent = page.waitForEvent('download');

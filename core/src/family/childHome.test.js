@@ -58,3 +58,9 @@ test('an assigned lesson that left the catalogue is skipped', () => {
     'bee',
   ]);
 });
+
+test('an assigned pressure trainer is featured only with a pressure pen', () => {
+  const assignments = [{ kind: 'trainer', targetId: 'pressure', isDone: false }];
+  assert.deepEqual(listHomeIds({ assignments }), ['whale', 'pressure', 'bee']);
+  assert.equal(listHomeIds({ assignments, hasPressurePen: true })[0], 'pressure');
+});

@@ -21,6 +21,12 @@ function useRoomListQuery(name, queryFn, refetchInterval) {
 /** A query of `{rooms, usedSessionCount}`: the open rooms that the user may return to. */
 export const useOwnRooms = () => useRoomListQuery('own', fetchOwnRooms, 20_000);
 
+/** The user's newest open room, or undefined if there is none or the device is offline. */
+export function useLatestOpenRoom() {
+  const room = useOwnRooms().data?.rooms[0];
+  return useIsOnline() ? room : undefined;
+}
+
 /** A query of `{rooms, blocks}`. */
 export const usePublicRooms = () => useRoomListQuery('public', fetchPublicRooms, 5000);
 
@@ -45,7 +51,7 @@ export function useRoomEntry({ replacesScreen = false } = {}) {
 
   function showRefusal(error) {
     if (error.code === 'session_limit' || error.code === 'premium_required') {
-      navigation.navigate('Paywall');
+      navigation.navigate('Paywall', { reason: error.code });
     } else if (error.code === 'room_full') {
       showToast('Room full', { message: 'Every seat is taken.', icon: 'people', tone: 'amber' });
     } else {

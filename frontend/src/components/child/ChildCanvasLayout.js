@@ -13,6 +13,7 @@ function CanvasButtons({
   canUndo,
   onUndo,
   onShow,
+  toolButton,
   next: { isReady, ...nextProps },
   style,
 }) {
@@ -27,13 +28,15 @@ function CanvasButtons({
         onPress={onUndo}
       />
       <SpeakButton text={instruction} />
-      <RoundButton
-        icon="eye"
-        label="Show me how"
-        color={colors.purple}
-        disabled={!onShow}
-        onPress={onShow}
-      />
+      {toolButton ?? (
+        <RoundButton
+          icon="eye"
+          label="Show me how"
+          color={colors.purple}
+          disabled={!onShow}
+          onPress={onShow}
+        />
+      )}
       <PopIn key={isReady} initialScale={isReady ? 0.5 : 1}>
         <RoundButton
           icon="arrow-forward"
@@ -50,9 +53,10 @@ function CanvasButtons({
 /**
  * The frame of a child's canvas (`children`): `progress` above it, then `prompt` and the buttons,
  * with the Picture `picture` where there is room. `next` holds the props of the big button, which
- * turns green when `next.isReady`.
+ * turns green when `next.isReady`. `header` replaces the padded `progress`, and `toolButton`
+ * replaces "Show me how".
  */
-export function ChildCanvasLayout({ progress, picture, prompt, children, ...buttonProps }) {
+export function ChildCanvasLayout({ header, progress, picture, prompt, children, ...buttonProps }) {
   const { isCompact, isLandscape, toolbarEdge } = useCanvasLayout();
   const hasBottomBar = toolbarEdge === 'bottom';
 
@@ -70,8 +74,10 @@ export function ChildCanvasLayout({ progress, picture, prompt, children, ...butt
 
   return (
     <CanvasLayout
-      header={<View style={isCompact ? styles.compactHeader : styles.header}>{progress}</View>}
-      aside={!isCompact && reference}
+      header={
+        header ?? <View style={isCompact ? styles.compactHeader : styles.header}>{progress}</View>
+      }
+      aside={picture && !isCompact && reference}
       footer={hasBottomBar ? prompt : promptWithButtons}
       footerHeight={isCompact ? COMPACT_PROMPT_HEIGHT : PROMPT_HEIGHT}
       toolbar={

@@ -23,7 +23,11 @@ export function SpeechBubble({ text, detail, halo }) {
         )}
       </PopIn>
       <Surface style={[styles.bubble, !showsDetail && styles.shortBubble]}>
-        <AppText variant="heading" aria-live="polite">
+        <AppText
+          variant="heading"
+          aria-live="polite"
+          numberOfLines={isCompact && !isLandscape ? 2 : undefined}
+        >
           {text}
         </AppText>
         {showsDetail && (

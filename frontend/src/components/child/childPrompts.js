@@ -13,6 +13,18 @@ const REJECTION_TEXTS = {
   noPressure: 'This one needs a special pen. Ask a grown-up.',
 };
 
+/** Replaces the exercise texts that use an art teacher's terms, by trainer id. */
+const PLAIN_WORDINGS = {
+  ellipses: {
+    title: 'Draw an egg shape that fits',
+    instruction: 'Go round two times without stopping.',
+  },
+  perspectiveBoxes: {
+    title: 'Finish the box',
+    instruction: 'Start on a big blue dot, and draw each missing edge.',
+  },
+};
+
 const NEXT_HINT = 'Press the green arrow.';
 const FINISH_HINT = 'Press the green tick.';
 
@@ -48,10 +60,17 @@ export function getLessonPrompt({ step, feedback, isStepDrawn, drawing }) {
   });
 }
 
+function getExerciseTask({ phase, round: { trainerId, exercise } }, game) {
+  if (game) return createTask(game.task, game.instruction);
+  if (phase === 'preview') return createTask(exercise.preview.title, 'Look hard, before it hides!');
+  const { title, instruction } = { ...exercise, ...PLAIN_WORDINGS[trainerId] };
+  return createTask(title, instruction);
+}
+
 /** Returns the prompt for a useTrainerRound result, in the words of `game` if there is one. */
 export function getGamePrompt({ phase, round, rejection, isComplete }, game) {
-  const { exercise, judgement, attempts } = round;
-  const task = createTask(game?.task ?? exercise.title, game?.instruction ?? exercise.instruction);
+  const { judgement, attempts } = round;
+  const task = getExerciseTask({ phase, round }, game);
   const { instruction } = task;
   if (phase === 'judged') {
     const hint = isComplete ? FINISH_HINT : NEXT_HINT;

@@ -3,6 +3,7 @@ export * from './Celebration';
 export * from './ChildButtons';
 export * from './ChildCanvasLayout';
 export * from './ChildLessonLayout';
+export * from './ChildMessage';
 export * from './childPrompts';
 export * from './Confetti';
 export * from './FeedbackFace';

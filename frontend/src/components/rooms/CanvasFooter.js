@@ -1,7 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-import { useGoBack } from '../../hooks/useGoBack';
-import { spacing } from '../../styles';
-import { RoundButton, SpeakButton, SpeechBubble, useSpokenText } from '../child';
 import { TipCard } from '../ui';
 import { InterruptionCard } from './InterruptionCard';
 import { InviteCard } from './InviteCard';
@@ -22,32 +18,3 @@ export function CanvasFooter({ session }) {
   }
   return room.isRestricted ? <WaitingForChildCard room={room} /> : <InviteCard room={room} />;
 }
-
-function getChildPrompt({ status, room }) {
-  if (status === 'reconnecting') return 'Reconnecting… Keep drawing!';
-  if (status === 'ended') return 'All done! Press the green button.';
-  return room.prompt ? `Draw together: ${room.prompt}` : "Let's draw together!";
-}
-
-export function ChildCanvasFooter({ session }) {
-  const goBack = useGoBack();
-  const prompt = getChildPrompt(session);
-  useSpokenText(prompt);
-  return (
-    <View style={styles.row}>
-      <View style={styles.bubble}>
-        <SpeechBubble text={prompt} />
-      </View>
-      {session.status === 'ended' ? (
-        <RoundButton icon="checkmark" label="Finish" variant="success" onPress={goBack} />
-      ) : (
-        <SpeakButton text={prompt} />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bubble: { flex: 1 },
-});

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOwnRooms } from '../../hooks/useRooms';
 import { radii, spacing } from '../../styles';
 import { useSpokenText } from '../child';
 import { LessonPicture } from '../lists';
@@ -10,16 +8,12 @@ import { TogetherPicture } from './TogetherPicture';
 
 const PICTURE_SIZE = 140;
 
-/** A child's way into their newest open room. It renders nothing while there is none. */
-export function OpenRoomCard() {
+/** A child's way into the open `room`, a summary from useLatestOpenRoom. */
+export function OpenRoomCard({ room }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const room = useOwnRooms().data?.rooms[0];
-  const isShown = Boolean(room) && isOnline;
-  const isRace = room?.type === 'race';
+  const isRace = room.type === 'race';
   const title = isRace ? "Let's race!" : 'Draw together!';
-  useSpokenText(isShown ? title : null, room?.code);
-  if (!isShown) return null;
+  useSpokenText(`${title} Press the yellow picture.`, room.code);
 
   return (
     <Surface

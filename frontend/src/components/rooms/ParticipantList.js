@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../styles';
 import { useCanvasLayout } from '../canvas';
 import { AppText, ListGroup, ListRow } from '../ui';
@@ -17,6 +18,8 @@ function describeSeat(member, { room, ownMember, blockedUserIds }) {
 export function ParticipantList({ session }) {
   const { room } = session;
   const { isLandscape, isCompact } = useCanvasLayout();
+  const { isTablet } = useLayout();
+  const discSize = session.isChild && isTablet && !isCompact ? 'large' : 'medium';
   const members = room.members.filter(({ status }) => status === 'seated' || status === 'invited');
   const seats = Array.from(
     { length: room.isRestricted ? members.length : room.capacity },
@@ -32,7 +35,7 @@ export function ParticipantList({ session }) {
         {seats.map(({ member, name, status, icon }, index) => (
           <ListRow
             key={index}
-            left={<SeatDisc member={member} icon={icon} />}
+            left={<SeatDisc member={member} icon={icon} size={discSize} />}
             title={name}
             subtitle={status}
           />
@@ -50,7 +53,7 @@ export function ParticipantList({ session }) {
           aria-label={status ? `${name}, ${status}` : name}
           style={styles.seat}
         >
-          <SeatDisc member={member} icon={icon} />
+          <SeatDisc member={member} icon={icon} size={discSize} />
           <AppText variant="caption" muted={!member} numberOfLines={1} style={styles.name}>
             {name}
           </AppText>

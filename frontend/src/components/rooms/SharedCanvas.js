@@ -1,10 +1,10 @@
 import { MAX_UNDO_LEVELS } from '@sureline/core/drawing';
 import { getVisibleStrokes } from '@sureline/core/rooms';
 import { useMemo, useRef, useState } from 'react';
-import { colors } from '../../styles';
 import { CanvasLayout, DEFAULT_TOOL, DrawingCanvas, Toolbar, useCanvasLayout } from '../canvas';
 import { AppButton, IconButton } from '../ui';
-import { CanvasFooter, ChildCanvasFooter } from './CanvasFooter';
+import { CanvasFooter } from './CanvasFooter';
+import { CHILD_BRUSH_WIDTHS, ChildSharedCanvasLayout } from './ChildSharedCanvasLayout';
 import { LeaveDialog } from './LeaveDialog';
 import { ParticipantList } from './ParticipantList';
 import { PeopleDialog, listModeratedMembers } from './PeopleDialog';
@@ -13,14 +13,14 @@ import { ROOM_TYPES } from './roomTypes';
 import { useCanvasSaving } from './useCanvasSaving';
 import { useLiveInk } from './useLiveInk';
 
-const CHILD_BRUSH_WIDTH = 14;
-
 /** The whole screen of a shared canvas or public room. `session` is from useRoomSession. */
 export function SharedCanvas({ session }) {
   const { room, ownMember, log, blockedUserIds, status, isChild } = session;
   const { isCompact } = useCanvasLayout();
   const canvasRef = useRef(null);
-  const [brushWidth, setBrushWidth] = useState(isChild ? CHILD_BRUSH_WIDTH : DEFAULT_TOOL.width);
+  const [brushWidth, setBrushWidth] = useState(
+    isChild ? CHILD_BRUSH_WIDTHS.thin : DEFAULT_TOOL.width,
+  );
   const [undoDepth, setUndoDepth] = useState(0);
   const [isPeopleDialogOpen, setIsPeopleDialogOpen] = useState(false);
 
@@ -34,6 +34,7 @@ export function SharedCanvas({ session }) {
   const hasEnded = status === 'ended';
   const tool = { ...DEFAULT_TOOL, color: ownMember.color, width: brushWidth };
   const lastOwnStroke = strokes.filter(({ authorId }) => authorId === ownMember.id).at(-1);
+  const canUndo = Boolean(lastOwnStroke) && undoDepth < MAX_UNDO_LEVELS && !hasEnded;
 
   function handleStroke(stroke) {
     liveInk.finishStroke(stroke);
@@ -46,6 +47,34 @@ export function SharedCanvas({ session }) {
     setUndoDepth((depth) => depth + 1);
   }
 
+  const canvas = (
+    <DrawingCanvas
+      ref={canvasRef}
+      strokes={strokes}
+      tool={tool}
+      disabled={hasEnded}
+      onPoint={liveInk.addPoint}
+      onStroke={handleStroke}
+      onStrokeCancel={liveInk.cancelStroke}
+    />
+  );
+
+  if (isChild) {
+    return (
+      <RoomFrame session={session} variant="fixed" title="Draw together">
+        <ChildSharedCanvasLayout
+          session={session}
+          tool={tool}
+          canUndo={canUndo}
+          onUndo={handleUndo}
+          onWidthChange={setBrushWidth}
+        >
+          {canvas}
+        </ChildSharedCanvasLayout>
+      </RoomFrame>
+    );
+  }
+
   const isSaved = strokes.length > 0 && !hasUnsavedStrokes;
   const saveLabel = isSaved ? 'Saved' : 'Save';
   const saveProps = {
@@ -53,7 +82,6 @@ export function SharedCanvas({ session }) {
     disabled: !hasUnsavedStrokes,
     onPress: saveForEveryone,
   };
-  const size = isChild ? 'large' : 'medium';
   const peopleButton = !hasEnded && listModeratedMembers(session).length > 0 && (
     <IconButton
       icon="shield-outline"
@@ -64,10 +92,7 @@ export function SharedCanvas({ session }) {
   const appBarButtons = (
     <>
       {peopleButton}
-      {isChild && (
-        <IconButton label={saveLabel} size={size} color={colors.primary} {...saveProps} />
-      )}
-      {!isChild && isCompact && (
+      {isCompact && (
         <AppButton
           title={saveLabel}
           variant="text"
@@ -78,9 +103,7 @@ export function SharedCanvas({ session }) {
       )}
     </>
   );
-  const footer = isChild ? (
-    <ChildCanvasFooter session={session} />
-  ) : (
+  const footer = (
     <>
       <CanvasFooter session={session} />
       {!isCompact && <AppButton title={saveLabel} variant="outline" {...saveProps} />}
@@ -89,8 +112,7 @@ export function SharedCanvas({ session }) {
   const toolbar = (
     <Toolbar
       tool={tool}
-      size={size}
-      canUndo={Boolean(lastOwnStroke) && undoDepth < MAX_UNDO_LEVELS && !hasEnded}
+      canUndo={canUndo}
       onToolChange={({ width = brushWidth }) => setBrushWidth(width)}
       onUndo={handleUndo}
     />
@@ -100,7 +122,7 @@ export function SharedCanvas({ session }) {
     <RoomFrame
       session={session}
       variant="fixed"
-      title={isChild ? 'Draw together' : ROOM_TYPES[room.type].title}
+      title={ROOM_TYPES[room.type].title}
       right={appBarButtons}
     >
       <CanvasLayout
@@ -109,15 +131,7 @@ export function SharedCanvas({ session }) {
         footerHeight={isCompact ? 100 : 176}
         toolbar={toolbar}
       >
-        <DrawingCanvas
-          ref={canvasRef}
-          strokes={strokes}
-          tool={tool}
-          disabled={hasEnded}
-          onPoint={liveInk.addPoint}
-          onStroke={handleStroke}
-          onStrokeCancel={liveInk.cancelStroke}
-        />
+        {canvas}
       </CanvasLayout>
       <LeaveDialog
         isEnabled={hasUnsavedStrokes && !isChild}

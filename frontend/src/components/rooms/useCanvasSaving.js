@@ -2,27 +2,25 @@ import { DEFAULT_LAYERS } from '@sureline/core/drawing';
 import { useEffect, useRef, useState } from 'react';
 import { createId } from '../../platform/createId';
 import { saveArtwork } from '../../sync/artworkSync';
+import { getCanvasRevision, getSavedRevision, recordSavedRevision } from '../../sync/savedCanvases';
 import { exportDrawingPng } from '../canvas';
 import { showErrorToast, showToast } from '../ui';
 
 const DEFAULT_TITLE = 'Drawn together';
 
-const hasSameStrokes = (strokes, otherStrokes) =>
-  strokes.length === otherStrokes.length &&
-  strokes.every(({ id }, index) => id === otherStrokes[index].id);
-
 /**
  * Saves `strokes` to the user's Gallery: on request, when another member saves, and for a child
- * also on leaving or when the room ends. An unchanged picture is saved only once.
+ * also on leaving or when the room ends. An unchanged picture is saved only once, also after a rejoin.
  */
 export function useCanvasSaving({ room, ownMember, log, status, isChild, submitEvent }, strokes) {
-  const [savedStrokes, setSavedStrokes] = useState([]);
-  const hasUnsavedStrokes = strokes.length > 0 && !hasSameStrokes(strokes, savedStrokes);
+  const revision = getCanvasRevision(strokes);
+  const [savedRevision, setSavedRevision] = useState(() => getSavedRevision(ownMember.id));
+  const hasUnsavedStrokes = strokes.length > 0 && revision !== savedRevision;
 
   /** Resolves to whether the picture is in the Gallery. */
   async function saveOwnCopy() {
     if (!hasUnsavedStrokes) return true;
-    setSavedStrokes(strokes);
+    setSavedRevision(revision);
     try {
       const drawing = { strokes, layers: DEFAULT_LAYERS };
       const pngBytes = await exportDrawingPng(drawing);
@@ -33,8 +31,9 @@ export function useCanvasSaving({ room, ownMember, log, status, isChild, submitE
         drawing,
         pngBytes,
       });
+      await recordSavedRevision(ownMember.id, revision);
     } catch (error) {
-      setSavedStrokes(savedStrokes);
+      setSavedRevision(savedRevision);
       showErrorToast("We couldn't save your picture", error);
       return false;
     }

@@ -1,11 +1,11 @@
+import { createContext, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../styles';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 
-/** An empty, error or offline state: an icon, a line and the next action. */
-export function StatusView({ icon, tone = 'blue', title, message, actionTitle, onAction }) {
+function TextStatusView({ icon, tone = 'blue', title, message, actionTitle, onAction }) {
   return (
     <View style={styles.container}>
       <IconDisc icon={icon} tone={tone} size="large" />
@@ -20,6 +20,15 @@ export function StatusView({ icon, tone = 'blue', title, message, actionTitle, o
       {actionTitle && <AppButton title={actionTitle} onPress={onAction} />}
     </View>
   );
+}
+
+/** The component that renders each StatusView. A child's screens provide one that is read aloud. */
+export const StatusViewContext = createContext(null);
+
+/** An empty, error or offline state: an icon, a line and the next action. */
+export function StatusView(statusProps) {
+  const Component = useContext(StatusViewContext) ?? TextStatusView;
+  return <Component {...statusProps} />;
 }
 
 export function LoadingView({ label = 'Loading' }) {

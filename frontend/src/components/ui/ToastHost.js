@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { speakText } from '../../platform/speech';
+import { getSession } from '../../stores/sessionStore';
 import { colors, sizes, spacing } from '../../styles';
 import { TipCard } from './TipCard';
 
@@ -13,9 +15,13 @@ export function showToast(title, { message, icon = 'checkmark-circle', tone = 'g
   Toast.show({ text1: title, text2: message, props: { icon, tone } });
 }
 
-/** Reports a failed action. `error.message` must be written for users, as an ApiError's is. */
+/**
+ * Reports a failed action, and reads `title` aloud to a child. `error.message` must be written for
+ * users, as an ApiError's is.
+ */
 export function showErrorToast(title, error) {
   showToast(title, { message: error?.message, icon: 'alert-circle', tone: 'amber' });
+  if (getSession()?.user.kind === 'child') speakText(`${title}. Ask a grown-up to help.`);
 }
 
 export function ToastHost() {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { findGame } from '@sureline/core/family';
 import { getTrainerInfo } from '@sureline/core/trainers';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { RoundButton, SpeakButton } from '../../components/child';
+import { RoundButton, SpeakButton, useSpokenText } from '../../components/child';
 import { LessonPicture } from '../../components/lists';
 import { Icon, IconDisc, Picture, Stars } from '../../components/ui';
 import { useLessonSummary } from '../../hooks/useCourses';
@@ -35,7 +35,8 @@ function TeacherBadge() {
   );
 }
 
-export function FeaturedActivityCard({ activity }) {
+/** With `isAnnounced`, the card is read aloud whenever its screen gains focus. */
+export function FeaturedActivityCard({ activity, isAnnounced }) {
   const navigation = useNavigation();
   const title = useActivityTitle(activity);
   const pictureSize = Math.min(MAX_FEATURED_PICTURE_SIZE, useLayout().contentWidth * 0.6);
@@ -43,6 +44,8 @@ export function FeaturedActivityCard({ activity }) {
   const introduction = activity.isAssigned
     ? 'Your teacher picked this one.'
     : 'Here is your next one.';
+  const announcement = `${introduction} ${title}! Press the green button.`;
+  useSpokenText(isAnnounced ? announcement : null);
 
   return (
     <PictureTile gradient="drawing" style={styles.featured}>
@@ -62,7 +65,7 @@ export function FeaturedActivityCard({ activity }) {
           size="huge"
           onPress={openActivity}
         />
-        <SpeakButton text={`${introduction} ${title}! Press the green button.`} />
+        <SpeakButton text={announcement} />
       </View>
       {activity.isAssigned && <TeacherBadge />}
     </PictureTile>

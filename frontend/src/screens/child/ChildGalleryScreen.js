@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { ChildMessage } from '../../components/child';
 import { ArtworkGrid, ArtworkThumbnail, getArtworkParams } from '../../components/gallery';
 import { radii } from '../../styles';
 import { getTileGradient } from '../../styles/childColors';
-import { ChildMessage } from './ChildMessage';
 import { ChildTabScreen } from './ChildTabScreen';
 import { PictureTile } from './PictureTile';
 
@@ -19,9 +19,11 @@ export function ChildGalleryScreen({ navigation }) {
   const emptyView = (
     <ChildMessage
       text="Draw a picture, and it will hang here!"
-      icon="brush"
-      label="Pick a picture"
-      onPress={() => navigation.navigate('Home')}
+      button={{
+        icon: 'brush',
+        label: 'Pick a picture',
+        onPress: () => navigation.navigate('Home'),
+      }}
     />
   );
   return (

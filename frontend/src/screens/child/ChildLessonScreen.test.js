@@ -5,6 +5,7 @@ import { createUser, startMemoryApi } from '../../../../test/native/memoryApi';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
 import { createCourse, createLesson } from '../../../../test/native/sampleLibrary';
 import { tracePath } from '../../../../test/support/simulatedHand';
+import * as fileStore from '../../platform/fileStore';
 import { ChildLessonScreen } from './ChildLessonScreen';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
@@ -58,4 +59,16 @@ test('a locked lesson does not mention premium', async () => {
   await renderLesson({ isFree: false, startFor: undefined });
   await screen.findByText("Let's pick a different one!");
   expect(screen.queryByText(/premium/i)).toBeNull();
+});
+
+test('a failed save is read aloud', async () => {
+  await openLessonAndDraw('M100 500L900 500');
+  await screen.findByLabelText('Laughing face');
+  const writeFile = jest.spyOn(fileStore, 'writeJsonFile').mockRejectedValue(new Error('ENOSPC'));
+  await act(async () => fireEvent.press(screen.getByLabelText('Undo')));
+  writeFile.mockRestore();
+  expect(Speech.speak).toHaveBeenLastCalledWith(
+    "Your drawing isn't being saved. Ask a grown-up to help.",
+    expect.anything(),
+  );
 });

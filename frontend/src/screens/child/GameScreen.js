@@ -16,6 +16,7 @@ import {
 import { SkillProfileGate } from '../../components/trainers';
 import { Picture, Screen } from '../../components/ui';
 import { useAssignments } from '../../hooks/useAssignments';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useLatch } from '../../hooks/useLatch';
 import { useSkillProfile } from '../../hooks/useSkillProfile';
 import { useTrainerRound } from '../../hooks/useTrainerRound';
@@ -54,6 +55,7 @@ function RoundFaces({ round: { attempts, exerciseCount } }) {
 function GameRound({ trainerId, title, onPlayAgain }) {
   const game = findGame(trainerId);
   const picture = getGamePicture(trainerId);
+  const goBack = useGoBack();
   const canvasRef = useRef(null);
   const [isCelebrating, setIsCelebrating] = useState(false);
   const [isFirstRound] = useState(useSkillProfile().profile.skills[trainerId].roundCount === 0);
@@ -78,14 +80,16 @@ function GameRound({ trainerId, title, onPlayAgain }) {
   }
 
   const isJudged = session.phase === 'judged';
-  const next = session.isComplete
-    ? {
-        isReady: true,
-        icon: 'checkmark-sharp',
-        label: 'Finish',
-        onPress: () => setIsCelebrating(true),
-      }
-    : { isReady: isJudged, disabled: !isJudged, onPress: session.advanceExercise };
+
+  function getNextButtonProps() {
+    if (session.isComplete) {
+      const onPress = () => setIsCelebrating(true);
+      return { isReady: true, icon: 'checkmark-sharp', label: 'Finish', onPress };
+    }
+    if (session.rejection === 'noPressure')
+      return { isReady: true, icon: 'home', label: 'Pick another one', onPress: goBack };
+    return { isReady: isJudged, disabled: !isJudged, onPress: session.advanceExercise };
+  }
 
   return (
     <Screen
@@ -104,7 +108,7 @@ function GameRound({ trainerId, title, onPlayAgain }) {
         onShow={
           hasDemonstration(session, game) ? () => canvasRef.current?.replayGhost() : undefined
         }
-        next={next}
+        next={getNextButtonProps()}
       >
         <GameCanvas
           ref={canvasRef}

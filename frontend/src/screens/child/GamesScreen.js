@@ -1,5 +1,6 @@
 import { GAMES } from '@sureline/core/family';
 import { StyleSheet, View } from 'react-native';
+import { useSpokenText } from '../../components/child';
 import { AppText, Icon, Picture } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, spacing } from '../../styles';
@@ -11,6 +12,7 @@ const GAME_GRADIENTS = ['sketching', 'drawing', 'painting'];
 export function GamesScreen({ navigation }) {
   const { isLandscape, isTablet } = useLayout();
   const portraitPictureSize = isTablet ? '38%' : '52%';
+  useSpokenText('Pick a game!');
   return (
     <ChildTabScreen title="Games" contentStyle={isLandscape && styles.row}>
       {GAMES.map(({ trainerId, title, picture }, index) => (

@@ -3,7 +3,7 @@ import { GAMES, listChildLessons } from '@sureline/core/family';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { PopIn, speakText, Sticker } from '../../components/child';
+import { PopIn, speakText, Sticker, useSpokenText } from '../../components/child';
 import { GradientView, Grid, QueryView } from '../../components/ui';
 import { useCourses } from '../../hooks/useCourses';
 import { useLayout } from '../../hooks/useLayout';
@@ -81,6 +81,8 @@ function useStickers(catalogue) {
 function StickerBook({ catalogue }) {
   const stickers = useStickers(catalogue);
   const { isTablet, getColumnCount } = useLayout();
+  const isComplete = stickers.every(({ isEarned }) => isEarned);
+  useSpokenText(isComplete ? 'You won every sticker!' : 'Tap a shadow to win its sticker!');
   return (
     <GradientView gradient="handwriting" style={styles.page}>
       <Grid columnCount={isTablet ? getColumnCount(185) : 3}>

@@ -3,6 +3,7 @@ import { useAssignments } from '../../hooks/useAssignments';
 import { useCourses } from '../../hooks/useCourses';
 import { useLessonAccess } from '../../hooks/useLessonAccess';
 import { useProgress } from '../../hooks/useProgress';
+import { useHasPressurePen } from '../../stores/pressurePenStore';
 
 /** The active child's activities, as buildChildHome returns them. */
 export function useChildHome() {
@@ -11,6 +12,7 @@ export function useChildHome() {
     assignments: useAssignments(),
     progressByLessonId: useProgress(),
     isLessonLocked: useLessonAccess().isLessonLocked,
+    hasPressurePen: useHasPressurePen(),
   });
 }
 

@@ -2,8 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { DrawingReplay } from '../../components/canvas';
+import { useSpokenText } from '../../components/child';
 import { ArtworkThumbnail, formatArtworkDate } from '../../components/gallery';
-import { AppButton, ListGroup, ListRow, Screen, Surface, TipCard } from '../../components/ui';
+import {
+  AppButton,
+  formatCount,
+  ListGroup,
+  ListRow,
+  Screen,
+  Surface,
+  TipCard,
+} from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { sizes, spacing } from '../../styles';
@@ -47,14 +56,13 @@ function DrawingStatus({ query }) {
 
 function ArtworkDetails({ artwork, drawing }) {
   const uploadItem = useOutboxItems('artwork').find(({ payload }) => payload.id === artwork.id);
-  const strokeCount = drawing?.strokes.length;
   return (
     <ListGroup>
       {artwork.createdAt && (
         <ListRow
           icon="brush"
           title={formatArtworkDate(artwork.createdAt)}
-          subtitle={drawing && `${strokeCount} ${strokeCount === 1 ? 'stroke' : 'strokes'}`}
+          subtitle={drawing && formatCount(drawing.strokes.length, 'stroke')}
         />
       )}
       {uploadItem && (
@@ -86,6 +94,8 @@ export function ArtworkScreen({ route }) {
     gcTime: 0,
   });
   const drawing = drawingQuery.data;
+  const isUnavailable = drawingQuery.isPaused || drawingQuery.isError;
+  useSpokenText(isChild && isUnavailable ? "This picture can't play just now." : null);
   const hasSideColumn = isLandscape && !isChild;
   const size = Math.min(
     hasSideColumn ? contentWidth - SIDE_COLUMN_WIDTH - spacing.lg : contentWidth,

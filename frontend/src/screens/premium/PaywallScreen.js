@@ -47,13 +47,15 @@ function PremiumOffer() {
   return <PlanPicker />;
 }
 
-export function PaywallScreen() {
+/** `route.params.reason` is the code of the refusal that opened the Paywall, if any. */
+export function PaywallScreen({ route }) {
+  const isAtSessionLimit = route.params?.reason === 'session_limit';
   return (
     <Screen title="Sureline Premium" back="close">
       <ShowcaseLayout
         pictureNames={['reader', 'tiger', 'cottage']}
         gradient="handwriting"
-        title="Draw all of it"
+        title={isAtSessionLimit ? "Today's free session is used" : 'Draw all of it'}
       >
         <Grid columnCount={2}>
           {BENEFITS.map((benefit) => (

@@ -6,9 +6,6 @@ import { AppButton, Dialog } from '../../components/ui';
 import { useRoomEntry } from '../../hooks/useRooms';
 import { fonts, textStyles } from '../../styles';
 
-/** After these refusals the code was right, so there is nothing to correct in the form. */
-const CLOSING_ERROR_CODES = ['room_full', 'session_limit'];
-
 export function JoinCodeDialog({ onClose }) {
   const { openRoom, showRefusal } = useRoomEntry();
   const form = useSchemaForm({
@@ -18,8 +15,10 @@ export function JoinCodeDialog({ onClose }) {
       try {
         openRoom(await joinRoom(code));
       } catch (error) {
-        if (!CLOSING_ERROR_CODES.includes(error.code)) throw error;
-        showRefusal(error);
+        // The Room screen opens the Paywall, and keeps `code` for after a purchase.
+        if (error.code === 'session_limit') openRoom(code);
+        else if (error.code === 'room_full') showRefusal(error);
+        else throw error;
       }
       onClose();
     },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isPremium } from '@sureline/core/access';
 import { useEffect } from 'react';
-import { useSpokenText } from '../../components/child';
+import { ChildMessage } from '../../components/child';
 import { Race, RoomFrame, SharedCanvas, describeInterruption } from '../../components/rooms';
 import { LoadingView, OfflineView, StatusView } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -9,17 +9,11 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRoomSession } from '../../stores/roomStore';
 import { useCurrentUser } from '../../stores/sessionStore';
 
-const CHILD_REFUSAL = "We can't draw together just now.";
-
 function ChildRefusalView() {
-  useSpokenText(CHILD_REFUSAL);
   return (
-    <StatusView
-      icon="moon"
-      tone="purple"
-      title={CHILD_REFUSAL}
-      actionTitle="Back home"
-      onAction={useGoBack()}
+    <ChildMessage
+      text="We can't draw together just now."
+      button={{ icon: 'home', label: 'Back home', onPress: useGoBack() }}
     />
   );
 }
@@ -31,11 +25,23 @@ function RefusalView({ session }) {
   const { code } = session.ending;
 
   useEffect(() => {
-    if (code === 'session_limit') navigation.navigate('Paywall');
+    if (code === 'session_limit') navigation.navigate('Paywall', { reason: code });
   }, [code, navigation]);
 
+  if (code === 'session_limit' && isPremium(user?.entitlement)) {
+    return (
+      <StatusView
+        icon="people"
+        tone="green"
+        title="You can join now"
+        actionTitle="Join the room"
+        onAction={session.rejoinRoom}
+      />
+    );
+  }
+
   function getAction() {
-    if (code === 'session_limit' && !isPremium(user?.entitlement)) {
+    if (code === 'session_limit') {
       return { actionTitle: 'See Premium', onAction: () => navigation.navigate('Paywall') };
     }
     if (code === 'account_required' && user?.kind === 'guest') {

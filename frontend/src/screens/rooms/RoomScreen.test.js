@@ -20,12 +20,16 @@ jest.useFakeTimers();
 const GUIDE_PATH = 'M100 500L900 500';
 const POINTS = tracePath(GUIDE_PATH, { speed: 2000, sampleRate: 30 });
 
+async function renderRoom(session, server) {
+  await renderRoutes(roomRoutes, { session, name: 'Room', params: { code: server.room.code } });
+  await layOutCanvas();
+}
+
 async function openRoom({ user = createUser(), lesson } = {}) {
   const { session, requests } = startMemoryApi({ user });
   const server = startMemoryRooms({ user, lesson });
-  await renderRoutes(roomRoutes, { session, name: 'Room', params: { code: server.room.code } });
-  await layOutCanvas();
-  return { server, requests };
+  await renderRoom(session, server);
+  return { server, session, requests };
 }
 
 const pressButton = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
@@ -103,6 +107,20 @@ test('a child’s picture is saved when the room ends', async () => {
   const { server, requests } = await openRoom({ user: createUser({ kind: 'child' }) });
   await drawGesture(POINTS);
   await act(async () => server.broadcastEvent('room:ended', { reason: 'closed' }));
+  await expectUploads(requests, [1]);
+});
+
+test('a child who rejoins and draws nothing does not save the picture again', async () => {
+  const { server, session, requests } = await openRoom({ user: createUser({ kind: 'child' }) });
+  await drawGesture(POINTS);
+  screen.unmount();
+  await expectUploads(requests, [1]);
+
+  await renderRoom(session, server);
+  await screen.findByLabelText('Drawing canvas, 1 stroke');
+  screen.unmount();
+  await advanceTime(5000);
+
   await expectUploads(requests, [1]);
 });
 

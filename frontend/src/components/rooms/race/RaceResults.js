@@ -1,3 +1,4 @@
+import { clamp } from '@sureline/core/geometry';
 import { getRaceSteps } from '@sureline/core/rooms';
 import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '../../../hooks/useGoBack';
@@ -9,6 +10,10 @@ import { InviteCard } from '../InviteCard';
 import { RoomFrame } from '../RoomFrame';
 import { SeatDisc } from '../SeatDisc';
 import { describeProgress } from './racers';
+
+const MIN_PICTURE_SIZE = 96;
+/** The height of everything but the picture in portrait, which keeps a rematch request in view. */
+const RESERVED_HEIGHT = 545;
 
 function RacerCard({ member, name, stepCount, isWinner }) {
   const { progress } = member;
@@ -95,7 +100,7 @@ export function RaceResults({ session, picture, onRematch }) {
   ];
   const pictureSize = isLandscape
     ? Math.min(height * 0.6, contentWidth * 0.42)
-    : height * (isTablet ? 0.45 : 0.27);
+    : clamp(height - RESERVED_HEIGHT, MIN_PICTURE_SIZE, height * (isTablet ? 0.45 : 0.27));
 
   const buttons = (
     <View style={styles.row}>
