@@ -11,15 +11,17 @@ async function loadResults(database, pupilIds, assignments) {
   // A part is a lesson or a trainer assignment. Its score is null until it is completed.
   const rows = await queryRows(
     database,
-    `SELECT user_id AS "pupilId", json_agg(json_build_array(part_id, score)) AS scores FROM (
-       SELECT user_id, lesson_id AS part_id, CASE status WHEN 'completed' THEN best_score END AS score
-       FROM lesson_progress
-       WHERE user_id = ANY($1) AND lesson_id = ANY($2) AND status <> 'not_started'
-       UNION ALL
-       SELECT user_id, assignments.id::text, max(score) FROM assignments
-       JOIN trainer_results ON trainer_id = target_id AND finished_at >= assigned_at
-       WHERE user_id = ANY($1) AND assignments.id = ANY($3) GROUP BY user_id, assignments.id
-     ) parts GROUP BY user_id`,
+    `SELECT pupil_id AS "pupilId", (
+       SELECT json_agg(json_build_array(part_id, score)) FROM (
+         SELECT lesson_id AS part_id, CASE status WHEN 'completed' THEN best_score END AS score
+         FROM lesson_progress
+         WHERE user_id = pupil_id AND lesson_id = ANY($2) AND status <> 'not_started'
+         UNION ALL
+         SELECT assignments.id::text, max(score) FROM assignments
+         JOIN trainer_results ON trainer_id = target_id AND finished_at >= assigned_at
+         WHERE user_id = pupil_id AND assignments.id = ANY($3) GROUP BY assignments.id
+       ) parts
+     ) AS scores FROM unnest($1::uuid[]) pupil_id`,
     [
       pupilIds,
       assignments.flatMap(({ lessonIds }) => lessonIds),
