@@ -1,7 +1,10 @@
-// Usage: npm test [-- suite ...]. Runs the named suites, or all of them, one after another.
+// Usage: npm test [-- suite ...]. Runs the named suites, or the default ones, one after another.
 import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import { glob } from 'tinyglobby';
+
+// Each test server holds up to six of PostgreSQL's default 100 connections.
+const MAX_CONCURRENCY = 6;
 
 const runCommand = execa({ preferLocal: true, stdio: 'inherit', env: { EXPO_OFFLINE: '1' } });
 
@@ -13,17 +16,23 @@ async function runNodeTests(patterns, concurrency) {
 const SUITES = {
   node: () =>
     runNodeTests(
-      ['{core,backend,dev,test}/**/*.test.js', '!test/{browser,native}/**'],
-      availableParallelism(),
+      ['{core,backend,dev,test}/**/*.test.js', '!test/{browser,native,release}/**'],
+      Math.min(availableParallelism(), MAX_CONCURRENCY),
     ),
   native: () => runCommand`npm test --workspace frontend`,
   browser: async () => {
-    await runCommand`npm run build:web --workspace dev --workspace frontend`;
+    await runCommand`npm run build:web --workspace dev`;
     await runNodeTests(['test/browser/**/*.test.js'], 2);
   },
+  release: async () => {
+    await runCommand`npm run build`;
+    await runCommand`npm run build:native`;
+    await runNodeTests(['test/release/**/*.test.js'], 2);
+  },
 };
+const DEFAULT_SUITE_NAMES = ['node', 'native', 'browser'];
 
-const suiteNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const suiteNames = process.argv.length > 2 ? process.argv.slice(2) : DEFAULT_SUITE_NAMES;
 const unknownName = suiteNames.find((name) => !(name in SUITES));
 if (unknownName) {
   console.error(`Unknown suite "${unknownName}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
