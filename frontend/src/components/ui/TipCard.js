@@ -3,6 +3,7 @@ import { spacing, tones } from '../../styles';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 import { Surface } from './Surface';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * Advice beside an icon, which `size` 'small' leaves out. `children` follow the message; `action`
@@ -19,6 +20,7 @@ export function TipCard({
   style,
 }) {
   const titleColor = size === 'small' ? tones[tone].foreground : undefined;
+  useAnnouncement(title, message);
   return (
     <Surface variant="row" style={[styles[size], style]}>
       {size === 'medium' && <IconDisc icon={icon} tone={tone} />}

@@ -25,3 +25,4 @@ export * from './Surface';
 export * from './Tag';
 export * from './TipCard';
 export * from './ToastHost';
+export * from './useAnnouncement';
