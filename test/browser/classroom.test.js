@@ -82,6 +82,7 @@ test('a lesson goes from a messy roster to the board, the grid and the export', 
     getButton(teacherPage, 'Create class').click(),
   ]);
   assert.deepEqual(response.request().postDataJSON(), {
+    id: (await response.json()).id,
     name: 'Class 3B',
     pupilNames: ['José Á.', 'Sam T.', 'Sam Tu.'],
     hasConsent: true,
