@@ -6,9 +6,10 @@ import { spacing } from '../../styles';
 
 const SHORT_PICTURE_SIZE = 170;
 
-export function DailyCard({ lesson, isDone, onPress, style }) {
+export function DailyCard({ lesson, isDone, isStarted, onPress, style }) {
   const { isTablet, isShort } = useLayout();
   const isLarge = isTablet && !isShort;
+  const startTitle = isDone ? 'Draw again' : 'Draw';
   return (
     <Surface variant="flush" style={style}>
       <GradientView
@@ -26,7 +27,7 @@ export function DailyCard({ lesson, isDone, onPress, style }) {
             <AppText variant={isLarge ? 'body' : 'small'}>{formatLessonDetails(lesson)}</AppText>
           </View>
           <AppButton
-            title={isDone ? 'Draw again' : 'Draw'}
+            title={isStarted ? 'Carry on' : startTitle}
             icon="brush"
             onPress={onPress}
             style={styles.button}

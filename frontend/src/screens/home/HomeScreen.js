@@ -71,6 +71,7 @@ function HomeCards({ catalogue, hasWarmUpShortcut }) {
         <DailyCard
           lesson={dailyLesson}
           isDone={isDailyDone}
+          isStarted={progressByLessonId[dailyLesson.id]?.status === 'in_progress'}
           onPress={() => openLesson(dailyLesson.id)}
           style={hasColumns && styles.wideColumn}
         />
