@@ -135,15 +135,17 @@ export function CoachCard({ session, action }) {
         </AppText>
         {remainder}
       </View>
-      {canRetry && (
-        <IconButton
-          icon="refresh"
-          label="Try again"
-          color={colors.primary}
-          onPress={session.undo}
-        />
-      )}
-      {action}
+      <View style={styles.compactButtons}>
+        {canRetry && (
+          <IconButton
+            icon="refresh"
+            label="Try again"
+            color={colors.primary}
+            onPress={session.undo}
+          />
+        )}
+        {action}
+      </View>
     </Surface>
   );
 }
@@ -161,5 +163,6 @@ const styles = StyleSheet.create({
   panelCard: { paddingVertical: spacing.sm },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
   buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  compactButtons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   action: { flex: 1 },
 });
