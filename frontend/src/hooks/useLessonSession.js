@@ -57,6 +57,7 @@ export function useLessonSession(sourceLesson, { toleranceScale = 1, ...storeOpt
   // The selected layer can be deleted, or its creation undone.
   const layer =
     drawing.layers.find(({ id }) => id === tool.layerId) ?? sortLayers(drawing.layers).at(-1);
+  const activeTool = useMemo(() => ({ ...tool, layerId: layer.id }), [tool, layer.id]);
 
   function replayGhost() {
     const paths = evaluation.remainingGuideIndexes
@@ -74,7 +75,7 @@ export function useLessonSession(sourceLesson, { toleranceScale = 1, ...storeOpt
     drawing,
     step,
     stepIndex,
-    tool: { ...tool, layerId: layer.id },
+    tool: activeTool,
     canUndo: history.past.length > 0,
     canRedo: history.future.length > 0,
     canvasRef,

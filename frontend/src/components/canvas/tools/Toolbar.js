@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../../styles';
 import { IconButton } from '../../ui';
@@ -54,7 +54,7 @@ function KindButtons({ tools, kind, size, onChange }) {
  * the node `layersPanel`. `onToolChange` receives the changed fields of `tool`. The redo and replay
  * buttons appear when their handlers are set. `size` is 'medium' or 'large'.
  */
-export function Toolbar({
+export const Toolbar = memo(function Toolbar({
   tools = ['brush'],
   tool,
   palette,
@@ -172,7 +172,7 @@ export function Toolbar({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { backgroundColor: colors.surface, borderColor: colors.track },
