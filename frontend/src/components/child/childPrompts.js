@@ -8,6 +8,9 @@ const PRAISE_BY_HALO = {
   blue: ['Oops! Have another go.', 'Nearly! Try once more.'],
 };
 
+/** A judged exercise cannot be redrawn, so a miss in a game does not ask for another go. */
+const GAME_PRAISE_BY_HALO = { ...PRAISE_BY_HALO, blue: ['That was tricky!', 'Nearly!'] };
+
 const REJECTION_TEXTS = {
   dab: 'Make it bigger!',
   noPressure: 'This one needs a special pen. Ask a grown-up.',
@@ -29,8 +32,8 @@ const NEXT_HINT = 'Press the green arrow.';
 const FINISH_HINT = 'Press the green tick.';
 
 /** Successive values of `attemptIndex` vary the words. */
-function createReaction({ halo, attemptIndex, hint, instruction }) {
-  const phrases = PRAISE_BY_HALO[halo];
+function createReaction({ halo, attemptIndex, hint, instruction, praiseByHalo = PRAISE_BY_HALO }) {
+  const phrases = praiseByHalo[halo];
   const text = phrases[attemptIndex % phrases.length];
   return { halo, text, detail: hint, spokenText: `${text} ${hint}`, instruction };
 }
@@ -79,6 +82,7 @@ export function getGamePrompt({ phase, round, rejection, isComplete }, game) {
       attemptIndex: attempts.length,
       hint,
       instruction,
+      praiseByHalo: GAME_PRAISE_BY_HALO,
     });
   }
   if (rejection)

@@ -134,7 +134,7 @@ export function SharedCanvas({ session }) {
         {canvas}
       </CanvasLayout>
       <LeaveDialog
-        isEnabled={hasUnsavedStrokes && !isChild}
+        isEnabled={hasUnsavedStrokes}
         title="Save before you leave?"
         message="This picture isn't in your Gallery yet."
         onSave={saveOwnCopy}
