@@ -3,9 +3,12 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import pWaitFor from 'p-wait-for';
 import { generateServiceWorker } from '../../frontend/scripts/generateServiceWorker.mjs';
 import { getButton, setUpBrowserApp, waitForText } from '../support/browser.js';
+import { fetchLesson, playLesson } from '../support/lesson.js';
 import { createStaticWebHandler } from '../support/server.js';
+import { spawnServer } from '../support/spawnServer.js';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
@@ -23,6 +26,25 @@ async function publishRelease(releaseName) {
   await writeFile(indexPath, html.replace('<body', `<body data-release="${releaseName}"`));
   await generateServiceWorker(releaseDirectory);
 }
+
+test('a guest finishes a lesson on the production server without SMTP', async (context) => {
+  const productionServer = await spawnServer({ ...app.server.environment, SMTP_URL: '' });
+  context.after(() => productionServer.stop());
+  const lesson = await fetchLesson(app.server, await app.server.createGuest());
+  const page = await app.openPage({ baseURL: productionServer.url });
+
+  await getButton(page, /^Me/).click();
+  await page.getByRole('radio', { name: "I'm new" }).click();
+  await getButton(page, 'Start drawing').click();
+  await getButton(page, /^First Doodles/).click();
+  await getButton(page, lesson.title).click();
+  await playLesson(page, lesson, { guideCount: 1 });
+
+  await getButton(page, 'Next lesson').waitFor();
+  const listArtworks = async () => (await app.server.pool.query('SELECT title FROM artworks')).rows;
+  await pWaitFor(async () => (await listArtworks()).length > 0, { timeout: 60_000 });
+  assert.deepEqual(await listArtworks(), [{ title: lesson.title }]);
+});
 
 test('the Paywall says that subscriptions are not on sale', async () => {
   const page = await app.openPage({
