@@ -1,11 +1,13 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { MAX_DRAWING_POINTS, MAX_DRAWING_STROKES } from '@sureline/core/drawing';
 import { MAX_LOG_ENTRIES } from '@sureline/core/rooms';
 import pLimit from 'p-limit';
 import { queryRows, transaction } from '../../database/pool.js';
 import { lockLog } from './logQueries.js';
 
-/** A batch skips locked rooms, and another process's batch holds a lock only briefly. */
-const MAX_BATCH_ATTEMPTS = 3;
+/** A batch skips locked rooms, and another process's batch holds its locks for one commit. */
+const MAX_BATCH_ATTEMPTS = 5;
+const RETRY_DELAY_MS = 5;
 
 /** The room's row lock makes sequence numbers gapless, and commits them in order. */
 const APPEND_STROKES_QUERY = `
@@ -88,6 +90,7 @@ export function createStrokeWriter(pool) {
     for (let attempt = 0; attempt < MAX_BATCH_ATTEMPTS; attempt += 1) {
       const sequence = await appendInBatch(request);
       if (sequence) return sequence;
+      await delay(RETRY_DELAY_MS);
     }
     return appendStroke(pool, request);
   };
