@@ -97,7 +97,7 @@ function createFeedback(trainer, exercise, metrics, attempt) {
     ({ severity }) => severity,
   );
   if (worst.severity / exercise.toleranceScale >= MIN_MISTAKE_SEVERITY) {
-    const headline = bestMetric.score >= GOOD_SCORE ? bestMetric.praise : 'Getting there.';
+    const headline = bestMetric.score >= EXCELLENT_SCORE ? bestMetric.praise : 'Getting there.';
     const message = [worst.detail, trainer.advice[worst.mistakeId]].filter(Boolean).join(' ');
     return { headline, message, mistakeId: worst.mistakeId, spot: worst.spot };
   }

@@ -5,6 +5,8 @@ import { tones } from '../../styles';
 import { createScoreMark, DEFAULT_TOOL, DrawingCanvas } from '../canvas';
 import { getSessionMarks, toCanvasMarks } from './trainerMarks';
 
+/** One pass can be over before the user has read the instruction. */
+const EXAMPLE_REPEAT_COUNT = 4;
 const SCORE_POSITION = { x: 915, y: 60 };
 const COMBO_LABEL = {
   x: 150,
@@ -28,6 +30,7 @@ function buildExampleProps(example) {
     strokes: [],
     marks: toCanvasMarks([...example.marks, ...answerMarks]),
     ghostPaths: example.idealStrokes.map((points) => formatPolylinePath(points)),
+    ghostRepeatCount: EXAMPLE_REPEAT_COUNT,
     disabled: true,
   };
 }

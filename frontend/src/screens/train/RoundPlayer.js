@@ -42,8 +42,9 @@ function RoundButton({ session, finishTitle, onFinish, onSkip }) {
 /**
  * The screen of one round. The button after the last attempt is labelled `finishTitle` and calls
  * `onFinish({result, drawnAttempts})`. `introduction` is the `{title, message}` of the first tip.
+ * `warmUp` is `{roundIndex, roundCount}` when the round is part of one.
  */
-export function RoundPlayer({ trainerId, introduction, progress, ...buttonProps }) {
+export function RoundPlayer({ trainerId, introduction, warmUp, ...buttonProps }) {
   const trainer = getTrainer(trainerId);
   const { isCompact, isLandscape } = useCanvasLayout();
   const isFirstUse = useSkillProfile().profile.skills[trainerId].roundCount === 0;
@@ -54,6 +55,10 @@ export function RoundPlayer({ trainerId, introduction, progress, ...buttonProps 
   const { attempts, exerciseCount } = session.round;
   const exerciseNumber = session.phase === 'judged' ? attempts.length : attempts.length + 1;
   const tagLabel = example ? 'Example' : `${exerciseNumber} of ${exerciseCount}`;
+  const progress = warmUp && {
+    label: introduction.title,
+    value: (warmUp.roundIndex + attempts.length / exerciseCount) / warmUp.roundCount,
+  };
 
   function showExample() {
     if (example) canvasRef.current?.replayGhost();

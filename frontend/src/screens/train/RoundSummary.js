@@ -4,7 +4,7 @@ import {
   GOOD_SCORE,
   summarizeResults,
 } from '@sureline/core/trainers';
-import { AppButton, TipCard } from '../../components/ui';
+import { TipCard } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayout } from '../../hooks/useLayout';
 import { AttemptGrid } from './AttemptGrid';
@@ -51,12 +51,10 @@ export function RoundSummary({ result, drawnAttempts, earlierHistory, onRestart 
           {advice && <TipCard title="This came up more than once" message={advice} />}
         </>
       }
-      actions={
-        <>
-          <AppButton title="Another round" onPress={onRestart} />
-          <AppButton title="Done" variant="outline" onPress={goBack} />
-        </>
-      }
+      actions={[
+        { title: 'Another round', onPress: onRestart },
+        { title: 'Done', variant: 'outline', onPress: goBack },
+      ]}
     >
       <AttemptGrid drawnAttempts={drawnAttempts} columnCount={columnCount} />
     </SummaryScreen>

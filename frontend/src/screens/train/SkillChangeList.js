@@ -10,7 +10,7 @@ function getRatingTagProps(ratingChange) {
 }
 
 function describeChange({ rating, level, isLevelUp, isPersonalBest }) {
-  const levelText = isLevelUp ? `Now level ${level}!` : `Level ${level}`;
+  const levelText = isLevelUp ? `Now\u00a0level\u00a0${level}!` : `Level ${level}`;
   return `Rating ${rating} · ${levelText}${isPersonalBest ? '\nNew personal best' : ''}`;
 }
 

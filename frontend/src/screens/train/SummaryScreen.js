@@ -1,18 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, GradientView, IconDisc, Screen } from '../../components/ui';
+import { AppButton, AppText, GradientView, IconDisc, Screen } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { cardShadow, colors, radii, sizes, spacing } from '../../styles';
 
 /**
  * The page before or after rounds: a banner (`icon`, `headline`, `message`) with `overview` under it,
- * then `children`, which move to a second column on a landscape tablet. `actions` stay in view.
+ * then `children`, which move to a second column on a landscape tablet. `actions` lists the props
+ * of the buttons that stay in view.
  */
 export function SummaryScreen({ title, icon, headline, message, overview, actions, children }) {
   const { isTablet, isLandscape } = useLayout();
   const hasColumns = isTablet && isLandscape;
   const columnStyle = [styles.stack, hasColumns && styles.fill];
+  const footer = (
+    <View style={[styles.actions, isLandscape && styles.actionRow]}>
+      {actions.map((buttonProps) => (
+        <AppButton key={buttonProps.title} {...buttonProps} style={styles.action} />
+      ))}
+    </View>
+  );
   return (
-    <Screen title={title} back="close" footer={<View style={styles.actions}>{actions}</View>}>
+    <Screen title={title} back="close" footer={footer}>
       <View style={[styles.stack, hasColumns && styles.columns]}>
         <View style={columnStyle}>
           <GradientView gradient="brand" style={styles.banner}>
@@ -47,4 +55,6 @@ const styles = StyleSheet.create({
     ...cardShadow,
   },
   actions: { width: '100%', maxWidth: sizes.formMaxWidth, alignSelf: 'center', gap: spacing.sm },
+  actionRow: { flexDirection: 'row-reverse' },
+  action: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { getTrainerInfo, WARM_UP_MINUTES } from '@sureline/core/trainers';
 import { CompassCard, TrainerArt } from '../../components/trainers';
-import { AppButton, ChipRow, ListGroup, ListRow } from '../../components/ui';
+import { ChipRow, ListGroup, ListRow } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { useSkillProfile } from '../../hooks/useSkillProfile';
 import { useWarmUpPlan } from '../../hooks/useWarmUpPlan';
@@ -27,7 +27,7 @@ export function WarmUpPlan({ minutes, onMinutesChange, onStart }) {
           )}
         </>
       }
-      actions={<AppButton title="Start warm-up" icon="play" onPress={() => onStart(items)} />}
+      actions={[{ title: 'Start warm-up', icon: 'play', onPress: () => onStart(items) }]}
     >
       <ListGroup>
         {items.map(({ trainerId, reason }, index) => (

@@ -22,7 +22,7 @@ function WarmUpRounds({ items }) {
       key={roundNumber}
       trainerId={item.trainerId}
       introduction={{ title, message: item.reason }}
-      progress={{ value: outcomes.length / items.length, label: title }}
+      warmUp={{ roundIndex: outcomes.length, roundCount: items.length }}
       finishTitle={
         nextItem ? `Next: ${getTrainerInfo(nextItem.trainerId).title}` : 'See what changed'
       }

@@ -1,6 +1,6 @@
 import { summarizeResults } from '@sureline/core/trainers';
 import { CompassCard } from '../../components/trainers';
-import { AppButton, Section } from '../../components/ui';
+import { Section } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLayout } from '../../hooks/useLayout';
 import { ResultFigures } from './FigureRow';
@@ -28,7 +28,7 @@ export function WarmUpSummary({ results, earlierHistory }) {
           />
         </>
       }
-      actions={<AppButton title="Done" onPress={goBack} />}
+      actions={[{ title: 'Done', onPress: goBack }]}
     >
       <Section title="What changed">
         <SkillChangeList changes={summary.changes} />

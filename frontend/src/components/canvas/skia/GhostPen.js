@@ -8,6 +8,7 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
+  withRepeat,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
@@ -22,10 +23,10 @@ const TIP_INSET = 5;
 const TRAIL_STYLE = { color: canvasColors.ghost, width: 10, hasPressure: false };
 
 /**
- * Demonstrates `paths` once whenever they change, unless the system asks for reduced motion.
+ * Demonstrates `paths` `repeatCount` times when they change, unless motion is reduced.
  * `ref` offers `replay(replayedPaths = paths)` and `stop()`.
  */
-export function GhostPen({ ref, paths, scene, viewport, size }) {
+export function GhostPen({ ref, paths, repeatCount = 1, scene, viewport, size }) {
   const { setMark } = scene;
   const [lastReplay, setLastReplay] = useState(null);
   const replay = lastReplay?.paths === paths ? lastReplay : null;
@@ -46,9 +47,10 @@ export function GhostPen({ ref, paths, scene, viewport, size }) {
   useEffect(() => {
     const reduceMotion = replay ? ReduceMotion.Never : ReduceMotion.System;
     progress.set(0);
-    progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear, reduceMotion }));
+    const timing = withTiming(1, { duration: durationMs, easing: Easing.linear, reduceMotion });
+    progress.set(withRepeat(timing, repeatCount, false, undefined, reduceMotion));
     return () => scheduleOnUI(setMark, 'ghost', null);
-  }, [durationMs, keyframes, progress, replay, setMark]);
+  }, [durationMs, keyframes, progress, repeatCount, replay, setMark]);
 
   useAnimatedReaction(
     () => keyframe.get(),

@@ -36,6 +36,7 @@ export function SkiaCanvas({
   backdrop,
   marks,
   ghostPaths,
+  ghostRepeatCount,
   tool,
   authorId,
   pressureEnabled,
@@ -135,7 +136,13 @@ export function SkiaCanvas({
           <PenLabel key={pen.id} pen={pen} {...view} />
         ))}
         {ghostPaths.length > 0 && (
-          <GhostPen ref={ghostRef} paths={ghostPaths} scene={scene} {...view} />
+          <GhostPen
+            ref={ghostRef}
+            paths={ghostPaths}
+            repeatCount={ghostRepeatCount}
+            scene={scene}
+            {...view}
+          />
         )}
         <PointerInput size={size} onPointer={handlePointer} />
       </View>
