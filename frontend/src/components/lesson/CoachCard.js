@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, tones } from '../../styles';
 import { useCanvasLayout } from '../canvas';
-import { AppButton, AppText, IconButton, Surface, TipCard } from '../ui';
+import { AppButton, AppText, IconButton, Surface, TipCard, useAnnouncement } from '../ui';
 
 const STACKED_MIN_HEIGHT = 560;
 /** In a narrower space the buttons wrap below the sentence. */
@@ -72,6 +72,30 @@ function getCoachAdvice(session) {
   return { icon: HALO_ICONS[halo], tone: halo, title: headline, message };
 }
 
+function CompactCard({ advice, action, onRetry, children }) {
+  const { isLandscape } = useCanvasLayout();
+  useAnnouncement(advice.title, advice.message);
+  return (
+    <Surface variant="row" style={[styles.compactCard, isLandscape && styles.panelCard]}>
+      <View style={styles.text} aria-live="polite">
+        <AppText variant="small">
+          <AppText variant="label" color={tones[advice.tone].foreground}>
+            {advice.title}
+          </AppText>{' '}
+          {advice.message}
+        </AppText>
+        {children}
+      </View>
+      <View style={styles.compactButtons}>
+        {onRetry && (
+          <IconButton icon="refresh" label="Try again" color={colors.primary} onPress={onRetry} />
+        )}
+        {action}
+      </View>
+    </Surface>
+  );
+}
+
 /** The coach's sentence with a retry offer and the button `action`, for the `footer` of CanvasLayout. */
 export function CoachCard({ session, action }) {
   const { isCompact, isLandscape, isTablet, height } = useCanvasLayout();
@@ -125,28 +149,9 @@ export function CoachCard({ session, action }) {
     );
   }
   return (
-    <Surface variant="row" style={[styles.compactCard, isLandscape && styles.panelCard]}>
-      <View style={styles.text} aria-live="polite">
-        <AppText variant="small">
-          <AppText variant="label" color={tones[advice.tone].foreground}>
-            {advice.title}
-          </AppText>{' '}
-          {advice.message}
-        </AppText>
-        {remainder}
-      </View>
-      <View style={styles.compactButtons}>
-        {canRetry && (
-          <IconButton
-            icon="refresh"
-            label="Try again"
-            color={colors.primary}
-            onPress={session.undo}
-          />
-        )}
-        {action}
-      </View>
-    </Surface>
+    <CompactCard advice={advice} action={action} onRetry={canRetry ? session.undo : null}>
+      {remainder}
+    </CompactCard>
   );
 }
 
