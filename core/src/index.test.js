@@ -7,34 +7,38 @@ import { coachStroke, createGuideTracker, measureConfidence, scoreStep } from '.
 const RUN_OPTIONS = { seed: 1, numRuns: 250 };
 
 /** Mostly generates `valid` values, so that bad ones reach the code behind the first check. */
-function mixIn(valid, invalid) {
+function combineArbitraries(valid, invalid) {
   return fc.oneof({ arbitrary: valid, weight: 12 }, { arbitrary: invalid, weight: 1 });
 }
 
-const nonsense = fc.constantFrom(null, undefined, 'text', 7, {}, []);
-const createNumber = (min, max) => mixIn(fc.integer({ min, max }), fc.oneof(fc.double(), nonsense));
+const invalidValue = fc.constantFrom(null, undefined, 'text', 7, {}, []);
+const createNumber = (min, max) =>
+  combineArbitraries(fc.integer({ min, max }), fc.oneof(fc.double(), invalidValue));
 const createPoints = (min, max) =>
   fc.array(
-    mixIn(
+    combineArbitraries(
       fc.record({ x: createNumber(min, max), y: createNumber(min, max), t: createNumber(0, 2000) }),
-      nonsense,
+      invalidValue,
     ),
   );
 const anyPoints = fc.oneof(createPoints(0, 1000), createPoints(460, 540), createPoints(499, 501));
-const anyStroke = mixIn(fc.record({ points: mixIn(anyPoints, nonsense) }), nonsense);
-const anyStrokes = mixIn(fc.array(anyStroke, { maxLength: 4 }), nonsense);
-const anyPath = mixIn(
-  fc.constantFrom(LINE, CIRCLE, SQUARE, DOT, 'M480 500h40h-40', 'M490 500h20'),
-  fc.oneof(fc.constantFrom('', 'M5 5', 'M0 0L1e300 5', 'M0 0C1e999 0 0 0 5 5'), nonsense),
+const anyStroke = combineArbitraries(
+  fc.record({ points: combineArbitraries(anyPoints, invalidValue) }),
+  invalidValue,
 );
-const anyStep = mixIn(
+const anyStrokes = combineArbitraries(fc.array(anyStroke, { maxLength: 4 }), invalidValue);
+const anyPath = combineArbitraries(
+  fc.constantFrom(LINE, CIRCLE, SQUARE, DOT, 'M480 500h40h-40', 'M490 500h20'),
+  fc.oneof(fc.constantFrom('', 'M5 5', 'M0 0L1e300 5', 'M0 0C1e999 0 0 0 5 5'), invalidValue),
+);
+const anyStep = combineArbitraries(
   fc.record({
     guidePaths: fc.array(anyPath, { maxLength: 3 }),
     tolerancePx: createNumber(0, 80),
     kind: fc.constantFrom('ink', 'fill', undefined),
     directed: fc.boolean(),
   }),
-  nonsense,
+  invalidValue,
 );
 
 function assertScoresInRange({ accuracy, coverage, confidence, score, guideCoverages = [] }) {

@@ -69,7 +69,7 @@ export function subtractShift(profile, shift) {
  * @returns `mean`; `rise`, from the first offset to the last; `sag`, from the ends to the middle;
  *   and the `residuals` that these three leave
  */
-export function fitTrend(offsets) {
+export function fitQuadraticTrend(offsets) {
   const getLinear = (index) => (2 * index + 1) / offsets.length - 1;
   const linears = offsets.map((_offset, index) => getLinear(index));
   const quadratics = linears.map((linear) => 1.5 * linear * linear - 0.5);
@@ -80,10 +80,6 @@ export function fitTrend(offsets) {
     (offset, index) => offset - mean - slope * linears[index] - bend * quadratics[index],
   );
   return { mean, rise: 2 * slope, sag: -1.5 * bend, residuals };
-}
-
-export function getRootMeanSquare(values) {
-  return Math.sqrt(getMean(values.map((value) => value * value)));
 }
 
 /** Averages `values`, which are `spacing` apart, over SMOOTHING_RADIUS to remove digitiser noise. */

@@ -1,15 +1,16 @@
 /** Faults in the shape of a stroke, read from its signed distance to the guide. */
-import { findMaxBy, getDistance, getMean, getMedian, getSum } from '../geometry/index.js';
+import {
+  findMaxBy,
+  getDistance,
+  getMean,
+  getMedian,
+  getRootMeanSquare,
+  getSum,
+} from '../geometry/index.js';
 import { findNearest, getEndpoints } from '../scoring/sampledCurve.js';
 import { getGuideCorners, getGuideTurns } from '../scoring/stepModel.js';
 import { describeVector, isClockwise } from './directions.js';
-import {
-  findExtrema,
-  fitTrend,
-  getRootMeanSquare,
-  smoothValues,
-  subtractShift,
-} from './offsetProfile.js';
+import { findExtrema, fitQuadraticTrend, smoothValues, subtractShift } from './offsetProfile.js';
 
 // The error at which each fault is worth naming, as a share of the tolerance.
 const DRIFT_RATIO = 0.25;
@@ -157,7 +158,7 @@ function measureProportion({ analysis, tolerance }, profile) {
 /** Lists the shape findings of a stroke with the offset `profile` and fitted `shift`. */
 export function measureShapeFaults(context, profile, shift) {
   if (profile.length === 0) return [];
-  const trend = fitTrend(profile.map(({ offset }) => offset));
+  const trend = fitQuadraticTrend(profile.map(({ offset }) => offset));
   const shiftResiduals = subtractShift(profile, shift);
   const isShifted = getRootMeanSquare(shiftResiduals) < getRootMeanSquare(trend.residuals);
   return [

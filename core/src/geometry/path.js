@@ -26,11 +26,11 @@ function flattenCubic(p0, p1, p2, p3) {
 }
 
 function flattenQuadratic(start, control, end) {
-  const elevate = (point) => ({
+  const toCubicControl = (point) => ({
     x: (point.x + 2 * control.x) / 3,
     y: (point.y + 2 * control.y) / 3,
   });
-  return flattenCubic(start, elevate(start), elevate(end), end);
+  return flattenCubic(start, toCubicControl(start), toCubicControl(end), end);
 }
 
 function flattenSegment([command, ...values], current, subpathStart) {
@@ -76,8 +76,8 @@ export function flattenPath(pathData) {
 /** Formats `points` as SVG path data to 0.1 units. A single point gives a zero-length line. */
 export function formatPolylinePath(points, { isClosed = false } = {}) {
   if (points.length === 0) return '';
-  const round = (value) => Math.round(value * 10) / 10;
+  const roundCoordinate = (value) => Math.round(value * 10) / 10;
   const vertices = points.length === 1 ? [points[0], points[0]] : points;
-  const pairs = vertices.map(({ x, y }) => `${round(x)} ${round(y)}`);
+  const pairs = vertices.map(({ x, y }) => `${roundCoordinate(x)} ${roundCoordinate(y)}`);
   return `M${pairs.join('L')}${isClosed ? 'Z' : ''}`;
 }

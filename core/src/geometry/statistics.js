@@ -25,10 +25,14 @@ export function getWeightedMean(values, weights) {
   return getSum(values.map((value, index) => value * weights[index])) / totalWeight;
 }
 
+export function getRootMeanSquare(values) {
+  return Math.sqrt(getMean(values.map((value) => value * value)));
+}
+
 /** Returns the population standard deviation of `values`, or 0 for an empty array. */
 export function getStandardDeviation(values) {
   const mean = getMean(values);
-  return Math.sqrt(getMean(values.map((value) => (value - mean) * (value - mean))));
+  return getRootMeanSquare(values.map((value) => value - mean));
 }
 
 /** Returns the interpolated quantile of `values` at `fraction` (0-1), or 0 for an empty array. */

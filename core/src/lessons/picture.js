@@ -1,3 +1,5 @@
+import escapeHtml from 'escape-html';
+
 /** Returns the shapes that an exact tracing of `step` draws, one for each guide path. */
 export function buildStepShapes(step) {
   return step.guidePaths.map((path, guideIndex) =>
@@ -24,14 +26,10 @@ export function buildLessonPicture({ backdrop, steps }) {
   return [...backdrop, ...fillShapes, ...inkShapes];
 }
 
-function escapeAttribute(value) {
-  return String(value).replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 function formatAttributes(attributes) {
   return Object.entries(attributes)
     .filter(([, value]) => value != null)
-    .map(([name, value]) => `${name}="${escapeAttribute(value)}"`)
+    .map(([name, value]) => `${name}="${escapeHtml(value)}"`)
     .join(' ');
 }
 

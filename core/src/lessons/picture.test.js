@@ -28,5 +28,5 @@ test('formats a line without a fill', () => {
 });
 
 test('escapes markup in attribute values', () => {
-  assert.match(formatPictureSvg([{ path: '"/><g>' }]), /d="&#34;\/&#62;&#60;g&#62;"/);
+  assert.match(formatPictureSvg([{ path: '"/><g>' }]), /d="&quot;\/&gt;&lt;g&gt;"/);
 });

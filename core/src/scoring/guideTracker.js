@@ -37,7 +37,7 @@ export function createGuideTracker(step, earlierStrokes = []) {
   }
 
   /** Stays on the followed guide until another is clearly nearer, so neighbours don't light up. */
-  function moveTo(position) {
+  function trackPosition(position) {
     const nearest = findNearestGuide(guides, position, followed);
     const maxDistance = Math.min(tolerance, nearest.distance + tolerance * GUIDE_SWITCH_RATIO);
     const current = followed && findNearest(followed.guide, position, followed.index, maxDistance);
@@ -53,7 +53,7 @@ export function createGuideTracker(step, earlierStrokes = []) {
       ? resamplePolyline([lastPoint, point], tolerance / 2, MAX_POSITIONS_PER_MOVE).slice(1)
       : [point];
     lastPoint = point;
-    const coveredSegments = positions.flatMap(moveTo);
+    const coveredSegments = positions.flatMap(trackPosition);
     return { isDrifting, coveredSegments };
   }
 

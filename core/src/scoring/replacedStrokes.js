@@ -6,14 +6,14 @@ const MIN_REDRAW_COVERAGE = 80;
 const OVERLAP_MARGIN = 1.5;
 
 /** Two attempts at the same part of a guide lie no further apart than their errors explain. */
-function passesOver(attempt, other) {
+function overlapsAttempt(attempt, other) {
   const maxDistance = OVERLAP_MARGIN * (attempt.meanDistance + other.meanDistance + 1);
   return getMeanDistance(attempt.curve, other.curve) <= maxDistance;
 }
 
 function isRedrawOf(attempt, other) {
   if (other.strokeIndex <= attempt.strokeIndex || other.guide !== attempt.guide) return false;
-  if (attempt.lineAccuracy >= AMBER_SCORE && !passesOver(attempt, other)) return false;
+  if (attempt.lineAccuracy >= AMBER_SCORE && !overlapsAttempt(attempt, other)) return false;
   // A dab never counts, but only a stroke over most of its guide replaces it.
   return !attempt.isDab || other.scores.coverage >= MIN_REDRAW_COVERAGE;
 }

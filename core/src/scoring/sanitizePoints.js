@@ -1,7 +1,6 @@
-import { CANVAS_SIZE, clamp } from '../geometry/index.js';
+import { MAX_COORDINATE, MIN_COORDINATE } from '../drawing/limits.js';
+import { clamp } from '../geometry/index.js';
 
-const MIN_COORDINATE = -CANVAS_SIZE;
-const MAX_COORDINATE = 2 * CANVAS_SIZE;
 const MAX_INTERVAL_MS = 10000;
 const MAX_CLOCK_JITTER_MS = 50;
 

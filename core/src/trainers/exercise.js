@@ -46,7 +46,7 @@ export function createExercise(trainerId, options) {
   const random = createRandom(`${trainerId}:${seed}`);
   const sector = direction ?? random.nextInteger(0, DIRECTION_COUNT - 1);
   const heading = getDirectionHeading(sector + DIRECTION_JITTER * random.nextFloat(-1, 1));
-  const content = getTrainer(trainerId).generate({ random, level, heading, isLeftHanded });
+  const content = getTrainer(trainerId).generateExercise({ random, level, heading, isLeftHanded });
   return {
     ...content,
     trainerId,
@@ -127,7 +127,7 @@ export function judgeAttempt(exercise, strokes, recentAttempts = []) {
     };
   }
 
-  const measurement = trainer.measure(exercise, polylines, recentAttempts);
+  const measurement = trainer.measureAttempt(exercise, polylines, recentAttempts);
   const metrics = measurement.metrics.map((metric) => ({
     ...metric,
     score: scoreDeviations(metric.deviations, exercise.toleranceScale),

@@ -98,8 +98,8 @@ describe('judgeAttempt', () => {
   it('accepts a pen with a narrow pressure range', () => {
     const exercise = createExercise('pressure', OPTIONS);
     const [{ points }] = drawIdealAttempt(exercise);
-    const light = points.map((point) => ({ ...point, p: 0.6 * point.p }));
-    assert.ok(judgeAttempt(exercise, [{ points: light }]).score >= 90);
+    const lowPressurePoints = points.map((point) => ({ ...point, p: 0.6 * point.p }));
+    assert.ok(judgeAttempt(exercise, [{ points: lowPressurePoints }]).score >= 90);
   });
 
   it('scores higher with a larger toleranceFactor', () => {

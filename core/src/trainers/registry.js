@@ -16,12 +16,12 @@ import { sameLine } from './modules/sameLine.js';
  * @typedef {object} TrainerModule
  * @property {string} exerciseNoun completes the button label "Next ..."
  * @property {number} exerciseCount number of exercises that take about one minute
- * @property {boolean} [isDirectional] whether `generate` lays the stroke along `heading`
+ * @property {boolean} [isDirectional] whether `generateExercise` lays the stroke along `heading`
  * @property {boolean} [needsPressure] whether the trainer requires a pressure-sensitive pen
  * @property {boolean} [hasTurns] whether strokes have corners or tight bends that excuse slowing
- * @property {Function} generate `({random, level, heading, isLeftHanded})` returns
+ * @property {Function} generateExercise `({random, level, heading, isLeftHanded})` returns
  *   `{title, instruction, marks, idealStrokes, target, preview?, brushWidth?}`
- * @property {Function} measure `(exercise, polylines, recentAttempts)` returns
+ * @property {Function} measureAttempt `(exercise, polylines, recentAttempts)` returns
  *   `{metrics, marks?, bias?}`. `marks` replaces the default overlay of `idealStrokes`.
  * @property {Record<string, string>} advice the message for each mistake id
  */

@@ -68,8 +68,10 @@ function addDirectionItem(rotation, skills, direction) {
 function summarizeItems(items, direction) {
   const [firstTitle, secondTitle] = new Set(items.map((item) => getTrainer(item.trainerId).title));
   const hasDirectionItem = items.some(({ reasonId }) => reasonId === 'direction');
-  const sequel = hasDirectionItem ? `lines that run ${DIRECTION_NAMES[direction]}` : secondTitle;
-  return `${firstTitle}, then ${sequel}.`;
+  const secondItemText = hasDirectionItem
+    ? `lines that run ${DIRECTION_NAMES[direction]}`
+    : secondTitle;
+  return `${firstTitle}, then ${secondItemText}.`;
 }
 
 /**

@@ -20,10 +20,10 @@ export const PLANK_STYLE = { color: '#c98a4b', width: 36 };
 
 /** Centres `sprite` as near to `position` as keeps it on the canvas. */
 function placeSprite(sprite, position, size, isFlipped) {
-  const keepInside = (value) => clamp(value, size * 0.45, CANVAS_SIZE - size * 0.45);
+  const clampCoordinate = (value) => clamp(value, size * 0.45, CANVAS_SIZE - size * 0.45);
   return transformShapes(sprite, {
-    x: keepInside(position.x),
-    y: keepInside(position.y),
+    x: clampCoordinate(position.x),
+    y: clampCoordinate(position.y),
     size,
     isFlipped,
   });

@@ -1,13 +1,13 @@
-import { getDistance, getPolylineLength, getSum, interpolatePoint } from '../../geometry/index.js';
+import {
+  getDistance,
+  getPolylineLength,
+  getRootMeanSquare,
+  getSum,
+  interpolatePoint,
+} from '../../geometry/index.js';
 import { toCanvasPoints, toDegrees, toLocalPoints, wrapAngle } from './frames.js';
 import { solveLeastSquares } from './leastSquares.js';
-import {
-  dividePolyline,
-  getCentroid,
-  getLastItem,
-  getRootMeanSquare,
-  sampleCurve,
-} from './sampling.js';
+import { dividePolyline, getCentroid, getLastItem, sampleCurve } from './sampling.js';
 
 // An ellipse is a frame with two radii: `{x, y, angle, majorRadius, minorRadius}`.
 

@@ -45,8 +45,8 @@ export function toLocalPoints(points, frame) {
 export function placeFrame(random, localPoints, angle) {
   const bounds = getBounds(toCanvasPoints(localPoints, { x: 0, y: 0, angle }));
   const pickOrigin = (min, size) => {
-    const slack = Math.max(0, CANVAS_SIZE - 2 * CANVAS_MARGIN - size);
-    return (CANVAS_SIZE - size) / 2 - min + slack * random.nextFloat(-0.3, 0.3);
+    const freeSpace = Math.max(0, CANVAS_SIZE - 2 * CANVAS_MARGIN - size);
+    return (CANVAS_SIZE - size) / 2 - min + freeSpace * random.nextFloat(-0.3, 0.3);
   };
   return {
     x: pickOrigin(bounds.minX, bounds.width),

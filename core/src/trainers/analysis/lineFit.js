@@ -1,6 +1,12 @@
-import { findMaxBy, getDistance, getPolylineLength, getSum } from '../../geometry/index.js';
+import {
+  findMaxBy,
+  getDistance,
+  getPolylineLength,
+  getRootMeanSquare,
+  getSum,
+} from '../../geometry/index.js';
 import { getHeading, toLocalPoints } from './frames.js';
-import { dividePolyline, getLastItem, getRootMeanSquare, sampleCurve } from './sampling.js';
+import { dividePolyline, getLastItem, sampleCurve } from './sampling.js';
 
 const INTERVAL_COUNT = 20;
 

@@ -4,6 +4,7 @@ import {
   getCumulativeLengths,
   getDistanceToSegment,
   getMean,
+  getRootMeanSquare,
   samplePolyline,
 } from '../../geometry/index.js';
 
@@ -22,10 +23,6 @@ export function sampleCurve(getPoint, intervalCount) {
 
 export function getCentroid(points) {
   return { x: getMean(points.map(({ x }) => x)), y: getMean(points.map(({ y }) => y)) };
-}
-
-export function getRootMeanSquare(values) {
-  return Math.sqrt(getMean(values.map((value) => value * value)));
 }
 
 /** Returns the index of the vertex nearest to `point`, and the distance to its two segments. */

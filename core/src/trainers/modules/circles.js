@@ -1,7 +1,7 @@
-import { findMaxBy, getDistance, getTurnAngle } from '../../geometry/index.js';
+import { findMaxBy, getDistance, getRootMeanSquare, getTurnAngle } from '../../geometry/index.js';
 import { fitLoop, sampleEllipse } from '../analysis/ellipseFit.js';
 import { placeFrame, toCanvasPoints } from '../analysis/frames.js';
-import { getLastItem, getRootMeanSquare } from '../analysis/sampling.js';
+import { getLastItem } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark, createPolygonMark } from '../marks.js';
 import { createRectangle } from '../shapes.js';
@@ -23,7 +23,7 @@ const OBVIOUS_ELONGATION = 0.22;
 /** Radial distance between the two ends, as a fraction of the radius. */
 const OBVIOUS_END_OFFSET = 0.12;
 
-function generate({ random, level }) {
+function generateExercise({ random, level }) {
   const radius = random.nextFloat(...RADIUS_RANGE_BY_LEVEL[level - 1]);
   const box = createRectangle(radius, radius);
   const center = placeFrame(random, box, 0);
@@ -70,7 +70,7 @@ function findShapeCause(loop, elongation) {
   return spot && { mistakeId: 'flatSide', spot };
 }
 
-function measure({ target: { center, radius } }, [points]) {
+function measureAttempt({ target: { center, radius } }, [points]) {
   const loop = fitLoop(points);
   const { ellipse, meanRadius } = loop;
   const elongation = 1 - ellipse.minorRadius / ellipse.majorRadius;
@@ -97,8 +97,8 @@ function measure({ target: { center, radius } }, [points]) {
 export const circles = {
   exerciseNoun: 'circle',
   exerciseCount: 8,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     egg: 'It came out a little egg-shaped. Circle twice in the air before you land.',
     flatSide: 'One side went flat. Keep turning at the same rate all the way round.',

@@ -42,7 +42,7 @@ function createMeander({ bendCount, chordLength }, maxHeading) {
   return scalePoints(points, chordLength / getLastItem(points).x);
 }
 
-function generate({ random, level, heading }) {
+function generateExercise({ random, level, heading }) {
   const settings = LEVELS[level - 1];
   const localCurve = createMeander(
     settings,
@@ -87,7 +87,7 @@ function measureBulge(points, startIndex, endIndex) {
   return getMean(span.map(({ y }) => y));
 }
 
-function measure({ target: { curve, dotIndexes } }, [points]) {
+function measureAttempt({ target: { curve, dotIndexes } }, [points]) {
   const samples = dividePolyline(
     orientStroke(points, curve[0], getLastItem(curve)),
     INTERVAL_COUNT,
@@ -110,7 +110,7 @@ function measure({ target: { curve, dotIndexes } }, [points]) {
     };
   });
   const flattest = findMaxBy(outerSpans, ({ flatness }) => flatness);
-  const detour = getPolylineLength(samples) / getPolylineLength(curve) - 1;
+  const excessLengthRatio = getPolylineLength(samples) / getPolylineLength(curve) - 1;
   return {
     metrics: [
       createMetric('Dots', 'Through every dot.', [
@@ -119,7 +119,7 @@ function measure({ target: { curve, dotIndexes } }, [points]) {
       createMetric('Flow', 'Smooth and flowing.', [
         createDeviation('kink', kinkDegrees, 25, { spot: kink.spot }),
         createDeviation('flatStretch', flattest.flatness, 0.42, { spot: flattest.spot }),
-        createDeviation('wandering', Math.max(0, detour), 0.2),
+        createDeviation('wandering', Math.max(0, excessLengthRatio), 0.2),
       ]),
     ],
   };
@@ -130,8 +130,8 @@ export const curves = {
   exerciseCount: 8,
   isDirectional: true,
   hasTurns: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     kink: 'There is a kink. Start turning before the dot, not on it.',
     flatStretch: 'One stretch went straight. Let the curve keep bending between the dots.',

@@ -6,7 +6,7 @@ import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 
 const LENGTH_BY_LEVEL = [400, 490, 580, 670, 760];
 
-function generate({ random, level, heading }) {
+function generateExercise({ random, level, heading }) {
   const length = LENGTH_BY_LEVEL[level - 1] * random.nextFloat(0.9, 1.1);
   const localEnds = [
     { x: 0, y: 0 },
@@ -27,7 +27,7 @@ function generate({ random, level, heading }) {
   };
 }
 
-function measure({ target: { start, end, heading } }, [points]) {
+function measureAttempt({ target: { start, end, heading } }, [points]) {
   const line = fitLine(orientStroke(points, start, end));
   const bend = measureBend(line);
   const length = getDistance(start, end);
@@ -56,8 +56,8 @@ export const dotToDot = {
   exerciseNoun: 'line',
   exerciseCount: 10,
   isDirectional: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     arcing: 'It arcs a little. Move your whole arm and keep your wrist still.',
     lateSteering: 'It steered towards the dot at the end. Aim first, then trust the line.',

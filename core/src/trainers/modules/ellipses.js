@@ -1,4 +1,4 @@
-import { findMaxBy, getMean, interpolatePoint } from '../../geometry/index.js';
+import { findMaxBy, getMean, getRootMeanSquare, interpolatePoint } from '../../geometry/index.js';
 import { fitLoop, sampleEllipse } from '../analysis/ellipseFit.js';
 import {
   getHeading,
@@ -10,7 +10,6 @@ import {
   toRadians,
   wrapAngle,
 } from '../analysis/frames.js';
-import { getRootMeanSquare } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark, createPolygonMark } from '../marks.js';
 import { createTrapezoid } from '../shapes.js';
@@ -32,7 +31,7 @@ const AXIS_OVERHANG = 90;
 /** Half-widths of k·r and r/k keep the slanted sides of a trapezoid tangent to its ellipse. */
 const PLANE_TAPER = 0.84;
 
-function generate({ random, level }) {
+function generateExercise({ random, level }) {
   const { variants, degrees, maxTilt } = LEVELS[level - 1];
   const variant = random.pickItem(variants);
   const majorRadius = random.nextFloat(270, 330);
@@ -87,7 +86,7 @@ function classifyShape({ residuals, phases }) {
   return harmonic > 0 ? 'pointy' : 'sausage';
 }
 
-function measure({ target: { ellipse, corners } }, [points]) {
+function measureAttempt({ target: { ellipse, corners } }, [points]) {
   const loop = fitLoop(points);
   const tilt = Math.abs(toDegrees(wrapAngle(loop.ellipse.angle - ellipse.angle, Math.PI)));
   const degreeError = getDegree(loop.ellipse) - getDegree(ellipse);
@@ -118,8 +117,8 @@ export const ellipses = {
   exerciseNoun: 'ellipse',
   exerciseCount: 8,
 
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     pointy: 'The ends came out pointy. Swing round them: an ellipse has no corners.',
     sausage: 'The long sides went straight, like a sausage. Keep them gently curving.',

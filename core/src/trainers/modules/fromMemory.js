@@ -26,7 +26,7 @@ const PREVIEW_DURATION_MS = 3000;
 /** Size is not judged, but a drawing under this fraction of the model is too small to measure. */
 const MIN_SCALE = 0.4;
 
-function generate({ random, level }) {
+function generateExercise({ random, level }) {
   const firstIndex = 2 * (level - 1);
   const figure = random.pickItem(FIGURES.slice(firstIndex, firstIndex + FIGURES_PER_LEVEL));
   const [unitOutline] = flattenPath(figure.path);
@@ -48,7 +48,7 @@ function generate({ random, level }) {
   };
 }
 
-function measure({ target: { outline } }, [points]) {
+function measureAttempt({ target: { outline } }, [points]) {
   const alignment = alignOutline(outline, points);
   const { scale } = alignment;
   const tilt = Math.abs(toDegrees(alignment.rotation));
@@ -77,8 +77,8 @@ export const fromMemory = {
   exerciseNoun: 'shape',
   exerciseCount: 5,
   hasTurns: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     stretched: 'Compare width with height as you look.',
     tilted: 'Check one edge against the side of the paper.',

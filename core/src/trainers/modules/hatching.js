@@ -1,4 +1,10 @@
-import { findMaxBy, getMean, getStandardDeviation, interpolate } from '../../geometry/index.js';
+import {
+  findMaxBy,
+  getMean,
+  getRootMeanSquare,
+  getStandardDeviation,
+  interpolate,
+} from '../../geometry/index.js';
 import {
   getHeading,
   placeFrame,
@@ -9,7 +15,6 @@ import {
 } from '../analysis/frames.js';
 import { fitTrend } from '../analysis/leastSquares.js';
 import { fitLine } from '../analysis/lineFit.js';
-import { getRootMeanSquare } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createArrowMark, createPathMark, createPolygonMark } from '../marks.js';
 
@@ -30,7 +35,7 @@ function getHalfLength({ length, taper, depth }, y) {
   return (length / 2) * interpolate(1, taper, y / depth);
 }
 
-function generate({ random, level, heading }) {
+function generateExercise({ random, level, heading }) {
   const { lineCount, spacing, length, taper } = LEVELS[level - 1];
   const depth = spacing * (SAMPLE_COUNT + lineCount - 1);
   const patch = { length: length * random.nextFloat(0.92, 1.08), taper, depth };
@@ -80,7 +85,7 @@ function measureRow(points, { frame, patch }) {
   };
 }
 
-function measure({ target }, strokes) {
+function measureAttempt({ target }, strokes) {
   const rows = strokes.map((points) => measureRow(points, target)).sort((a, b) => a.y - b.y);
   const angles = rows.map(({ angle }) => angle);
   const angleTrend = fitTrend(angles);
@@ -119,8 +124,8 @@ export const hatching = {
   exerciseNoun: 'patch',
   exerciseCount: 4,
   isDirectional: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     fanning: 'The lines fan out. Slide your hand along instead of turning your wrist.',
     offAngle: 'They lean away from the sample. Rehearse over a sample line first.',

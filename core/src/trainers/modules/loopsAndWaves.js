@@ -1,13 +1,8 @@
-import { getMean, getStandardDeviation, getSum } from '../../geometry/index.js';
+import { getMean, getRootMeanSquare, getStandardDeviation, getSum } from '../../geometry/index.js';
 import { placeFrame, toCanvasPoints, toDegrees, toRadians } from '../analysis/frames.js';
 import { fitTrend } from '../analysis/leastSquares.js';
 import { orientStroke } from '../analysis/lineFit.js';
-import {
-  dividePolyline,
-  getLastItem,
-  getRootMeanSquare,
-  sampleCurve,
-} from '../analysis/sampling.js';
+import { dividePolyline, getLastItem, sampleCurve } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark } from '../marks.js';
 
@@ -24,7 +19,7 @@ const POINTS_PER_REPEAT = 32;
 /** Horizontal swing as a fraction of the period. Above 1 / 2π the line crosses itself. */
 const SWING_BY_PATTERN = { waves: 0, loops: 0.4 };
 
-function generate({ random, level }) {
+function generateExercise({ random, level }) {
   const { repeatCount, shear, height: baseHeight } = LEVELS[level - 1];
   const pattern = random.pickItem(Object.keys(SWING_BY_PATTERN));
   const height = baseHeight * random.nextFloat(0.9, 1.1) * (pattern === 'waves' ? 0.75 : 1);
@@ -96,7 +91,7 @@ function describePattern(points, height) {
   return { repeats, backtrack: -getSum(steps.filter((step) => step < 0)) / travel };
 }
 
-function measure({ idealStrokes: [ideal], target }, [points]) {
+function measureAttempt({ idealStrokes: [ideal], target }, [points]) {
   const oriented = orientStroke(points, ideal[0], getLastItem(ideal));
   const samples = dividePolyline(oriented, 2 * ideal.length);
   const drawn = describePattern(samples, target.height);
@@ -134,8 +129,8 @@ export const loopsAndWaves = {
   exerciseNoun: 'pattern',
   exerciseCount: 6,
   hasTurns: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     shrinking: 'They shrink as they go. Make the last one as tall as the first.',
     growing: 'They grow as they go. Keep the last one as small as the first.',

@@ -1,4 +1,4 @@
-import { findMaxBy, getBounds, interpolatePoint } from '../../geometry/index.js';
+import { findMaxBy, getBounds, getRootMeanSquare, interpolatePoint } from '../../geometry/index.js';
 import {
   getHeading,
   movePoint,
@@ -8,7 +8,6 @@ import {
   wrapAngle,
 } from '../analysis/frames.js';
 import { fitLine } from '../analysis/lineFit.js';
-import { getRootMeanSquare } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 
@@ -96,7 +95,7 @@ function generateAngle(random) {
   };
 }
 
-function generate({ random, level }) {
+function generateExercise({ random, level }) {
   const tilt = toRadians(MAX_TILT_BY_LEVEL[level - 1] * random.nextFloat(-1, 1));
   return random.pickItem([generateDivision, generateLength, generateAngle])(random, level, tilt);
 }
@@ -153,7 +152,7 @@ function createOverlay(task, [start, end]) {
   return [[start, end], ...endTicks].map((points) => createPathMark('ideal', points));
 }
 
-function measure({ target, idealStrokes: [ideal] }, [points], recentAttempts) {
+function measureAttempt({ target, idealStrokes: [ideal] }, [points], recentAttempts) {
   const line = fitLine(points);
   const [estimate, ...placement] = MEASURE_BY_TASK[target.task](line, target);
   const bias = estimate.severity >= MIN_BIAS_SEVERITY ? estimate.mistakeId : undefined;
@@ -176,8 +175,8 @@ function measure({ target, idealStrokes: [ideal] }, [points], recentAttempts) {
 export const measureByEye = {
   exerciseNoun: 'measure',
   exerciseCount: 8,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     short: 'Pick your finishing point before you move.',
     long: 'Pick your finishing point before you move.',

@@ -31,7 +31,7 @@ const INTERVAL_COUNT = 48;
 /** Width or height is the cause when correcting both leaves at most this share of the distance. */
 const MAX_REMAINING_SHARE = 0.75;
 
-function generate({ random, level, isLeftHanded }) {
+function generateExercise({ random, level, isLeftHanded }) {
   const firstIndex = 2 * (level - 1);
   const figure = random.pickItem(FIGURES.slice(firstIndex, firstIndex + FIGURES_PER_LEVEL));
   // The given half sits opposite the drawing hand, which would otherwise cover it.
@@ -64,7 +64,7 @@ function correctSamples(samples, widthError, heightError) {
   }));
 }
 
-function measure({ idealStrokes: [ideal], target: { reflection } }, [points]) {
+function measureAttempt({ idealStrokes: [ideal], target: { reflection } }, [points]) {
   const samples = dividePolyline(
     orientStroke(points, ideal[0], getLastItem(ideal)),
     INTERVAL_COUNT,
@@ -99,8 +99,8 @@ export const mirror = {
   exerciseNoun: 'figure',
   exerciseCount: 6,
   hasTurns: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     tooWide: 'Your half is wider. Compare the space on each side of the dotted line.',
     tooNarrow: 'Your half is narrower. Compare the space on each side of the dotted line.',

@@ -1,4 +1,11 @@
-import { findMaxBy, getDistance, getMean, getSum, interpolatePoint } from '../../geometry/index.js';
+import {
+  findMaxBy,
+  getDistance,
+  getMean,
+  getRootMeanSquare,
+  getSum,
+  interpolatePoint,
+} from '../../geometry/index.js';
 import {
   getHeading,
   movePoint,
@@ -9,7 +16,7 @@ import {
   wrapAngle,
 } from '../analysis/frames.js';
 import { fitLine, orientStroke } from '../analysis/lineFit.js';
-import { getLastItem, getRootMeanSquare } from '../analysis/sampling.js';
+import { getLastItem } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark } from '../marks.js';
 
@@ -81,7 +88,7 @@ function getInstruction({ isHorizonVisible, missing }) {
   return 'Start from the big dots. Matching edges draw closer as they go away.';
 }
 
-function generate({ random, level }) {
+function generateExercise({ random, level }) {
   const { isHorizonVisible = false, maxRoll = 0, given, missing } = LEVELS[level - 1];
   const projection = createProjection(random, isHorizonVisible);
   const localCorners = Array.from({ length: 8 }, (_item, mask) => projectCorner(mask, projection));
@@ -140,7 +147,7 @@ function classifyAim(convergence) {
   return convergence < 1 ? 'tooParallel' : 'overConverging';
 }
 
-function measure({ target: { edges } }, strokes) {
+function measureAttempt({ target: { edges } }, strokes) {
   const lines = matchStrokes(edges, strokes);
   const aims = edges.map(({ start, end, vanishingPoint, nearHeading }, index) => {
     const line = lines[index];
@@ -183,8 +190,8 @@ function measure({ target: { edges } }, strokes) {
 export const perspectiveBoxes = {
   exerciseNoun: 'box',
   exerciseCount: 4,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     diverging: 'Matching edges spread apart. They should close in.',
     tooParallel: 'Matching edges run too parallel. Tip them together.',

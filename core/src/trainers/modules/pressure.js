@@ -3,6 +3,7 @@ import {
   clamp,
   findMaxBy,
   getMean,
+  getRootMeanSquare,
   getStandardDeviation,
   interpolate,
 } from '../../geometry/index.js';
@@ -12,7 +13,6 @@ import {
   dividePolyline,
   getLastItem,
   getOutlineDistance,
-  getRootMeanSquare,
   sampleCurve,
 } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
@@ -50,7 +50,7 @@ const BRUSH = { width: 110, hasPressure: true };
 /** Pens differ in sensitivity, so the drawn range may be scaled by a gain within these bounds. */
 const GAIN_RANGE = [0.8, 1.7];
 
-function generate({ random, level, heading }) {
+function generateExercise({ random, level, heading }) {
   const profile = PROFILES[random.pickItem(PROFILE_IDS_BY_LEVEL[level - 1])];
   const length = random.nextFloat(640, 760);
   const localLine = sampleCurve(
@@ -96,7 +96,7 @@ function findSteepestChange(pressures) {
   return findMaxBy(changes, ({ size }) => size);
 }
 
-function measure({ idealStrokes: [line], target: { ribbon } }, [points]) {
+function measureAttempt({ idealStrokes: [line], target: { ribbon } }, [points]) {
   const samples = dividePolyline(orientStroke(points, line[0], getLastItem(line)), INTERVAL_COUNT);
   const drawn = getCenteredPressures(trimEnds(samples));
   const ideal = getCenteredPressures(trimEnds(line));
@@ -131,8 +131,8 @@ export const pressure = {
   exerciseCount: 8,
   isDirectional: true,
   needsPressure: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     flat: 'The weight hardly changed. Go from a feather touch to a firm press.',
     mistimed: 'The heavy part missed the wide part. Let the ribbon lead your hand.',

@@ -1,4 +1,9 @@
-import { getDistance, getMean, getPolylineLength } from '../../geometry/index.js';
+import {
+  getDistance,
+  getMean,
+  getPolylineLength,
+  getRootMeanSquare,
+} from '../../geometry/index.js';
 import { placeFrame, toCanvasPoints } from '../analysis/frames.js';
 import { orientStroke } from '../analysis/lineFit.js';
 import {
@@ -6,7 +11,6 @@ import {
   getLastItem,
   getOrderedDistances,
   getOutlineDistance,
-  getRootMeanSquare,
   sampleCurve,
 } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
@@ -17,7 +21,7 @@ const INTERVAL_COUNT = 20;
 const LENGTH_BY_LEVEL = [360, 520, 700, 560, 700];
 const ARC_HEIGHT_BY_LEVEL = [0, 0, 0, 90, 150];
 
-function generate({ random, level, heading }) {
+function generateExercise({ random, level, heading }) {
   const length = LENGTH_BY_LEVEL[level - 1] * random.nextFloat(0.9, 1.1);
   const arcHeight = ARC_HEIGHT_BY_LEVEL[level - 1] * random.pickItem([-1, 1]);
   const localLine = sampleCurve(
@@ -40,7 +44,7 @@ function generate({ random, level, heading }) {
   };
 }
 
-function measure({ target: { line } }, strokes) {
+function measureAttempt({ target: { line } }, strokes) {
   // The first pass is the reference, in the direction in which it was drawn.
   const first = dividePolyline(strokes[0], INTERVAL_COUNT);
   const start = first[0];
@@ -76,8 +80,8 @@ export const sameLine = {
   exerciseNoun: 'line',
   exerciseCount: 4,
   isDirectional: true,
-  generate,
-  measure,
+  generateExercise,
+  measureAttempt,
   advice: {
     frayedStart: 'The passes fray at the start. Place your pen carefully before each one.',
     frayedEnd: 'The passes finish apart. That tightens with practice: keep them confident.',
