@@ -69,7 +69,7 @@ export async function startServer({
     scheduleTask(job.name, job.intervalMs, () => job.run(context));
   }
 
-  async function shutDown() {
+  async function shutDownServer() {
     io.engine.close();
     if (server.listening) await terminator.terminate();
     await stopTasks();
@@ -77,7 +77,7 @@ export async function startServer({
     await pool.end();
   }
   let shutdownPromise;
-  const close = () => (shutdownPromise ??= shutDown());
+  const close = () => (shutdownPromise ??= shutDownServer());
 
   try {
     await once(server.listen(settings.port, settings.host), 'listening');

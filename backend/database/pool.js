@@ -20,7 +20,7 @@ export function createPool({ databaseUrl, databasePoolSize }, logger) {
 }
 
 /** Runs `callback(client)` in a transaction and returns its result. A throw rolls it back. */
-export async function transaction(pool, callback) {
+export async function runTransaction(pool, callback) {
   const client = await pool.connect();
   let rollbackError;
   try {

@@ -23,33 +23,33 @@ async function sendValidRequest(server, { token }, method, path, body) {
 
 /** Saves one of everything that any kind of user can save. Extend it when adding a domain. */
 export async function saveSampleWork(server, session) {
-  const send = (...request) => sendValidRequest(server, session, ...request);
+  const sendAsUser = (...request) => sendValidRequest(server, session, ...request);
   const drawing = {
     ...SAMPLE_DRAWING,
     layers: [{ ...SAMPLE_DRAWING.layers[0], name: PRIVATE_TEXT }],
   };
   const progress = buildProgress('free-1', { attempt: buildAttempt(), dailyDate: getUtcDate() });
-  await send('put', '/progress', progress);
-  await send('post', '/artworks', await buildArtworkForm({ title: PRIVATE_TEXT, drawing }));
-  await send('delete', '/artworks/deleted-artwork');
+  await sendAsUser('put', '/progress', progress);
+  await sendAsUser('post', '/artworks', await buildArtworkForm({ title: PRIVATE_TEXT, drawing }));
+  await sendAsUser('delete', '/artworks/deleted-artwork');
   const attempts = [{ score: 80, mistakeId: PRIVATE_TEXT }];
-  await send('post', '/trainers/results', createTrainerResult({ attempts }));
+  await sendAsUser('post', '/trainers/results', createTrainerResult({ attempts }));
 }
 
 /** Creates an adult and their child, with data in every domain. Extend it when adding a domain. */
 export async function createPopulatedAccount(server) {
   const adult = await server.createAdult({ displayName: PRIVATE_TEXT });
-  const send = (...request) => sendValidRequest(server, adult, ...request);
+  const sendAsUser = (...request) => sendValidRequest(server, adult, ...request);
   await server.grantPremium(adult.user.id);
-  await send('post', '/auth/codes', { email: adult.email, purpose: 'reset' });
+  await sendAsUser('post', '/auth/codes', { email: adult.email, purpose: 'reset' });
 
-  await send('put', '/family/pin', { pin: '1234' });
-  const { id: childId } = await send('post', '/children', {
+  await sendAsUser('put', '/family/pin', { pin: '1234' });
+  const { id: childId } = await sendAsUser('post', '/children', {
     displayName: PRIVATE_TEXT,
     avatar: AVATAR_IDS[0],
     hasConsent: true,
   });
-  const child = await send('post', `/children/${childId}/sessions`);
+  const child = await sendAsUser('post', `/children/${childId}/sessions`);
 
   const { pupils, signInPupil, assignWork } = await createTestClass(server, {
     teacher: adult,
@@ -59,7 +59,7 @@ export async function createPopulatedAccount(server) {
   await assignWork('lesson', 'free-1');
   const pupil = await signInPupil(pupils[0]);
 
-  await send('post', '/rooms/invitations', { childId, type: 'canvas' });
+  await sendAsUser('post', '/rooms/invitations', { childId, type: 'canvas' });
 
   for (const session of [adult, child, pupil]) await saveSampleWork(server, session);
   return { adult, child };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { deleteUser, lockGuest, updateUser } from '../../backend/apps/accounts/users.js';
 import { deleteClass } from '../../backend/apps/classroom/classes.js';
-import { transaction } from '../../backend/database/pool.js';
+import { runTransaction } from '../../backend/database/pool.js';
 import { getOutcome } from '../support/api.js';
 import { createTestClass } from '../support/classroom.js';
 import { startServerWithCourses } from '../support/content.js';
@@ -15,7 +15,7 @@ after(() => server.close());
 /** Sends a request that blocks on the locks of `beginChange`, then commits the change. */
 async function sendDuringChange({ beginChange, sendRequest, finishChange }) {
   let response;
-  await transaction(server.pool, async (client) => {
+  await runTransaction(server.pool, async (client) => {
     await beginChange(client);
     response = sendRequest();
     await waitForBlockedQuery(client);

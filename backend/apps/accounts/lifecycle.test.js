@@ -18,7 +18,7 @@ const createCredentials = () => ({
   email: `${randomUUID()}@sureline.test`,
   password: 'a long password',
 });
-const register = (body, token) => request('post', '/auth/register', { body, token });
+const postRegistration = (body, token) => request('post', '/auth/register', { body, token });
 const signIn = ({ email, password }, token) =>
   request('post', '/auth/signin', { body: { email, password }, token });
 const getBody = async (path, { token }) => (await request('get', path, { token })).body;
@@ -31,14 +31,14 @@ async function saveWork({ token }, progressFields) {
 
 describe('registration', () => {
   test('the mailed code confirms the address', async () => {
-    const { token, user } = (await register(createCredentials())).body;
+    const { token, user } = (await postRegistration(createCredentials())).body;
     const code = await server.waitForCode(user.email);
     const { body } = await request('post', '/me/confirm', { token, body: { code } });
     assert.deepEqual([user.emailConfirmed, body.emailConfirmed], [false, true]);
   });
 
   test('the password, token and code are stored as hashes', async () => {
-    const { token, user } = (await register(createCredentials())).body;
+    const { token, user } = (await postRegistration(createCredentials())).body;
     const row = await queryRow(
       pool,
       `SELECT password_hash, code_hash, token_hash = sha256($2) AS is_token_hashed
@@ -54,8 +54,8 @@ describe('registration', () => {
   test('two simultaneous registrations of one address make one account', async () => {
     const { email, password } = createCredentials();
     const responses = await Promise.all([
-      register({ email, password }),
-      register({ email: email.toUpperCase(), password }),
+      postRegistration({ email, password }),
+      postRegistration({ email: email.toUpperCase(), password }),
     ]);
     assert.deepEqual(responses.map(getOutcome).sort(), [
       [200, undefined],
@@ -65,7 +65,7 @@ describe('registration', () => {
 
   test('an SMTP failure does not fail it, and is reported by a resend', async (context) => {
     context.mock.method(server.context.mailer, 'sendMail', () => Promise.reject(new Error('421')));
-    const { body: session } = await register(createCredentials());
+    const { body: session } = await postRegistration(createCredentials());
     assert.deepEqual(getOutcome(await request('post', '/me/confirmation-code', session)), [
       503,
       'mail_failed',
@@ -80,7 +80,7 @@ describe('guests', () => {
     });
     await saveWork(guest);
 
-    const { body: adult } = await register(createCredentials(), guest.token);
+    const { body: adult } = await postRegistration(createCredentials(), guest.token);
 
     assert.deepEqual(
       [adult.user.id, adult.user.kind, adult.user.skillLevel],
@@ -92,8 +92,8 @@ describe('guests', () => {
   test('repeating a guest’s registration returns the same session', async () => {
     const { token } = await server.createGuest();
     const credentials = createCredentials();
-    const first = await register(credentials, token);
-    const second = await register(credentials, token);
+    const first = await postRegistration(credentials, token);
+    const second = await postRegistration(credentials, token);
     assert.deepEqual([second.status, second.body], [200, first.body]);
   });
 
@@ -127,10 +127,10 @@ describe('guests', () => {
 
   test('an adult’s or child’s token is never merged into another account', async () => {
     const parent = await server.createAdult();
-    const stranger = await server.createAdult();
+    const otherAdult = await server.createAdult();
     for (const session of [parent, await server.createChild(parent.user.id)]) {
       await saveWork(session);
-      await signIn(stranger, session.token);
+      await signIn(otherAdult, session.token);
       assert.equal((await getBody('/artworks', session)).totalCount, 1);
     }
   });
@@ -153,7 +153,7 @@ describe('guests', () => {
 });
 
 describe('tokens', () => {
-  const ageTokens = (days) =>
+  const backdateTokens = (days) =>
     pool.query('UPDATE auth_tokens SET expires_at = expires_at - make_interval(days => $1)', [
       days,
     ]);
@@ -168,18 +168,18 @@ describe('tokens', () => {
 
   test('only a token that is in use outlives a year', async () => {
     const [activeAdult, idleAdult] = [await server.createAdult(), await server.createAdult()];
-    await ageTokens(300);
+    await backdateTokens(300);
     await request('get', '/me', activeAdult);
-    await ageTokens(300);
+    await backdateTokens(300);
     assert.equal((await request('get', '/me', activeAdult)).status, 200);
     assert.equal((await request('get', '/me', idleAdult)).status, 401);
   });
 
   test('a child’s token in use outlives a year in which its parent token is idle', async () => {
     const { child } = await createFamily(server);
-    await ageTokens(300);
+    await backdateTokens(300);
     await request('get', '/me', child);
-    await ageTokens(300);
+    await backdateTokens(300);
     await deleteExpiredTokens(pool);
     assert.equal((await request('get', '/me', child)).status, 200);
   });

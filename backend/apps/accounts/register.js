@@ -1,4 +1,4 @@
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { assertMailEnabled, mailCode } from './codeMail.js';
 import { verifyPassword } from './credentials.js';
@@ -36,7 +36,7 @@ export async function registerAccount(context, { password, ...profile }, { sessi
 
 async function saveAccount(pool, session, fields) {
   try {
-    return await transaction(pool, async (client) => {
+    return await runTransaction(pool, async (client) => {
       const isGuest = session !== null && (await lockGuest(client, session.user.id));
       if (!isGuest) return createSession(client, await insertUser(client, fields));
       await updateUser(client, session.user.id, fields);

@@ -1,4 +1,4 @@
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { createRateLimit } from '../../http/rateLimits.js';
 import { lockPassword, verifyCode, verifyPassword } from './credentials.js';
 import { LIMITS } from './limits.js';
@@ -15,7 +15,7 @@ export async function createSession(database, userId, tokenOptions) {
 }
 
 export function signInAsGuest({ pool }, { skillLevel }) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     const userId = await insertUser(client, { kind: 'guest', displayName: 'Guest', skillLevel });
     return createSession(client, userId);
   });
@@ -24,7 +24,7 @@ export function signInAsGuest({ pool }, { skillLevel }) {
 export async function signInWithPassword({ pool, domains }, { email, password }, caller) {
   const { ipAddress, session } = caller;
   const account = await verifyPassword(pool, { email, password, ipAddress });
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockPassword(client, account);
     return completeSignIn(client, account.id, { domains, session });
   });
@@ -33,7 +33,7 @@ export async function signInWithPassword({ pool, domains }, { email, password },
 export async function signInWithCode({ pool, domains }, { email, code }, caller) {
   const { ipAddress, session } = caller;
   const account = await verifyCode(pool, { email, code, purpose: 'signin', ipAddress });
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     // Anyone can register an unconfirmed address. Its real owner must not inherit that person's
     // password and tokens.
     if (!account.emailConfirmed) await replaceCredentials(client, account.id, null);
@@ -46,7 +46,7 @@ export async function resetPassword({ pool, domains }, { email, code, password }
   const account = await verifyCode(pool, { email, code, purpose: 'reset', ipAddress });
   await createRateLimit(pool, LIMITS.passwordFailures).reset(email);
   const passwordHash = await hashSecret(password);
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await replaceCredentials(client, account.id, passwordHash);
     return completeSignIn(client, account.id, { domains, session });
   });

@@ -1,5 +1,5 @@
 import { getStreakDays } from '@sureline/core/streak';
-import { queryRow, queryRows, transaction } from '../../database/pool.js';
+import { queryRow, queryRows, runTransaction } from '../../database/pool.js';
 import { createUnauthorizedError } from '../../http/errors.js';
 import { getUtcDate } from '../../utcDate.js';
 import { listDailyDates } from '../progress/queries.js';
@@ -137,7 +137,7 @@ export async function deleteUser(database, userId) {
 
 /** Like deleteUser, but first removes what the user has added to other people's data. */
 export function deleteAccount({ pool, domains }, userId) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     for (const domain of domains) await domain.prepareUserDeletion?.(client, userId);
     await deleteUser(client, userId);
   });

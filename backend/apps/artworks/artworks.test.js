@@ -14,7 +14,7 @@ const server = await startServerWithCourses({ courses: [] });
 const { request } = server;
 after(() => server.close());
 
-const upload = async ({ token }, fields) =>
+const uploadArtwork = async ({ token }, fields) =>
   request('post', '/artworks', { token, body: await buildArtworkForm(fields) });
 const getBody = async (path, session) => (await request('get', path, session)).body;
 const listIds = async (session, query = '') =>
@@ -25,7 +25,7 @@ describe('saving', () => {
   test('an upload is served back as an image, a thumbnail and a drawing', async () => {
     const guest = await server.createGuest();
     const image = await createPng({ width: 1000 });
-    const { body: artwork } = await upload(guest, { image });
+    const { body: artwork } = await uploadArtwork(guest, { image });
 
     assert.deepEqual((await getBody('/artworks', guest)).artworks, [artwork]);
     assert.ok(
@@ -42,7 +42,7 @@ describe('saving', () => {
 
   test('a client that does not accept gzip gets the drawing uncompressed', async () => {
     const { token } = await server.createGuest();
-    const { drawingUrl } = (await upload({ token })).body;
+    const { drawingUrl } = (await uploadArtwork({ token })).body;
     const { headers, body } = await request('get', drawingUrl, {
       token,
       headers: { 'Accept-Encoding': 'identity' },
@@ -53,14 +53,17 @@ describe('saving', () => {
   test('bytes other than pixels are dropped', async () => {
     const guest = await server.createGuest();
     const image = Buffer.concat([await createPng(), Buffer.from('trailing data')]);
-    const { imageUrl } = (await upload(guest, { image })).body;
+    const { imageUrl } = (await uploadArtwork(guest, { image })).body;
     assert.equal((await getBody(imageUrl, guest)).includes('trailing data'), false);
   });
 
   test('simultaneous uploads of one id make one artwork', async () => {
     const guest = await server.createGuest();
     const id = randomUUID();
-    const responses = await Promise.all([upload(guest, { id }), upload(guest, { id })]);
+    const responses = await Promise.all([
+      uploadArtwork(guest, { id }),
+      uploadArtwork(guest, { id }),
+    ]);
     assert.deepEqual(
       responses.map(({ status }) => status),
       [200, 200],
@@ -82,14 +85,14 @@ describe('saving', () => {
     });
     assert.equal(response.status, 400);
     assert.deepEqual(await listIds(guest), []);
-    assert.equal((await upload(guest, { id })).status, 200);
+    assert.equal((await uploadArtwork(guest, { id })).status, 200);
   });
 
   test('pages list each artwork once, newest first, despite equal timestamps', async () => {
     const guest = await server.createGuest();
     for (const id of ['b', 'c', 'd', 'e'])
-      await upload(guest, { id, createdAt: '2026-01-01T00:00:00Z' });
-    await upload(guest, { id: 'a', createdAt: '2999-01-01T00:00:00Z' });
+      await uploadArtwork(guest, { id, createdAt: '2026-01-01T00:00:00Z' });
+    await uploadArtwork(guest, { id: 'a', createdAt: '2999-01-01T00:00:00Z' });
 
     const pages = [await getBody('/artworks?limit=2', guest)];
     while (pages.at(-1).nextCursor)
@@ -115,7 +118,8 @@ describe('optional fields', () => {
   test('a stroke defaults to ink without pressure', async () => {
     const guest = await server.createGuest();
     const strokes = SAMPLE_DRAWING.strokes.map(({ kind, hasPressure, ...stroke }) => stroke);
-    const { drawingUrl } = (await upload(guest, { drawing: { ...SAMPLE_DRAWING, strokes } })).body;
+    const { drawingUrl } = (await uploadArtwork(guest, { drawing: { ...SAMPLE_DRAWING, strokes } }))
+      .body;
     assert.deepEqual(await getBody(drawingUrl, guest), SAMPLE_DRAWING);
   });
 });
@@ -124,7 +128,7 @@ describe('storage limit', () => {
   /** Creates a guest whose only artwork leaves room for exactly one more sample artwork. */
   async function createNearlyFullGallery() {
     const guest = await server.createGuest();
-    const { id } = (await upload(guest)).body;
+    const { id } = (await uploadArtwork(guest)).body;
     const query = 'UPDATE artworks SET byte_count = $2 - byte_count WHERE id = $1';
     await server.pool.query(query, [id, MAX_BYTES_PER_USER]);
     return guest;
@@ -132,7 +136,7 @@ describe('storage limit', () => {
 
   test('simultaneous uploads cannot exceed it', async () => {
     const guest = await createNearlyFullGallery();
-    const responses = await Promise.all([upload(guest), upload(guest)]);
+    const responses = await Promise.all([uploadArtwork(guest), uploadArtwork(guest)]);
     assert.deepEqual(responses.map(getOutcome).sort(), [
       [200, undefined],
       [409, 'gallery_full'],
@@ -141,18 +145,18 @@ describe('storage limit', () => {
 
   test('deleting an artwork frees its bytes', async () => {
     const guest = await createNearlyFullGallery();
-    const { id } = (await upload(guest)).body;
+    const { id } = (await uploadArtwork(guest)).body;
     await request('delete', `/artworks/${id}`, guest);
-    assert.equal((await upload(guest)).status, 200);
+    assert.equal((await uploadArtwork(guest)).status, 200);
   });
 });
 
 describe('deleting', () => {
   test('a repeated upload does not restore a deleted artwork', async () => {
     const guest = await server.createGuest();
-    const { id, imageUrl } = (await upload(guest)).body;
+    const { id, imageUrl } = (await uploadArtwork(guest)).body;
     await request('delete', `/artworks/${id}`, guest);
-    assert.deepEqual(getOutcome(await upload(guest, { id })), [410, 'artwork_deleted']);
+    assert.deepEqual(getOutcome(await uploadArtwork(guest, { id })), [410, 'artwork_deleted']);
     assert.equal((await request('get', imageUrl, guest)).status, 404);
   });
 
@@ -160,22 +164,22 @@ describe('deleting', () => {
     const guest = await server.createGuest();
     const id = randomUUID();
     assert.equal((await request('delete', `/artworks/${id}`, guest)).status, 204);
-    assert.deepEqual(getOutcome(await upload(guest, { id })), [410, 'artwork_deleted']);
+    assert.deepEqual(getOutcome(await uploadArtwork(guest, { id })), [410, 'artwork_deleted']);
   });
 });
 
 describe('access', () => {
   test('the gallery and its files are excluded from HTTP caches', async () => {
     const guest = await server.createGuest();
-    const { imageUrl, thumbnailUrl, drawingUrl } = (await upload(guest)).body;
+    const { imageUrl, thumbnailUrl, drawingUrl } = (await uploadArtwork(guest)).body;
     for (const url of ['/artworks', imageUrl, thumbnailUrl, drawingUrl]) {
       assert.equal((await request('get', url, guest)).headers.get('Cache-Control'), 'no-store');
     }
   });
 
   test('another user cannot overwrite an artwork by reusing its id', async () => {
-    const { id } = (await upload(await server.createGuest())).body;
-    assert.deepEqual(getOutcome(await upload(await server.createGuest(), { id })), [
+    const { id } = (await uploadArtwork(await server.createGuest())).body;
+    assert.deepEqual(getOutcome(await uploadArtwork(await server.createGuest(), { id })), [
       409,
       'id_taken',
     ]);
@@ -184,7 +188,7 @@ describe('access', () => {
   test('an adult can list, view and delete their child’s artwork', async () => {
     const adult = await server.createAdult();
     const child = await server.createChild(adult.user.id);
-    const { id, imageUrl } = (await upload(child)).body;
+    const { id, imageUrl } = (await uploadArtwork(child)).body;
     assert.deepEqual(await listIds(adult, `?userId=${child.user.id}`), [id]);
     assert.equal((await request('get', imageUrl, adult)).status, 200);
     await request('delete', `/artworks/${id}`, adult);
@@ -195,7 +199,7 @@ describe('access', () => {
     const adult = await server.createAdult();
     const child = await server.createChild(adult.user.id);
     for (const author of [adult, await server.createChild(adult.user.id)]) {
-      const { imageUrl } = (await upload(author)).body;
+      const { imageUrl } = (await uploadArtwork(author)).body;
       assert.equal((await request('get', imageUrl, child)).status, 404);
       assert.equal((await request('get', `/artworks?userId=${author.user.id}`, child)).status, 404);
     }
@@ -220,7 +224,7 @@ describe('invalid uploads', async () => {
   ];
   for (const [name, fields, expectedStatus, expectedField] of cases) {
     test(`${name} gets ${expectedStatus} naming ${expectedField}`, async () => {
-      const { status, body } = await upload(await server.createGuest(), fields);
+      const { status, body } = await uploadArtwork(await server.createGuest(), fields);
       assert.deepEqual([status, Object.keys(body.error.fields)], [expectedStatus, [expectedField]]);
     });
   }

@@ -1,4 +1,4 @@
-import { acquireLock, transaction } from '../../database/pool.js';
+import { acquireLock, runTransaction } from '../../database/pool.js';
 import { ApiError, createIdTakenError, createNotFoundError } from '../../http/errors.js';
 import { gzipJson } from '../../http/gzippedJson.js';
 import { canViewUser, lockUser } from '../accounts/users.js';
@@ -33,7 +33,7 @@ async function assertStorageAvailable(client, userId, addedByteCount) {
 /** Stores an upload and returns its Artwork record. Repeating `metadata.id` changes nothing. */
 export async function saveArtwork(pool, userId, { metadata, drawing, png }) {
   const files = await encodeFiles({ png, drawing });
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockUser(client, userId);
     const stored = await lockArtwork(client, metadata.id);
     if (stored?.userId === userId) return stored;
@@ -48,7 +48,7 @@ export async function saveArtwork(pool, userId, { metadata, drawing, png }) {
 
 /** An unknown `artworkId` gets a tombstone too, because its upload may still be in flight. */
 export function deleteArtwork(pool, viewerId, artworkId) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockUser(client, viewerId);
     const stored = await lockArtwork(client, artworkId);
     const authorId = stored?.userId ?? viewerId;

@@ -5,7 +5,7 @@ import {
   findAssignmentTarget,
 } from '@sureline/core/classroom';
 import { addLocalDays } from '@sureline/core/streak';
-import { acquireLock, queryRow, queryRows, transaction } from '../../database/pool.js';
+import { acquireLock, queryRow, queryRows, runTransaction } from '../../database/pool.js';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/errors.js';
 import { getUtcDate } from '../../utcDate.js';
 import { getCatalogue } from '../courses/catalogue.js';
@@ -73,7 +73,7 @@ async function assertCanAssign(pool, { entitlement }, assignment) {
 /** Assigning the same target again renews its assignment, so a trainer then needs a new round. */
 export async function saveAssignment(pool, { teacher, classId, assignment }) {
   await assertCanAssign(pool, teacher, assignment);
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await acquireLock(client, `class:${classId}`);
     const savedAssignment = await queryRow(
       client,

@@ -6,7 +6,7 @@ import {
   updateClassSchema,
 } from '@sureline/core/classroom';
 import { z } from 'zod';
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { pageQuerySchema } from '../artworks/schemas.js';
 import { endClassRooms } from '../rooms/invitations.js';
 import { getArtWallPage } from './artWall.js';
@@ -79,7 +79,7 @@ function createUpdateRoutes(context) {
       path: '/classes/:id/pupils',
       body: addPupilsSchema,
       handler: ({ teacher, classId, body }) =>
-        transaction(pool, (client) =>
+        runTransaction(pool, (client) =>
           addPupils(client, { id: classId, teacherId: teacher.id }, body.pupilNames),
         ),
     },

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { MAX_CLASSES, PENS_DOWN_MINUTES, findDuplicateName } from '@sureline/core/classroom';
 import { generateJoinCode } from '@sureline/core/rooms';
-import { queryRow, queryRows, transaction } from '../../database/pool.js';
+import { queryRow, queryRows, runTransaction } from '../../database/pool.js';
 import { ApiError, createIdTakenError, createNotFoundError } from '../../http/errors.js';
 import { lockUser } from '../accounts/users.js';
 import { ACTIVITIES } from '../progress/queries.js';
@@ -78,7 +78,7 @@ async function insertClass(client, { id, teacherId, name }) {
  * the pupils that it lacks, because the teacher may edit the form before retrying.
  */
 export function createClass(pool, teacherId, { id = randomUUID(), name, pupilNames }) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockUser(client, teacherId);
     const storedClass = await findClass(client, id);
     if (!storedClass) await insertClass(client, { id, teacherId, name });

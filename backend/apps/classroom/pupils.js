@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { MAX_PUPILS, generatePicturePassword } from '@sureline/core/classroom';
 import { AVATAR_IDS, NO_PIN_FAILURES } from '@sureline/core/family';
-import { queryRow, queryRows, transaction } from '../../database/pool.js';
+import { queryRow, queryRows, runTransaction } from '../../database/pool.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 import { revokeUserTokens } from '../accounts/tokens.js';
 import { lockUser } from '../accounts/users.js';
@@ -80,7 +80,7 @@ export async function saveFailures(client, pupilId, { failureCount, lockedUntil 
 }
 
 export function unlockPupil(pool, classId, pupilId) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockCredentials(client, classId, pupilId);
     await saveFailures(client, pupilId, NO_PIN_FAILURES);
   });
@@ -88,7 +88,7 @@ export function unlockPupil(pool, classId, pupilId) {
 
 /** Gives the pupil a different password, ends their lockout and signs them out everywhere. */
 export function resetPicturePassword(pool, classId, pupilId) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     const { picturePassword } = await lockCredentials(client, classId, pupilId);
     let newPassword = picturePassword;
     while (isDeepStrictEqual(newPassword, picturePassword))

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { SIGN_IN_MESSAGES, addPasswordFailure } from '@sureline/core/classroom';
 import { NO_PIN_FAILURES } from '@sureline/core/family';
 import { secondsInMinute } from 'date-fns/constants';
-import { queryRow, transaction } from '../../database/pool.js';
+import { queryRow, runTransaction } from '../../database/pool.js';
 import { ApiError, createFieldError } from '../../http/errors.js';
 import { createRateLimit } from '../../http/rateLimits.js';
 import { issueToken } from '../accounts/tokens.js';
@@ -88,7 +88,7 @@ async function attemptSignIn(client, { classId, pupilId, picturePassword, curren
 /** Returns the pupil's `{token, user, passwordVersion}`. Failures count against that pupil only. */
 export async function signInPupil({ pool, io }, { code, ipAddress, ...attempt }) {
   const { id: classId } = await getOpenClass(pool, code, ipAddress);
-  const { session, errorCode } = await transaction(pool, (client) =>
+  const { session, errorCode } = await runTransaction(pool, (client) =>
     attemptSignIn(client, { ...attempt, classId }),
   );
   if (session) return session;

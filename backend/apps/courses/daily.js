@@ -1,5 +1,5 @@
 import { addLocalDays } from '@sureline/core/streak';
-import { acquireLock, queryRows, transaction } from '../../database/pool.js';
+import { acquireLock, queryRows, runTransaction } from '../../database/pool.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 
 export const UPCOMING_DAY_COUNT = 7;
@@ -23,7 +23,7 @@ export function assignDailyLessons(pool, courses, utcDate) {
     .filter((course) => course.audience === 'general' && course.level <= MAX_DAILY_LEVEL)
     .flatMap((course) => course.lessons.map(({ id }) => id));
 
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await acquireLock(client, 'dailyAssignments');
     // The tables decide what is ineligible, because `courses` can be older than another process's.
     await client.query(

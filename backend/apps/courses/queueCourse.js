@@ -2,7 +2,7 @@ import { addLocalDays } from '@sureline/core/streak';
 import { daysInWeek } from 'date-fns/constants';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { acquireLock, queryRows, transaction } from '../../database/pool.js';
+import { acquireLock, queryRows, runTransaction } from '../../database/pool.js';
 
 function getMonday(date) {
   return addLocalDays(date, 1 - getISODay(parseISO(date)));
@@ -13,7 +13,7 @@ function getMonday(date) {
  * course is published, and returns that date.
  */
 export function queueCourse(pool, courseId, today) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await acquireLock(client, 'library');
     const courses = await queryRows(
       client,

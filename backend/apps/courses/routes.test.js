@@ -11,8 +11,8 @@ const server = await startServerWithCourses();
 after(() => server.close());
 
 const guest = await server.createGuest();
-const get = (path) => server.request('get', path, guest);
-const getDaily = (dayOffset) => get(`/daily?date=${addLocalDays(getUtcDate(), dayOffset)}`);
+const getAsGuest = (path) => server.request('get', path, guest);
+const getDaily = (dayOffset) => getAsGuest(`/daily?date=${addLocalDays(getUtcDate(), dayOffset)}`);
 const listWeekIds = ({ lessonId, upcoming }) => [
   lessonId,
   ...upcoming.map((daily) => daily.lessonId),
@@ -25,7 +25,7 @@ async function importCourse(course) {
 
 describe('catalogue', () => {
   test('courses carry lesson summaries without steps or pictures', async () => {
-    const [{ lessons }] = (await get('/courses')).body;
+    const [{ lessons }] = (await getAsGuest('/courses')).body;
     assert.deepEqual(Object.keys(lessons[0]).sort(), [
       'courseId',
       'focus',
@@ -40,7 +40,7 @@ describe('catalogue', () => {
   });
 
   test('a free lesson carries its steps', async () => {
-    const { steps } = (await get('/lessons/free-1')).body;
+    const { steps } = (await getAsGuest('/lessons/free-1')).body;
     assert.deepEqual(
       steps.map(({ kind }) => kind),
       ['ink', 'final'],
@@ -48,8 +48,8 @@ describe('catalogue', () => {
   });
 
   test('a locked lesson gets 403, but its picture is open', async () => {
-    assert.deepEqual(getOutcome(await get('/lessons/kids-1')), [403, 'premium_required']);
-    assert.equal((await get('/lessons/kids-1/picture')).body.length, 1);
+    assert.deepEqual(getOutcome(await getAsGuest('/lessons/kids-1')), [403, 'premium_required']);
+    assert.equal((await getAsGuest('/lessons/kids-1/picture')).body.length, 1);
   });
 
   test('the first lesson of a starting course is open', async () => {
@@ -59,16 +59,16 @@ describe('catalogue', () => {
       startFor: 'some',
       lessons: ['start-b', 'start-a'],
     });
-    assert.equal((await get('/lessons/start-b')).status, 200);
-    assert.equal((await get('/lessons/start-a')).status, 403);
+    assert.equal((await getAsGuest('/lessons/start-b')).status, 200);
+    assert.equal((await getAsGuest('/lessons/start-a')).status, 403);
   });
 
   for (const publishedAt of ['2999-01-01', null]) {
     test(`a course with publishedAt ${publishedAt} is hidden`, async () => {
       await importCourse({ id: 'hidden', isFree: true, publishedAt, lessons: ['hidden-1'] });
-      assert.ok(!(await get('/courses')).body.some(({ id }) => id === 'hidden'));
-      assert.equal((await get('/lessons/hidden-1')).status, 404);
-      assert.equal((await get('/lessons/hidden-1/picture')).status, 404);
+      assert.ok(!(await getAsGuest('/courses')).body.some(({ id }) => id === 'hidden'));
+      assert.equal((await getAsGuest('/lessons/hidden-1')).status, 404);
+      assert.equal((await getAsGuest('/lessons/hidden-1/picture')).status, 404);
     });
   }
 });
@@ -78,7 +78,7 @@ describe('daily lesson', () => {
     for (const dayOffset of [-1, 0, 1]) {
       const lessonIds = listWeekIds((await getDaily(dayOffset)).body);
       assert.equal(new Set(lessonIds).size, 8);
-      for (const id of lessonIds) assert.equal((await get(`/lessons/${id}`)).status, 200);
+      for (const id of lessonIds) assert.equal((await getAsGuest(`/lessons/${id}`)).status, 200);
     }
   });
 
@@ -89,7 +89,7 @@ describe('daily lesson', () => {
   });
 
   test('every general lesson is assigned before any repeats, and no kids’ lesson is', async () => {
-    const courses = (await get('/courses')).body;
+    const courses = (await getAsGuest('/courses')).body;
     await assignDailyLessons(server.pool, courses, addLocalDays(getUtcDate(), 10));
     const { rows } = await server.pool.query(
       'SELECT lesson_id FROM daily_assignments ORDER BY date',
@@ -102,7 +102,7 @@ describe('daily lesson', () => {
   });
 
   test('no lesson above level 2 is assigned', async () => {
-    const courses = (await get('/courses')).body.map((course) => ({
+    const courses = (await getAsGuest('/courses')).body.map((course) => ({
       ...course,
       level: course.id === 'free' ? 2 : 3,
     }));
@@ -116,7 +116,7 @@ describe('daily lesson', () => {
       `INSERT INTO daily_assignments VALUES ('2020-01-01', 'kids-2'), ('2999-01-01', 'kids-2')`,
     );
     await server.pool.query('UPDATE library_revision SET revision = revision + 1');
-    assert.equal((await get('/lessons/kids-2')).status, 403);
+    assert.equal((await getAsGuest('/lessons/kids-2')).status, 403);
   });
 
   test('adding a course changes no announced daily', async () => {
@@ -129,7 +129,7 @@ describe('daily lesson', () => {
     const [removedId, ...expectedIds] = listWeekIds((await getDaily(0)).body);
     await server.pool.query('UPDATE lessons SET is_removed = true WHERE id = $1', [removedId]);
     const [replacementId, ...upcomingIds] = listWeekIds((await getDaily(0)).body);
-    assert.equal((await get(`/lessons/${replacementId}`)).status, 200);
+    assert.equal((await getAsGuest(`/lessons/${replacementId}`)).status, 200);
     assert.deepEqual(upcomingIds, expectedIds);
   });
 });

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { acquireLock, transaction } from '../../database/pool.js';
+import { acquireLock, runTransaction } from '../../database/pool.js';
 import { loadLessons, scanLibrary } from '../library/index.js';
 import { flagRemoved, readStoredLibrary, upsertCourse, upsertLesson } from './importQueries.js';
 
@@ -14,7 +14,7 @@ export async function syncLibrary(pool, contentDirectory) {
   const { courses, problems } = await scanLibrary(contentDirectory);
   const directoryNames = await readdir(contentDirectory);
 
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await acquireLock(client, 'library');
     const stored = await readStoredLibrary(client);
     const owningFiles = resolveLessonIds(courses, stored);

@@ -19,7 +19,7 @@ const { pool, contentDirectory } = server;
 const guest = await server.createGuest();
 after(() => server.close());
 
-const sync = () => syncLibrary(pool, contentDirectory);
+const syncContent = () => syncLibrary(pool, contentDirectory);
 const writeContentFile = (name, text) => writeFile(path.join(contentDirectory, name), text);
 const getBody = async (url) => (await server.request('get', url, guest)).body;
 
@@ -30,7 +30,7 @@ async function listTitles() {
 
 async function importCourses(...courses) {
   for (const course of courses) await writeCourse(contentDirectory, course);
-  return sync();
+  return syncContent();
 }
 
 beforeEach(async () => {
@@ -41,14 +41,14 @@ beforeEach(async () => {
 
 test('an unchanged library causes no write', async () => {
   const revision = await getLibraryRevision(pool);
-  assert.deepEqual(await sync(), { importedCount: 0, removedCount: 0, problems: [] });
+  assert.deepEqual(await syncContent(), { importedCount: 0, removedCount: 0, problems: [] });
   assert.equal(await getLibraryRevision(pool), revision);
 });
 
 test('an edited lesson is imported once by concurrent syncs, and served at once', async () => {
   await getBody('/lessons/one');
   await writeContentFile('base/one.svg', formatTitledLesson('edited'));
-  const results = await Promise.all([sync(), sync()]);
+  const results = await Promise.all([syncContent(), syncContent()]);
   assert.deepEqual(results.map(({ importedCount }) => importedCount).sort(), [0, 1]);
   assert.equal((await getBody('/lessons/one')).title, 'edited');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findDuplicateName } from '@sureline/core/classroom';
 import { CONSENT_STATEMENTS, MAX_FAMILY_CHILDREN } from '@sureline/core/family';
-import { queryRow, transaction } from '../../database/pool.js';
+import { queryRow, runTransaction } from '../../database/pool.js';
 import {
   ApiError,
   createFieldError,
@@ -52,7 +52,7 @@ export function addFamilyChild(
   ownerId,
   { id = randomUUID(), displayName, avatar, leftHanded },
 ) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockUser(client, ownerId);
     const storedUser = await findUser(client, id);
     if (!storedUser) {
@@ -77,7 +77,7 @@ export function assertNamesAvailable(pupils, names, field) {
 
 /** Returns the changed User. Pupils sign in by name, so theirs must stay unique in the class. */
 export function updateChild(pool, { id, ownerId, classId }, changes) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockUser(client, ownerId);
     if (classId && changes.displayName) {
       const classmates = await listUsers(client, 'WHERE class_id = $1 AND id <> $2', [classId, id]);

@@ -13,8 +13,9 @@ import { createTrainerResult } from '../../../test/support/trainers/results.js';
 const server = await startServerWithCourses();
 after(() => server.close());
 
-const send = ({ token }, method, path, body) => server.request(method, path, { token, body });
-const getBody = async (session, path) => (await send(session, 'get', path)).body;
+const sendRequest = ({ token }, method, path, body) =>
+  server.request(method, path, { token, body });
+const getBody = async (session, path) => (await sendRequest(session, 'get', path)).body;
 const getChildPath = (child) => `/children/${child.user.id}`;
 
 async function exportSampleChild() {
@@ -80,7 +81,7 @@ test('a new child cannot take the id of another user', async () => {
 
 test('repeating the first PIN needs no password', async () => {
   const { adult } = await createFamily(server, []);
-  const { body: verifier } = await send(adult, 'put', '/family/pin', { pin: FAMILY_PIN });
+  const { body: verifier } = await sendRequest(adult, 'put', '/family/pin', { pin: FAMILY_PIN });
   assert.ok(verifyPin(FAMILY_PIN, verifier));
 });
 
@@ -104,7 +105,7 @@ for (const [description, password, expectedCode] of [
 ]) {
   test(`${description} leaves the PIN as it is`, async () => {
     const { adult } = await createFamily(server, []);
-    const response = await send(adult, 'put', '/family/pin', { pin: '1111', password });
+    const response = await sendRequest(adult, 'put', '/family/pin', { pin: '1111', password });
     assert.deepEqual(getOutcome(response), [400, expectedCode]);
     assert.ok(verifyPin(FAMILY_PIN, (await getBody(adult, '/family')).pinVerifier));
   });
@@ -112,21 +113,21 @@ for (const [description, password, expectedCode] of [
 
 test('the password resets the PIN', async () => {
   const { adult } = await createFamily(server, []);
-  await send(adult, 'put', '/family/pin', { pin: '1111', password: adult.password });
+  await sendRequest(adult, 'put', '/family/pin', { pin: '1111', password: adult.password });
   assert.ok(verifyPin('1111', (await getBody(adult, '/family')).pinVerifier));
 });
 
 test('a child shares their adult’s premium', async () => {
   const { adult, child } = await createFamily(server);
-  assert.equal((await send(child, 'get', '/lessons/kids-1')).status, 403);
+  assert.equal((await sendRequest(child, 'get', '/lessons/kids-1')).status, 403);
   await server.grantPremium(adult.user.id);
-  assert.equal((await send(child, 'get', '/lessons/kids-1')).status, 200);
+  assert.equal((await sendRequest(child, 'get', '/lessons/kids-1')).status, 200);
 });
 
 test('signing the adult out ends the child sessions of that device', async () => {
   const { adult, child } = await createFamily(server);
-  await send(adult, 'post', '/auth/signout');
-  assert.equal((await send(child, 'get', '/me')).status, 401);
+  await sendRequest(adult, 'post', '/auth/signout');
+  assert.equal((await sendRequest(child, 'get', '/me')).status, 401);
 });
 
 test('another family gets 404 from every route for a child', async () => {
@@ -135,34 +136,34 @@ test('another family gets 404 from every route for a child', async () => {
   const routes = server.routes.filter(({ path }) => path.startsWith('/children/:id'));
   assert.ok(routes.length >= 5);
   for (const { method, path } of routes) {
-    const response = await send(stranger, method, path.replace(':id', child.user.id));
+    const response = await sendRequest(stranger, method, path.replace(':id', child.user.id));
     assert.deepEqual(getOutcome(response), [404, 'not_found'], `${method} ${path}`);
   }
 });
 
 test('a child cannot list a sibling’s pictures', async () => {
   const { children } = await createFamily(server, ['Robin', 'Wren']);
-  const response = await send(children[0], 'get', `/artworks?userId=${children[1].user.id}`);
+  const response = await sendRequest(children[0], 'get', `/artworks?userId=${children[1].user.id}`);
   assert.equal(response.status, 404);
 });
 
 test('an edit reaches the child’s own profile', async () => {
   const { adult, child } = await createFamily(server);
   const fields = { displayName: 'Zoë', avatar: 'owl', leftHanded: true };
-  await send(adult, 'patch', getChildPath(child), fields);
+  await sendRequest(adult, 'patch', getChildPath(child), fields);
   assert.deepEqual(await getBody(child, '/me'), { ...child.user, ...fields });
 });
 
 test('the summary lists the lessons and games of the last week only', async () => {
   const { adult, child } = await createFamily(server);
   for (const finishedAt of ['2020-01-01T00:00:00.000Z', new Date().toISOString()]) {
-    await send(
+    await sendRequest(
       child,
       'put',
       '/progress',
       buildProgress('free-1', { attempt: buildAttempt({ finishedAt }) }),
     );
-    await send(child, 'post', '/trainers/results', createTrainerResult({ finishedAt }));
+    await sendRequest(child, 'post', '/trainers/results', createTrainerResult({ finishedAt }));
   }
   const { activities } = await getBody(adult, getChildPath(child));
   assert.deepEqual(activities.map(({ kind }) => kind).sort(), ['game', 'lesson']);
@@ -194,7 +195,7 @@ test('the export holds no credentials', async () => {
 test('deleting a child removes every row that mentions them', async () => {
   const { adult, child } = await createFamily(server);
   await saveSampleWork(server, child);
-  await send(adult, 'delete', getChildPath(child));
+  await sendRequest(adult, 'delete', getChildPath(child));
   assert.deepEqual(
     (await dumpRows(server.pool)).filter((row) => row.includes(child.user.id)),
     [],
@@ -204,7 +205,7 @@ test('deleting a child removes every row that mentions them', async () => {
 test('deleting a child keeps their sibling’s work', async () => {
   const { adult, children } = await createFamily(server, ['Robin', 'Wren']);
   await saveSampleWork(server, children[1]);
-  await send(adult, 'delete', getChildPath(children[0]));
+  await sendRequest(adult, 'delete', getChildPath(children[0]));
   const { overviews } = await getBody(adult, '/family');
   assert.deepEqual(
     overviews.map(({ child, pictureCount, starCount }) => [

@@ -1,4 +1,4 @@
-import { flattenPath, getPolylineLength } from '@sureline/core/geometry';
+import { flattenPath, getPolylineLength, getSum } from '@sureline/core/geometry';
 import { buildLessonPicture } from '@sureline/core/lessons';
 import { parseFields, runWithLocation } from './ContentError.js';
 import { buildBackdrop } from './backdrop.js';
@@ -13,7 +13,7 @@ const UNITS_PER_SECOND = 300;
 
 function estimateMinutes(steps) {
   const polylines = steps.flatMap((step) => step.guidePaths).flatMap((path) => flattenPath(path));
-  const totalLength = polylines.reduce((sum, polyline) => sum + getPolylineLength(polyline), 0);
+  const totalLength = getSum(polylines.map((polyline) => getPolylineLength(polyline)));
   const seconds =
     FINAL_STEP_SECONDS +
     steps.length * SECONDS_PER_STEP +

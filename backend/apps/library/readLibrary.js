@@ -37,7 +37,7 @@ async function readLessonFile(courseDirectory, id, index) {
 }
 
 /** Awaits `promises`, and returns the fulfilled values and the problems of the rejected ones. */
-async function settleReads(promises) {
+async function collectReadResults(promises) {
   const results = await Promise.allSettled(promises);
   return {
     values: results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value),
@@ -50,7 +50,7 @@ async function readCourse(courseDirectory) {
   const manifestPath = path.join(courseDirectory, 'course.json');
   const manifest = parseFields(manifestSchema, await readJsonFile(manifestPath), manifestPath);
   const { lessons: lessonIds, cover, ...fields } = manifest;
-  const { values: lessonFiles, problems } = await settleReads(
+  const { values: lessonFiles, problems } = await collectReadResults(
     lessonIds.map((lessonId, index) => readLessonFile(courseDirectory, lessonId, index)),
   );
   return { id, ...fields, coverLessonId: cover ?? lessonIds[0], lessonFiles, problems };
@@ -84,7 +84,7 @@ export function findDuplicateIds(lessonFiles, libraryFiles = lessonFiles) {
  */
 export async function scanLibrary(contentDirectory, { courseIds = [] } = {}) {
   const ids = courseIds.length > 0 ? courseIds : await listCourseIds(contentDirectory);
-  const { values: courses, problems } = await settleReads(
+  const { values: courses, problems } = await collectReadResults(
     ids.map((id) => readCourse(path.join(contentDirectory, id))),
   );
   return { courses, problems: [...problems, ...courses.flatMap((course) => course.problems)] };

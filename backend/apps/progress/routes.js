@@ -1,6 +1,6 @@
 import { progressSchema } from '@sureline/core/progress';
 import { addLocalDays } from '@sureline/core/streak';
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { getUtcDate } from '../../utcDate.js';
 import { lockUser } from '../accounts/users.js';
@@ -43,7 +43,7 @@ export function createRoutes({ pool }) {
       rateLimit: PRACTICE_WRITE_LIMIT,
       body: progressSchema,
       handler: ({ user, body }) =>
-        transaction(pool, (client) => saveProgress(client, user.id, body)),
+        runTransaction(pool, (client) => saveProgress(client, user.id, body)),
     },
   ];
 }

@@ -1,4 +1,4 @@
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { createRoomError } from './errors.js';
 import { findRoom, lockRoom } from './queries.js';
 import { buildRoomRecord, findMember } from './records.js';
@@ -47,7 +47,7 @@ export function broadcastRoom({ io }, room) {
  * Returns null if the room has ended.
  */
 export async function updateRoom(context, roomId, update) {
-  const updatedRoom = await transaction(context.pool, async (client) => {
+  const updatedRoom = await runTransaction(context.pool, async (client) => {
     const room = await lockRoom(client, roomId);
     if (!room) return null;
     await update(client, room);

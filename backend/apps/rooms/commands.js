@@ -2,7 +2,7 @@ import { PAPER_COLOR, buildStrokeShape } from '@sureline/core/drawing';
 import { formatPictureSvg } from '@sureline/core/lessons';
 import { writeFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { queryRow, queryRows, transaction } from '../../database/pool.js';
+import { queryRow, queryRows, runTransaction } from '../../database/pool.js';
 import { parseInput } from '../../http/validation.js';
 import { getAccountArgument } from '../accounts/accountArgument.js';
 import { expelMember } from './moderation.js';
@@ -55,7 +55,7 @@ async function dismissReport({ pool }, report) {
 /** Running servers notice the removal at their next syncSockets. */
 async function banUser({ pool }, account) {
   const { id: userId } = await getAccountArgument(pool, account);
-  await transaction(pool, async (client) => {
+  await runTransaction(pool, async (client) => {
     await client.query('INSERT INTO room_bans (user_id) VALUES ($1) ON CONFLICT DO NOTHING', [
       userId,
     ]);

@@ -1,5 +1,5 @@
 import { ROOM_CAPACITIES } from '@sureline/core/rooms';
-import { queryRows, transaction } from '../../database/pool.js';
+import { queryRows, runTransaction } from '../../database/pool.js';
 import { getUserRoom } from '../../sockets/socketServer.js';
 import { lockUser } from '../accounts/users.js';
 import { getOwnedChild } from '../family/children.js';
@@ -42,7 +42,7 @@ async function insertChildRoom(client, { owner, child, utcOffsetMinutes, ...fiel
 export async function inviteChild(context, { owner, childId, type, utcOffsetMinutes }) {
   const child = await getOwnedChild(context.pool, owner.id, childId);
   const lessonId = type === 'race' ? await resolveRaceLessonId(context, owner, null, 'kids') : null;
-  const room = await transaction(context.pool, async (client) => {
+  const room = await runTransaction(context.pool, async (client) => {
     await lockUser(client, owner.id);
     const [latestRoom] = await listUserRooms(client, child.id, 1);
     if (latestRoom?.type === type && findMember(latestRoom, owner.id)) return latestRoom;
@@ -54,7 +54,7 @@ export async function inviteChild(context, { owner, childId, type, utcOffsetMinu
 
 /** Ends the rooms of the class `circle`, and invites each list of pupil ids in `groups` to a new one. */
 export async function replaceClassRooms(context, { circle, groups, prompt }) {
-  const { endedRooms, rooms } = await transaction(context.pool, async (client) => {
+  const { endedRooms, rooms } = await runTransaction(context.pool, async (client) => {
     await lockUser(client, circle.ownerId);
     const deleteQuery = 'DELETE FROM rooms WHERE class_id = $1 RETURNING id';
     const endedRooms = await queryRows(client, deleteQuery, [circle.classId]);
@@ -83,7 +83,7 @@ async function listGroupsMissingPupil(database, pupil) {
 export async function inviteLatePupil(context, pupil) {
   // Most pupils connect outside groups, and need not wait for the teacher's row lock.
   if ((await listGroupsMissingPupil(context.pool, pupil)).length === 0) return;
-  const room = await transaction(context.pool, async (client) => {
+  const room = await runTransaction(context.pool, async (client) => {
     await lockUser(client, pupil.ownerId);
     const [smallestGroup] = await listGroupsMissingPupil(client, pupil);
     if (!smallestGroup) return null;

@@ -1,5 +1,5 @@
 import { ROOM_CAPACITIES, SEAT_COLORS } from '@sureline/core/rooms';
-import { acquireLock, transaction } from '../../database/pool.js';
+import { acquireLock, runTransaction } from '../../database/pool.js';
 import { assertAccess } from '../../http/routes.js';
 import { broadcastRoom, subscribeSocket, unsubscribeSocket, updateRoom } from './channels.js';
 import { getCircle } from './circles.js';
@@ -20,7 +20,7 @@ import { replayStrokes } from './strokes.js';
 async function enterRoom(context, socket, { utcOffsetMinutes, skipReplay }, getRoom) {
   const { pool } = context;
   const { user } = socket.data;
-  const { room, previousSocketId } = await transaction(pool, async (client) => {
+  const { room, previousSocketId } = await runTransaction(pool, async (client) => {
     const lockedRoom = await getRoom(client);
     if (!lockedRoom) throw createRoomError('room_not_found');
     // A closed socket's delayed join must not take the seat back from its successor.

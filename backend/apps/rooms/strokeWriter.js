@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { MAX_DRAWING_POINTS, MAX_DRAWING_STROKES } from '@sureline/core/drawing';
 import { MAX_LOG_ENTRIES } from '@sureline/core/rooms';
 import pLimit from 'p-limit';
-import { queryRows, transaction } from '../../database/pool.js';
+import { queryRows, runTransaction } from '../../database/pool.js';
 import { lockLog } from './logQueries.js';
 
 /** A batch skips locked rooms, and another process's batch holds its locks for one commit. */
@@ -51,7 +51,7 @@ async function appendStrokes(database, requests) {
 
 /** Stores one stroke, waiting for its room's lock. */
 export function appendStroke(pool, request) {
-  return transaction(pool, async (client) => {
+  return runTransaction(pool, async (client) => {
     await lockLog(client, request.roomId);
     const [sequence] = await appendStrokes(client, [request]);
     return sequence;

@@ -1,5 +1,5 @@
 import { MAIN_LAYER_ID } from '@sureline/core/drawing';
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { getRoomChannel, getSeat, readSocketRoom, updateSocketRoom } from './channels.js';
 import { createRoomError } from './errors.js';
 import { findStrokeEntry, readLogPage, readStrokeEntries, removeStrokes } from './logQueries.js';
@@ -43,7 +43,7 @@ export async function undoStroke(context, socket, { strokeId }) {
   const addedEntry = await findStrokeEntry(pool, room.id, strokeId);
   if (addedEntry?.authorId !== member.id) throw createRoomError('not_your_stroke');
 
-  const [entry] = await transaction(pool, (client) =>
+  const [entry] = await runTransaction(pool, (client) =>
     removeStrokes(client, { roomId: room.id, authorId: member.id, strokeId }),
   );
   if (entry) relayEntry(room.id, entry);

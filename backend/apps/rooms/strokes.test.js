@@ -15,7 +15,7 @@ import {
   deliverLiveInk,
   waitUntil,
 } from '../../../test/support/rooms.js';
-import { transaction } from '../../database/pool.js';
+import { runTransaction } from '../../database/pool.js';
 import { EVENT_RATES } from './limits.js';
 import { readLogPage } from './logQueries.js';
 import { findRoom, lockRoom } from './queries.js';
@@ -131,7 +131,7 @@ test('a locked room delays only its own strokes', async () => {
   const sendStroke = ({ peers }) => peers[0].sendEvent('stroke:add', { stroke: buildStroke() });
   let delayedResponse;
 
-  await transaction(server.pool, async (client) => {
+  await runTransaction(server.pool, async (client) => {
     await lockRoom(client, lockedRoom.room.id);
     delayedResponse = sendStroke(lockedRoom);
     await waitForBlockedQuery(client);
