@@ -4,7 +4,7 @@ import { findSession, listValidTokenIds, parseBearerToken } from '../apps/accoun
 import { createUnauthorizedError } from '../http/errors.js';
 import { createClusterAdapter } from './adapter.js';
 
-export const MAX_MESSAGE_BYTES = 1_000_000;
+const MAX_MESSAGE_BYTES = 1_000_000;
 export const TOKEN_CHECK_INTERVAL_MS = 1000;
 
 // Both ends detect a silent connection loss within PING_INTERVAL_MS + PING_TIMEOUT_MS.

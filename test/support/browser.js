@@ -26,7 +26,7 @@ function createDefaultWebHandler() {
     : createStaticWebHandler(DEV_BUILD_DIRECTORY);
 }
 
-export async function launchChromium() {
+async function launchChromium() {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
     args: ['--enable-unsafe-swiftshader', '--disable-quic', '--font-render-hinting=none'],

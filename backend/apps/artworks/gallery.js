@@ -13,7 +13,7 @@ import {
 } from './queries.js';
 import { buildArtworkPage } from './schemas.js';
 
-export const MAX_ARTWORKS_PER_USER = 10_000;
+const MAX_ARTWORKS_PER_USER = 10_000;
 export const MAX_BYTES_PER_USER = 1024 ** 3;
 
 async function encodeFiles({ png, drawing }) {

@@ -2,7 +2,7 @@ import { addLocalDays } from '@sureline/core/streak';
 import { acquireLock, queryRows, runTransaction } from '../../database/pool.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
 
-export const UPCOMING_DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 7;
 /** Everyone shares one daily, and it is the first lesson that Home offers a beginner. */
 const MAX_DAILY_LEVEL = 2;
 

@@ -1,3 +1,3 @@
 export { importLessons } from './importLessons.js';
 export { loadLessons, writeLessonBundle } from './lessonBundle.js';
-export { CONTENT_DIRECTORY, readLibrary, scanLibrary } from './readLibrary.js';
+export { CONTENT_DIRECTORY, scanLibrary } from './readLibrary.js';

@@ -1,7 +1,7 @@
 export const PLAN_DURATION_DAYS = { weekly: 7, monthly: 30, yearly: 365 };
 export const PLAN_IDS = Object.keys(PLAN_DURATION_DAYS);
 export const FREE_TRAINER_IDS = ['dotToDot', 'circles', 'hatching'];
-export const FREE_SESSIONS_PER_DAY = 1;
+const FREE_SESSIONS_PER_DAY = 1;
 
 /** Returns whether `entitlement` is active at `now`. A null `expiresAt` never expires. */
 export function isPremium(entitlement, now = new Date()) {

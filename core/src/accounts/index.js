@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-export const SKILL_LEVELS = ['new', 'some', 'experienced'];
+const SKILL_LEVELS = ['new', 'some', 'experienced'];
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 15;
@@ -18,7 +18,7 @@ export const emailSchema = z
   .max(254, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Choose a password.')
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
@@ -28,12 +28,12 @@ export const passwordSchema = z
   .min(1, 'Enter your password.')
   .max(MAX_PASSWORD_LENGTH, LONG_PASSWORD_MESSAGE);
 
-export const codeSchema = z
+const codeSchema = z
   .string(CODE_MESSAGE)
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), CODE_MESSAGE);
 
-export const displayNameSchema = z
+const displayNameSchema = z
   .string('Enter your name.')
   .trim()
   .min(1, 'Enter your name.')

@@ -5,8 +5,8 @@ import { formatPolylinePath, getSum, simplifyPolyline } from '../geometry/index.
 import { lessonIdSchema } from '../progress/index.js';
 import { stopAtFirstInvalidItem } from '../validation/index.js';
 
-export const MAX_TILE_SHAPES = 300;
-export const MAX_TILE_PATH_CHARACTERS = 30_000;
+const MAX_TILE_SHAPES = 300;
+const MAX_TILE_PATH_CHARACTERS = 30_000;
 
 /** In canvas units, which is under half a pixel on an enlarged tile. */
 const SIMPLIFY_TOLERANCE = 1.2;

@@ -9,18 +9,18 @@ import { findDuplicateName } from './roster/displayNames.js';
 export const MAX_CLASSES = 30;
 export const MAX_PUPILS = 60;
 export const MAX_ASSIGNMENTS = 100;
-export const MAX_CLASS_NAME_LENGTH = 40;
+const MAX_CLASS_NAME_LENGTH = 40;
 export const MAX_GROUP_PROMPT_LENGTH = 60;
 
 const CLASS_NAME_MESSAGE = 'Give your class a name.';
 
-export const classNameSchema = z
+const classNameSchema = z
   .string(CLASS_NAME_MESSAGE)
   .trim()
   .min(1, CLASS_NAME_MESSAGE)
   .max(MAX_CLASS_NAME_LENGTH, `Use at most ${MAX_CLASS_NAME_LENGTH} characters.`);
 
-export const pupilNamesSchema = stopAtFirstInvalidItem(
+const pupilNamesSchema = stopAtFirstInvalidItem(
   z
     .array(childNameSchema)
     .min(1, 'Add at least one pupil.')

@@ -24,7 +24,7 @@ export const childNameSchema = z
   .min(1, NAME_MESSAGE)
   .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`);
 
-export const avatarSchema = z.enum(AVATAR_IDS, 'Choose an animal.');
+const avatarSchema = z.enum(AVATAR_IDS, 'Choose an animal.');
 
 export const consentSchema = z.literal(true, 'Tick the box to agree.');
 

@@ -18,7 +18,7 @@ export function interpolatePoint(a, b, fraction) {
 }
 
 /** Returns the fraction (0-1) along the segment `start`-`end` that is nearest to `point`. */
-export function projectOntoSegment(point, start, end) {
+function projectOntoSegment(point, start, end) {
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   const squaredLength = dx * dx + dy * dy;

@@ -8,11 +8,6 @@ export function getSignedArea(polygon) {
   return doubleArea / 2;
 }
 
-/** Returns the area of a simple polygon. The closing edge is implied. */
-export function getPolygonArea(polygon) {
-  return Math.abs(getSignedArea(polygon));
-}
-
 /** Tests `point` against `polygon` with the non-zero winding rule. The closing edge is implied. */
 export function isPointInPolygon(point, polygon) {
   let winding = 0;

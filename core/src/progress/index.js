@@ -22,7 +22,7 @@ export const localDateSchema = z.iso.date().refine(isAfterEpoch, 'Must not prece
 
 export const lessonIdSchema = z.string().min(1).max(100);
 
-export const attemptSchema = z.object({
+const attemptSchema = z.object({
   id: z.string().min(1).max(64),
   score: scoreSchema,
   stepScores: z

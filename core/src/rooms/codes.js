@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const JOIN_CODE_LENGTH = 6;
+const JOIN_CODE_LENGTH = 6;
 
 /** No vowels, so that no code spells a word, and at most one character of each look-alike pair. */
 export const JOIN_CODE_ALPHABET = 'CDFHJKMNPQRTVWXY23456789';

@@ -15,7 +15,7 @@ const CLASS_POLL_INTERVAL_MS = 15_000;
 const PROGRESS_POLL_INTERVAL_MS = 3000;
 const ART_WALL_POLL_INTERVAL_MS = 10_000;
 
-export const CLASSES_QUERY_KEY = ['classes'];
+const CLASSES_QUERY_KEY = ['classes'];
 
 /** Also the prefix of the keys of the class's progress and art wall. */
 export const getClassQueryKey = (classId) => ['class', classId];

@@ -23,7 +23,7 @@ function copyPressure(points, ideal) {
 }
 
 /** Draws each of `polylines` with a steady hand. `options` are those of tracePolyline. */
-export function drawPolylines(polylines, { seed = 1, ...options } = {}) {
+function drawPolylines(polylines, { seed = 1, ...options } = {}) {
   return polylines.map((polyline, index) => {
     const points = tracePolyline(polyline, {
       ...STEADY_HAND,

@@ -26,7 +26,7 @@ export async function readFigure(page, label) {
 }
 
 /** Waits until the exercise at `index` of a round accepts strokes, and resolves to that exercise. */
-export async function waitForExercise(page, { session, trainerId, history = {} }, index) {
+async function waitForExercise(page, { session, trainerId, history = {} }, index) {
   const round = createRound({
     trainerId,
     seed: session.user.id,
@@ -40,7 +40,7 @@ export async function waitForExercise(page, { session, trainerId, history = {} }
   return exercise;
 }
 
-export async function drawExercise(page, exercise, strokeOptions) {
+async function drawExercise(page, exercise, strokeOptions) {
   for (const { points } of drawIdealAttempt(exercise, QUICK_HAND)) {
     await drawStroke(page, points, strokeOptions);
   }

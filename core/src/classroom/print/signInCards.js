@@ -6,7 +6,7 @@ import { formatJoinCode } from '../../rooms/index.js';
 import { PASSWORD_PICTURES } from '../passwordPictures.js';
 import { formatPrintDocument, splitIntoPages } from './page.js';
 
-export const CARDS_PER_PAGE = 8;
+const CARDS_PER_PAGE = 8;
 
 const LONG_NAME_LENGTH = 14;
 

@@ -2,7 +2,7 @@ import { getPolylineLength } from '@sureline/core/geometry';
 import { createId } from '../../../platform/createId';
 
 /** How long a possible palm mark waits for a pen before it counts as a stroke. */
-export const PALM_TIMEOUT_MS = 300;
+const PALM_TIMEOUT_MS = 300;
 /** Until a pen has been used, only touches shorter than this can be palm marks. */
 const PALM_MAX_LENGTH = 30;
 
