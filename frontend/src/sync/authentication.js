@@ -59,7 +59,7 @@ async function moveGuestData(guestId, userId) {
  * Starts the session that `requestSession(credentials)` resolves to. An active guest's outbox,
  * drafts and downloads pass to that account. `credentials.email` must be normalised.
  */
-export async function authenticate(requestSession, credentials) {
+export async function authenticateUser(requestSession, credentials) {
   const { email } = credentials;
   const previousUser = getSession()?.user;
   if (previousUser?.kind === 'guest') {

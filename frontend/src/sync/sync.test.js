@@ -17,7 +17,7 @@ import {
 import { deleteAccount, signOut } from './accountLifecycle';
 import { loadDrawing } from './artworkFiles';
 import { getArtworksQueryKey, saveArtwork } from './artworkSync';
-import { authenticate } from './authentication';
+import { authenticateUser } from './authentication';
 import {
   downloadLessons,
   getDownloads,
@@ -197,7 +197,7 @@ describe('signing out', () => {
 
   test('does not revoke the token of a later sign-in', async () => {
     await signOut(userId);
-    await authenticate(signIn, CREDENTIALS);
+    await authenticateUser(signIn, CREDENTIALS);
     await reconnectDevice();
     expect(listRequests('POST /auth/signout')).toEqual([]);
     expect(getActiveUserId()).toBe(userId);
@@ -255,7 +255,7 @@ describe("a guest's data", () => {
   /** The server merges and deletes the guest, the response is lost, and the guest's token gets a 401. */
   async function loseSignInResponse() {
     await expect(
-      authenticate(() => Promise.reject(new Error('ECONNRESET')), CREDENTIALS),
+      authenticateUser(() => Promise.reject(new Error('ECONNRESET')), CREDENTIALS),
     ).rejects.toThrow();
     await removeSession(guestId);
   }
@@ -269,7 +269,7 @@ describe("a guest's data", () => {
   });
 
   test('moves to the account that the guest signs in to', async () => {
-    await authenticate(signIn, CREDENTIALS);
+    await authenticateUser(signIn, CREDENTIALS);
     expect(listQueuedLessonIds()).toEqual(['first']);
     expect(listDownloadedIds()).toEqual(['second']);
     expect(await fileStore.readJsonFile(userId, 'draft.json')).toEqual({ strokeIds: [] });
@@ -300,13 +300,13 @@ describe("a guest's data", () => {
 
     test("resumes the guest's draft", async () => {
       await writeDraft(guestId, ['guest-stroke']);
-      await authenticate(signIn, CREDENTIALS);
+      await authenticateUser(signIn, CREDENTIALS);
       expect(await readDraftStrokeIds()).toEqual(['guest-stroke']);
     });
 
     test("saves the account's draft to the Gallery", async () => {
       await writeDraft(guestId, ['guest-stroke']);
-      await authenticate(signIn, CREDENTIALS);
+      await authenticateUser(signIn, CREDENTIALS);
       const [{ payload: artwork }] = getOutboxItems(userId, 'artwork');
       expect(artwork.title).toBe('Fox (unfinished)');
       expect(listStrokeIds(await loadDrawing(userId, artwork.id))).toEqual(['account-stroke']);
@@ -314,20 +314,20 @@ describe("a guest's data", () => {
 
     test("keeps the account's draft if the guest's is empty", async () => {
       await writeDraft(guestId, []);
-      await authenticate(signIn, CREDENTIALS);
+      await authenticateUser(signIn, CREDENTIALS);
       expect(await readDraftStrokeIds()).toEqual(['account-stroke']);
     });
   });
 
   test('moves at the next sign-in after a lost response', async () => {
     await loseSignInResponse();
-    await authenticate(signIn, CREDENTIALS);
+    await authenticateUser(signIn, CREDENTIALS);
     expect(listQueuedLessonIds()).toEqual(['first']);
   });
 
   test('does not move to another person after a lost response', async () => {
     await loseSignInResponse();
-    await authenticate(signIn, { ...CREDENTIALS, email: 'other@sureline.test' });
+    await authenticateUser(signIn, { ...CREDENTIALS, email: 'other@sureline.test' });
     expect(listQueuedLessonIds()).toEqual([]);
   });
 });

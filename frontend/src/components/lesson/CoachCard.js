@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing, tones } from '../../styles';
 import { useCanvasLayout } from '../canvas';
-import { AppButton, AppText, IconButton, Surface, TipCard, useAnnouncement } from '../ui';
+import {
+  AppButton,
+  AppText,
+  IconButton,
+  Surface,
+  TipCard,
+  pluralizeNoun,
+  useAnnouncement,
+} from '../ui';
 
 const STACKED_MIN_HEIGHT = 560;
 /** In a narrower space the buttons wrap below the sentence. */
@@ -53,7 +61,7 @@ function getPrompt({ step, tool, isStepDrawn }) {
 
 function describeRemainingGuides({ step, remainingGuideIndexes: { length: count } }) {
   const noun = step.kind === 'fill' ? 'shape' : 'stroke';
-  return `${count} more ${noun}${count === 1 ? '' : 's'} to go.`;
+  return `${count} more ${pluralizeNoun(count, noun)} to go.`;
 }
 
 /** Returns `{icon, tone, title, message}`: feedback on the last stroke, or what to do next. */

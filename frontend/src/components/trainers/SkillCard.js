@@ -2,14 +2,14 @@ import { getTrainerInfo } from '@sureline/core/trainers';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles';
 import { TrendChart } from '../charts';
-import { AppText, Surface } from '../ui';
+import { AppText, Surface, formatCount } from '../ui';
 import { TrainerArt } from './TrainerArt';
 
 /** The rating, trend and personal bests of a `skill` that has been played. */
 export function SkillCard({ skill, onPress }) {
   const { trainerId, rating, trend, level, roundCount, bestPoints, bestCombo } = skill;
   const { title } = getTrainerInfo(trainerId);
-  const progressText = `Level ${level} · ${roundCount} ${roundCount === 1 ? 'round' : 'rounds'}`;
+  const progressText = `Level ${level} · ${formatCount(roundCount, 'round')}`;
   const trendText = `${title} rating: from ${trend[0]} to ${rating}`;
   const bestText = `Best round ${bestPoints} points · Best combo ${bestCombo}`;
   return (

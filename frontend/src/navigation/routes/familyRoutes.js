@@ -6,9 +6,7 @@ import { ChildScreen } from '../../screens/family/ChildScreen';
 import { FamilyScreen } from '../../screens/family/FamilyScreen';
 import { ProfilesScreen } from '../../screens/family/ProfilesScreen';
 import { ChildTabs } from '../ChildTabs';
-
-// A stroke that starts at the screen's edge must not swipe back.
-const CANVAS_OPTIONS = { gestureEnabled: false };
+import { CANVAS_OPTIONS } from './canvasOptions';
 
 export const familyRoutes = [
   { name: 'Family', component: FamilyScreen, roles: ['learner'], path: 'family' },

@@ -1,5 +1,6 @@
 import { LessonScreen } from '../../screens/lesson/LessonScreen';
 import { ResultsScreen } from '../../screens/lesson/ResultsScreen';
+import { CANVAS_OPTIONS } from './canvasOptions';
 
 export const lessonRoutes = [
   {
@@ -7,8 +8,7 @@ export const lessonRoutes = [
     component: LessonScreen,
     roles: ['learner'],
     path: 'lesson/:lessonId',
-    // A stroke that starts at the screen's edge must not swipe back.
-    options: { gestureEnabled: false },
+    options: CANVAS_OPTIONS,
   },
   { name: 'Results', component: ResultsScreen, roles: ['learner'], path: 'results/:lessonId' },
 ];

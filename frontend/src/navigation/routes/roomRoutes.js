@@ -2,6 +2,7 @@ import { MultiplayerScreen } from '../../screens/rooms/MultiplayerScreen';
 import { PublicRoomsScreen } from '../../screens/rooms/PublicRoomsScreen';
 import { RaceLessonsScreen } from '../../screens/rooms/RaceLessonsScreen';
 import { RoomScreen } from '../../screens/rooms/RoomScreen';
+import { CANVAS_OPTIONS } from './canvasOptions';
 
 export const roomRoutes = [
   { name: 'Multiplayer', component: MultiplayerScreen, roles: ['learner'], path: 'multiplayer' },
@@ -13,6 +14,6 @@ export const roomRoutes = [
     roles: ['learner', 'child'],
     path: 'join/:code',
     opensAfterSignIn: true,
-    options: { gestureEnabled: false },
+    options: CANVAS_OPTIONS,
   },
 ];

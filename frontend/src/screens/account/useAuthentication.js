@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { navigateAfterSignIn } from '../../navigation/pendingRoute';
 import { getActiveUserId } from '../../stores/sessionStore';
-import { authenticate } from '../../sync/authentication';
+import { authenticateUser } from '../../sync/authentication';
 
 const SIGN_IN_ROUTE_NAMES = ['FamilyIntro', 'ClassIntro', 'Register', 'SignIn'];
 const NEXT_ROUTE_NAMES = ['Family', 'Classes', 'Multiplayer'];
@@ -19,7 +19,7 @@ export function useAuthentication(nextName, nextParams) {
   const navigation = useNavigation();
   return async function submitCredentials(requestSession, credentials) {
     const previousUserId = getActiveUserId();
-    await authenticate(requestSession, credentials);
+    await authenticateUser(requestSession, credentials);
     // A different user gets a new stack, but a guest who registers keeps this one.
     if (getActiveUserId() === previousUserId) {
       const { routes } = navigation.getState();

@@ -106,11 +106,11 @@ function DailyDownloadsRow() {
 function ArtworkCacheRow() {
   const userId = useCurrentUser().id;
   const { data: artworkIds = [] } = useDeviceQuery(() => listCachedArtworkIds(userId));
-  const clearing = useMutation({
+  const clearCacheMutation = useMutation({
     mutationFn: () => clearArtworkCache(userId),
     onError: () => showErrorToast("We couldn't free that space"),
   });
-  const cachedCount = clearing.isSuccess ? 0 : artworkIds.length;
+  const cachedCount = clearCacheMutation.isSuccess ? 0 : artworkIds.length;
   return (
     <ListRow
       icon="images"
@@ -123,8 +123,8 @@ function ArtworkCacheRow() {
             title="Clear"
             variant="outline"
             size="small"
-            loading={clearing.isPending}
-            onPress={() => clearing.mutate()}
+            loading={clearCacheMutation.isPending}
+            onPress={() => clearCacheMutation.mutate()}
           />
         )
       }

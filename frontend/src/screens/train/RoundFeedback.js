@@ -29,8 +29,8 @@ function getTip({ round, strokes, rejection, lastAdvice }, introduction) {
   const { judgement, exercise } = round;
   if (judgement) {
     const isClean = judgement.score >= GOOD_SCORE && !judgement.mistakeId;
-    const look = isClean ? { icon: 'checkmark-circle', tone: 'green' } : {};
-    return { ...look, title: judgement.headline, message: judgement.message };
+    const toneProps = isClean ? { icon: 'checkmark-circle', tone: 'green' } : {};
+    return { ...toneProps, title: judgement.headline, message: judgement.message };
   }
   if (rejection) return REJECTION_TIPS[rejection];
   if (strokes.length > 0) {

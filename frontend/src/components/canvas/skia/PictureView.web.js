@@ -28,17 +28,17 @@ export const PictureView = memo(function PictureView({ picture, overlay, viewpor
     rendererRef.current = renderer;
     // Reanimated numbers its own listeners with positive ids.
     const listenerId = -nextListenerId++;
-    for (const shared of sharedPictures) shared.addListener(listenerId, renderer.render);
+    for (const shared of sharedPictures) shared.addListener(listenerId, renderer.renderFrame);
     viewport.addListener(listenerId, renderer.requestRender);
     return () => {
       for (const shared of sharedPictures) shared.removeListener(listenerId);
       viewport.removeListener(listenerId);
-      renderer.dispose();
+      renderer.disposeRenderer();
     };
   }, [picture, overlay, viewport]);
 
   useLayoutEffect(() => {
-    rendererRef.current.resize(pixelSize);
+    rendererRef.current.resizeSurface(pixelSize);
   }, [picture, overlay, viewport, pixelSize]);
 
   return <View ref={containerRef} style={StyleSheet.absoluteFill} />;

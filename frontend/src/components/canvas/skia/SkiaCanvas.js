@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useSt
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { showToast } from '../../ui';
+import { formatCount, showToast } from '../../ui';
 import { PointerInput } from '../input/PointerInput';
 import { createStrokeDelivery } from '../input/strokeDelivery';
 import { useStrokeCapture } from '../input/useStrokeCapture';
@@ -123,7 +123,7 @@ export function SkiaCanvas({
       <View
         accessible
         role="img"
-        aria-label={`Drawing canvas, ${strokes.length} ${strokes.length === 1 ? 'stroke' : 'strokes'}`}
+        aria-label={`Drawing canvas, ${formatCount(strokes.length, 'stroke')}`}
         style={styles.surface}
       >
         <PictureView picture={basePicture} {...view} />

@@ -54,14 +54,14 @@ function createDrawingRecorder(basePicture, recentPicture) {
     painter.pruneCache(scene.strokes);
   }
 
-  function dispose() {
+  function releasePictures() {
     baseScene = null;
     replaceBase(null);
     replaceRecent(null);
     painter.pruneCache([]);
   }
 
-  return { recordScene, dispose };
+  return { recordScene, releasePictures };
 }
 
 /**
@@ -77,7 +77,7 @@ export function useDrawingPictures({ strokes, layers, backdrop, marks }) {
     recorder.recordScene({ strokes, layers, backdrop, marks });
   }, [recorder, strokes, layers, backdrop, marks]);
 
-  useEffect(() => recorder.dispose, [recorder]);
+  useEffect(() => recorder.releasePictures, [recorder]);
 
   return { basePicture, recentPicture };
 }

@@ -24,11 +24,11 @@ function advanceInk({ stroke, chunkPictures }) {
 function replacePicture(sharedPicture, pictures, marks) {
   'worklet';
   const previous = sharedPicture.get();
-  const paint = (canvas) => {
+  const paintScene = (canvas) => {
     for (const picture of pictures) canvas.drawPicture(picture);
     for (const mark of marks) paintMark(canvas, mark);
   };
-  sharedPicture.set(pictures.length + marks.length > 0 ? recordPicture(paint) : null);
+  sharedPicture.set(pictures.length + marks.length > 0 ? recordPicture(paintScene) : null);
   if (previous) releasePicture(previous);
 }
 

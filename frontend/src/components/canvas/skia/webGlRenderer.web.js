@@ -24,7 +24,7 @@ export function createWebGlRenderer(container, paint) {
     context = null;
   }
 
-  function render() {
+  function renderFrame() {
     cancelAnimationFrame(frameRequest);
     frameRequest = null;
     if (!surface) return;
@@ -37,17 +37,17 @@ export function createWebGlRenderer(container, paint) {
   }
 
   function requestRender() {
-    frameRequest ??= requestAnimationFrame(render);
+    frameRequest ??= requestAnimationFrame(renderFrame);
   }
 
-  function resize(pixelSize) {
+  function resizeSurface(pixelSize) {
     surface?.delete();
     element.width = pixelSize;
     element.height = pixelSize;
     surface =
       context &&
       CanvasKit.MakeOnScreenGLSurface(context, pixelSize, pixelSize, CanvasKit.ColorSpace.SRGB);
-    render();
+    renderFrame();
   }
 
   function handleContextLost(event) {
@@ -58,10 +58,10 @@ export function createWebGlRenderer(container, paint) {
 
   function handleContextRestored() {
     createContext();
-    resize(element.width);
+    resizeSurface(element.width);
   }
 
-  function dispose() {
+  function disposeRenderer() {
     listeners.abort();
     cancelAnimationFrame(frameRequest);
     deleteContext();
@@ -77,5 +77,5 @@ export function createWebGlRenderer(container, paint) {
   });
   container.append(element);
   createContext();
-  return { render, requestRender, resize, dispose };
+  return { renderFrame, requestRender, resizeSurface, disposeRenderer };
 }
