@@ -25,7 +25,10 @@ async function loadSkia() {
 /** Starts downloading the canvas in the background. A failure is shown where a canvas is needed. */
 export function preloadCanvas() {
   loadSkia().then(
-    (skia) => useLoaderStore.setState({ skia }),
+    (skia) => {
+      useLoaderStore.setState({ skia });
+      if (checkWebGlSupport()) skia.fillRendererPool();
+    },
     () => useLoaderStore.setState({ hasFailed: true }),
   );
 }

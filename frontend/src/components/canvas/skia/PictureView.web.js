@@ -1,7 +1,7 @@
 import { CANVAS_SIZE } from '@sureline/core/drawing';
 import { memo, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { createWebGlRenderer } from './webGlRenderer.web';
+import { acquireRenderer, releaseRenderer } from './rendererPool.web';
 
 let nextListenerId = 1;
 
@@ -18,7 +18,7 @@ export const PictureView = memo(function PictureView({ picture, overlay, viewpor
 
   useLayoutEffect(() => {
     const sharedPictures = [picture, overlay].filter(Boolean);
-    const renderer = createWebGlRenderer(containerRef.current, (canvas, surfaceSize) => {
+    const renderer = acquireRenderer(containerRef.current, (canvas, surfaceSize) => {
       const { zoom, x, y } = viewport.get();
       canvas.scale(surfaceSize / CANVAS_SIZE, surfaceSize / CANVAS_SIZE);
       canvas.translate(x, y);
@@ -33,7 +33,7 @@ export const PictureView = memo(function PictureView({ picture, overlay, viewpor
     return () => {
       for (const shared of sharedPictures) shared.removeListener(listenerId);
       viewport.removeListener(listenerId);
-      renderer.disposeRenderer();
+      releaseRenderer(renderer);
     };
   }, [picture, overlay, viewport]);
 

@@ -1,22 +1,19 @@
 import { Skia } from '@shopify/react-native-skia';
 import { PAPER_COLOR, buildStrokeShape, getPaintPasses } from '@sureline/core/drawing';
-import { paintMark, recordMark } from './paint';
-import { releasePicture } from './releasePicture';
+import { createPictureCache } from './pictureCache';
+
+function createStrokeMark(stroke) {
+  return { ...buildStrokeShape(stroke), isEraser: stroke.kind === 'erase' };
+}
 
 /** Creates the painter of finished strokes. It builds each stroke's geometry only once. */
 export function createDrawingPainter() {
-  const strokePictures = new Map();
-
-  function getStrokePicture(stroke) {
-    if (!strokePictures.has(stroke)) {
-      const mark = { ...buildStrokeShape(stroke), isEraser: stroke.kind === 'erase' };
-      strokePictures.set(stroke, recordMark(mark));
-    }
-    return strokePictures.get(stroke);
-  }
+  const strokePictures = createPictureCache();
+  const markPictures = createPictureCache();
 
   function paintStrokes(canvas, strokes) {
-    for (const stroke of strokes) canvas.drawPicture(getStrokePicture(stroke));
+    for (const stroke of strokes)
+      canvas.drawPicture(strokePictures.getPicture(stroke, createStrokeMark));
   }
 
   function paintPass(canvas, { strokes, opacity }) {
@@ -36,23 +33,25 @@ export function createDrawingPainter() {
   function paintScene(canvas, { strokes, layers, backdrop = [], marks = [] }) {
     const passes = getPaintPasses({ strokes, layers });
     const topInkPass = passes.pop();
-    canvas.drawColor(Skia.Color(PAPER_COLOR));
-    for (const shape of backdrop) paintMark(canvas, shape);
-    for (const pass of passes) paintPass(canvas, pass);
-    for (const mark of marks) if (!mark.isOverInk) paintMark(canvas, mark);
-    if (topInkPass) paintPass(canvas, topInkPass);
-    for (const mark of marks) if (mark.isOverInk) paintMark(canvas, mark);
-  }
-
-  /** Frees the cached geometry of every stroke that is not in `retainedStrokes`. */
-  function pruneCache(retainedStrokes) {
-    const retained = new Set(retainedStrokes);
-    for (const [stroke, picture] of strokePictures) {
-      if (retained.has(stroke)) continue;
-      releasePicture(picture);
-      strokePictures.delete(stroke);
+    // Marks are rebuilt at each lift and most are unchanged, so they are cached by value.
+    const markKeys = [];
+    function paintCachedMark(mark) {
+      markKeys.push(JSON.stringify(mark));
+      canvas.drawPicture(markPictures.getPicture(markKeys.at(-1), () => mark));
     }
+    canvas.drawColor(Skia.Color(PAPER_COLOR));
+    for (const shape of backdrop) paintCachedMark(shape);
+    for (const pass of passes) paintPass(canvas, pass);
+    for (const mark of marks) if (!mark.isOverInk) paintCachedMark(mark);
+    if (topInkPass) paintPass(canvas, topInkPass);
+    for (const mark of marks) if (mark.isOverInk) paintCachedMark(mark);
+    markPictures.retainKeys(markKeys);
   }
 
-  return { paintScene, paintStrokes, pruneCache };
+  function clearCache() {
+    strokePictures.retainKeys([]);
+    markPictures.retainKeys([]);
+  }
+
+  return { paintScene, paintStrokes, retainStrokes: strokePictures.retainKeys, clearCache };
 }

@@ -15,6 +15,6 @@ export function renderPng(drawing) {
   const pngBytes = image.encodeToBytes();
   image.dispose();
   surface.dispose();
-  painter.pruneCache([]);
+  painter.clearCache();
   return pngBytes;
 }

@@ -51,14 +51,14 @@ function createDrawingRecorder(basePicture, recentPicture) {
       replaceBase(recordPicture((canvas) => painter.paintScene(canvas, scene)));
       replaceRecent(null);
     }
-    painter.pruneCache(scene.strokes);
+    painter.retainStrokes(scene.strokes);
   }
 
   function releasePictures() {
     baseScene = null;
     replaceBase(null);
     replaceRecent(null);
-    painter.pruneCache([]);
+    painter.clearCache();
   }
 
   return { recordScene, releasePictures };

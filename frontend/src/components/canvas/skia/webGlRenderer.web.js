@@ -1,8 +1,5 @@
-/**
- * Appends a square WebGL canvas to `container` and owns its CanvasKit objects.
- * `paint(canvas, pixelSize)` draws one frame on a cleared CanvasKit canvas.
- */
-export function createWebGlRenderer(container, paint) {
+/** Creates a square WebGL canvas element and owns its CanvasKit objects. */
+export function createWebGlRenderer() {
   const { CanvasKit } = globalThis;
   const element = document.createElement('canvas');
   const listeners = new AbortController();
@@ -10,6 +7,7 @@ export function createWebGlRenderer(container, paint) {
   let context = null;
   let surface = null;
   let frameRequest = null;
+  let paint = null;
 
   function createContext() {
     contextHandle = CanvasKit.GetWebGLContext(element, { depth: 0 });
@@ -31,7 +29,7 @@ export function createWebGlRenderer(container, paint) {
     const canvas = surface.getCanvas();
     canvas.clear(CanvasKit.TRANSPARENT);
     canvas.save();
-    paint(canvas, element.width);
+    paint?.(canvas, element.width);
     canvas.restore();
     surface.flush();
   }
@@ -61,13 +59,24 @@ export function createWebGlRenderer(container, paint) {
     resizeSurface(element.width);
   }
 
+  /** `paintFrame(canvas, pixelSize)` draws one frame on a cleared CanvasKit canvas. */
+  function attachElement(container, paintFrame) {
+    paint = paintFrame;
+    container.append(element);
+  }
+
+  /** Removes the element and discards its pixels. The context and its shaders stay. */
+  function detachElement() {
+    paint = null;
+    element.remove();
+    resizeSurface(1);
+  }
+
   function disposeRenderer() {
     listeners.abort();
-    cancelAnimationFrame(frameRequest);
     deleteContext();
     // A page holds only 16 contexts, and an unreferenced one counts until it is collected.
     element.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext();
-    element.remove();
   }
 
   Object.assign(element.style, { width: '100%', height: '100%' });
@@ -75,7 +84,13 @@ export function createWebGlRenderer(container, paint) {
   element.addEventListener('webglcontextrestored', handleContextRestored, {
     signal: listeners.signal,
   });
-  container.append(element);
   createContext();
-  return { renderFrame, requestRender, resizeSurface, disposeRenderer };
+  return {
+    attachElement,
+    detachElement,
+    renderFrame,
+    requestRender,
+    resizeSurface,
+    disposeRenderer,
+  };
 }

@@ -1,0 +1,3 @@
+export { fillRendererPool } from './rendererPool.web';
+export { renderPng } from './renderPng';
+export { SkiaCanvas } from './SkiaCanvas';
