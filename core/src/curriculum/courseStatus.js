@@ -29,9 +29,10 @@ export function pickCurrentCourse({ courses, progressByLessonId, skillLevel, isL
     .filter((course) => course.audience === 'general')
     .map((course) => ({ course, ...getCourseStatus(course, progressByLessonId) }))
     .filter(({ nextLesson }) => nextLesson)
+    .map((status) => ({ ...status, isLocked: isLessonLocked(status.nextLesson.id) }))
     .sort(
       (first, second) =>
-        isLessonLocked(first.nextLesson.id) - isLessonLocked(second.nextLesson.id) ||
+        first.isLocked - second.isLocked ||
         second.lastActiveTime - first.lastActiveTime ||
         (second.course === startCourse) - (first.course === startCourse) ||
         getLevelGap(first.course) - getLevelGap(second.course),

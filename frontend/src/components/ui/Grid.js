@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { sizes, spacing } from '../../styles';
@@ -24,6 +24,11 @@ export function Grid({ columnCount, style, children }) {
   );
 }
 
+// With several columns, FlatList renders every mounted row again whenever its window moves.
+const GridItem = memo(function GridItem({ item, columnCount, renderItem }) {
+  return <GridCell columnCount={columnCount}>{renderItem({ item })}</GridCell>;
+});
+
 /** A virtualised, padded page of cells at least `minItemWidth` wide, for a 'fixed' Screen. */
 export function GridList({ minItemWidth, renderItem, ...listProps }) {
   const columnCount = useLayout().getColumnCount(minItemWidth);
@@ -38,7 +43,9 @@ export function GridList({ minItemWidth, renderItem, ...listProps }) {
       contentContainerStyle={styles.list}
       ListHeaderComponentStyle={styles.cell}
       ListFooterComponentStyle={styles.cell}
-      renderItem={(info) => <GridCell columnCount={columnCount}>{renderItem(info)}</GridCell>}
+      renderItem={({ item }) => (
+        <GridItem item={item} columnCount={columnCount} renderItem={renderItem} />
+      )}
       {...listProps}
     />
   );
