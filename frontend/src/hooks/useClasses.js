@@ -7,8 +7,8 @@ import {
   fetchClasses,
   fetchClassProgress,
 } from '../api/classroomService';
-import { showErrorToast } from '../components/ui';
 import { useCurrentUser } from '../stores/sessionStore';
+import { showErrorToast } from '../stores/toasts';
 
 /** Lockouts, groups and "Pens down" expire without an event. */
 const CLASS_POLL_INTERVAL_MS = 15_000;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { showErrorToast } from '../components/ui';
 import { useCurrentUser } from '../stores/sessionStore';
+import { showErrorToast } from '../stores/toasts';
 import { downloadLessons, removeDownloads, useDownloads } from '../sync/downloads';
 
 /** The user's own downloads among `lessonIds`, with actions that report their errors. */

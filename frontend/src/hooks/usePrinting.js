@@ -1,8 +1,8 @@
 import { formatSignInCards, formatWorksheet } from '@sureline/core/classroom';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getClassLink } from '../api/classroomService';
-import { showErrorToast } from '../components/ui';
 import { printHtml } from '../platform/printHtml';
+import { showErrorToast } from '../stores/toasts';
 import { getLessonQueryOptions } from './useLesson';
 
 function usePrintMutation(formatHtml) {

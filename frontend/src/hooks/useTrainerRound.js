@@ -1,10 +1,10 @@
 import { isRoundComplete } from '@sureline/core/trainers';
 import { useEffect, useReducer, useRef } from 'react';
-import { showErrorToast } from '../components/ui';
 import { createId } from '../platform/createId';
-import { recordPenUse } from '../stores/pressurePenStore';
 import { useCurrentUser } from '../stores/sessionStore';
+import { showErrorToast } from '../stores/toasts';
 import { createRoundState, reduceRoundState } from '../stores/trainerRound';
+import { recordPenUse } from '../sync/pressurePen';
 import { saveTrainerResult } from '../sync/trainerSync';
 import { useSkillProfile } from './useSkillProfile';
 

@@ -1,6 +1,6 @@
 import { getWarmUpTrainerIds, planWarmUp } from '@sureline/core/trainers';
-import { useHasPressurePen } from '../stores/pressurePenStore';
 import { useCurrentUser } from '../stores/sessionStore';
+import { useHasPressurePen } from '../sync/pressurePen';
 import { useSkillProfile } from './useSkillProfile';
 
 export const DEFAULT_WARM_UP_MINUTES = 10;

@@ -2,8 +2,8 @@ import { INITIAL_ROOM_STATE, createRoomClient } from '@sureline/core/rooms';
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { openSocket } from '../api/socket';
-import { showErrorToast } from '../components/ui';
 import { useCurrentUser } from './sessionStore';
+import { showErrorToast } from './toasts';
 
 /** Connects `store` to the room `code`, and adds the client's actions and `socket` to its state. */
 function connectRoomStore(store, { code, userId }) {

@@ -1,3 +1,4 @@
+export * from '../../stores/toasts';
 export * from './AppBar';
 export * from './AppButton';
 export * from './AppText';

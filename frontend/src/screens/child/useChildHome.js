@@ -3,7 +3,7 @@ import { useAssignments } from '../../hooks/useAssignments';
 import { useCourses } from '../../hooks/useCourses';
 import { useLessonAccess } from '../../hooks/useLessonAccess';
 import { useProgress } from '../../hooks/useProgress';
-import { useHasPressurePen } from '../../stores/pressurePenStore';
+import { useHasPressurePen } from '../../sync/pressurePen';
 
 /** The active child's activities, as buildChildHome returns them. */
 export function useChildHome() {

@@ -8,8 +8,8 @@ import {
   ReferenceCard,
   StepHeader,
 } from '../../components/lesson';
+import { useLessonSaving } from '../../components/lesson/useLessonSaving';
 import { AppButton, Screen, StatusView } from '../../components/ui';
-import { useLessonSaving } from '../../hooks/useLessonSaving';
 import { useLessonSession } from '../../hooks/useLessonSession';
 
 function LessonPlayer({ loaded, onFinished }) {

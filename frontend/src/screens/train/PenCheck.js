@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { CanvasLayout, DrawingCanvas } from '../../components/canvas';
 import { Screen, showErrorToast, StatusView, TipCard } from '../../components/ui';
-import { recordPenUse } from '../../stores/pressurePenStore';
 import { useCurrentUser } from '../../stores/sessionStore';
+import { recordPenUse } from '../../sync/pressurePen';
 import { saveProfileFields } from '../../sync/profileSync';
 import { RoundHeader } from './RoundHeader';
 

@@ -5,8 +5,8 @@ import { Grid, Screen, Section } from '../../components/ui';
 import { useLayout } from '../../hooks/useLayout';
 import { useSkillProfile } from '../../hooks/useSkillProfile';
 import { useTrainerAccess } from '../../hooks/useTrainerAccess';
-import { useHasPressurePen } from '../../stores/pressurePenStore';
 import { spacing } from '../../styles';
+import { useHasPressurePen } from '../../sync/pressurePen';
 import { TrainerCard } from './TrainerCard';
 
 export function TrainScreen({ navigation }) {

@@ -5,7 +5,7 @@ import { Screen, StatusView } from '../../components/ui';
 import { useLatch } from '../../hooks/useLatch';
 import { useSkillProfile } from '../../hooks/useSkillProfile';
 import { useTrainerAccess } from '../../hooks/useTrainerAccess';
-import { useHasPressurePen } from '../../stores/pressurePenStore';
+import { useHasPressurePen } from '../../sync/pressurePen';
 import { PenCheck } from './PenCheck';
 import { RoundPlayer } from './RoundPlayer';
 import { RoundSummary } from './RoundSummary';

@@ -1,6 +1,5 @@
 import { getRaceSteps, isRaceStepDrawn, selectRaceStrokes } from '@sureline/core/rooms';
 import { useEffect, useRef } from 'react';
-import { useLessonSaving } from '../../../hooks/useLessonSaving';
 import { useLessonSession } from '../../../hooks/useLessonSession';
 import { getStepStrokes } from '../../../stores/lessonWork';
 import { CanvasLayout, useCanvasLayout } from '../../canvas';
@@ -14,6 +13,7 @@ import {
   StepHeader,
   StepProgress,
 } from '../../lesson';
+import { useLessonSaving } from '../../lesson/useLessonSaving';
 import { AppButton, confirmAction } from '../../ui';
 import { LeaveDialog } from '../LeaveDialog';
 import { RoomFrame } from '../RoomFrame';

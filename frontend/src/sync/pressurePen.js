@@ -1,5 +1,5 @@
-import { createRecordStore } from '../sync/recordStore';
-import { useCurrentUser } from './sessionStore';
+import { useCurrentUser } from '../stores/sessionStore';
+import { createRecordStore } from './recordStore';
 
 /** Holds a record for each user whose latest trainer stroke on this device had pressure. */
 const store = createRecordStore('pressurePen/', (record) => record.userId);

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { exportDrawingPng } from '../components/canvas';
-import { showErrorToast } from '../components/ui';
-import { useCurrentUser } from '../stores/sessionStore';
-import { saveFinishedLesson, saveStartedLesson } from '../sync/lessonResults';
-import { useDaily } from './useDaily';
+import { useDaily } from '../../hooks/useDaily';
+import { useCurrentUser } from '../../stores/sessionStore';
+import { saveFinishedLesson, saveStartedLesson } from '../../sync/lessonResults';
+import { exportDrawingPng } from '../canvas';
+import { showErrorToast } from '../ui';
 
 const STORAGE_ADVICE = { message: 'This device may be full. Free some space before you leave.' };
 
