@@ -25,6 +25,9 @@ export function getCourseStatus(course, progressByLessonId) {
 export function pickCurrentCourse({ courses, progressByLessonId, skillLevel, isLessonLocked }) {
   const startCourse = courses.find((course) => course.startFor === (skillLevel ?? 'new'));
   const getLevelGap = (course) => Math.abs(course.level - (startCourse?.level ?? 1));
+  // A daily from the middle of a course does not mean that the user follows that course.
+  const getRecency = ({ course, lastActiveTime }) =>
+    progressByLessonId[course.lessons[0].id] ? lastActiveTime : 0;
   return courses
     .filter((course) => course.audience === 'general')
     .map((course) => ({ course, ...getCourseStatus(course, progressByLessonId) }))
@@ -33,7 +36,7 @@ export function pickCurrentCourse({ courses, progressByLessonId, skillLevel, isL
     .sort(
       (first, second) =>
         first.isLocked - second.isLocked ||
-        second.lastActiveTime - first.lastActiveTime ||
+        getRecency(second) - getRecency(first) ||
         (second.course === startCourse) - (first.course === startCourse) ||
         getLevelGap(first.course) - getLevelGap(second.course),
     )[0];

@@ -56,6 +56,11 @@ describe('pickCurrentCourse', () => {
     assert.equal(pickNextLessonId({ progressByLessonId, isLessonLocked }), 'doodles-1');
   });
 
+  it('does not follow a daily lesson into the middle of a course', () => {
+    const progressByLessonId = completeLessons('doodles-0', 'streets-1');
+    assert.equal(pickNextLessonId({ progressByLessonId }), 'doodles-1');
+  });
+
   it('returns undefined when every lesson is complete', () => {
     const lessonIds = courses.flatMap((course) => course.lessons.map(({ id }) => id));
     assert.equal(
