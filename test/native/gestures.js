@@ -19,6 +19,10 @@ export const LIFT_MS = 400;
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+/** Presses the element with the accessibility label `label`, and awaits its handler. */
+export const pressButton = (label) =>
+  act(async () => fireEvent.press(screen.getByLabelText(label)));
+
 /** Waits for the canvas and gives it a size, which Jest's renderer does not compute. */
 export async function layOutCanvas() {
   const layout = { width: VIEW_SIZE, height: VIEW_SIZE };
@@ -35,14 +39,14 @@ function createRecognizer(handlers) {
     const isFirstPointer = isPenById.size === 0;
     isPenById.set(id, isPen);
 
-    function fail() {
+    function failGesture() {
       isPenById.clear();
       handlers.onTouchesCancelled(event, {});
       handlers.onFinalize(event, false);
     }
 
     if (isFirstPointer && Platform.OS === 'android') handlers.onBegin?.(event);
-    handlers[TOUCH_CALLBACK_NAMES[phase]](event, { fail });
+    handlers[TOUCH_CALLBACK_NAMES[phase]](event, { fail: failGesture });
     if (!isPenById.has(id)) return;
     if (isFirstPointer && Platform.OS === 'ios') handlers.onBegin?.(event);
     if (phase === 'move') handlers.onUpdate?.(event);

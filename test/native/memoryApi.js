@@ -4,6 +4,12 @@ import { AxiosError } from 'axios';
 import { apiClient } from '../../frontend/src/api/client';
 import { configureServices } from '../../frontend/src/config/services';
 
+export const PREMIUM_ENTITLEMENT = {
+  isPro: true,
+  plan: 'monthly',
+  expiresAt: '2999-01-01T00:00:00.000Z',
+};
+
 export function createUser(fields) {
   return {
     id: randomUUID(),

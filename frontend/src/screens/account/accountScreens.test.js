@@ -1,6 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createErrorHandler, createUser, startMemoryApi } from '../../../../test/native/memoryApi';
+import {
+  PREMIUM_ENTITLEMENT,
+  createErrorHandler,
+  createUser,
+  startMemoryApi,
+} from '../../../../test/native/memoryApi';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
 import { AdBanner, InterstitialGate } from '../../components/ads';
 import { AppText } from '../../components/ui';
@@ -11,8 +16,7 @@ import { flushOutbox } from '../../sync/outbox';
 import { GalleryScreen } from '../gallery/GalleryScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-const PREMIUM = { isPro: true, plan: 'monthly', expiresAt: '2999-01-01T00:00:00.000Z' };
-const FREE = createUser().entitlement;
+const FREE_ENTITLEMENT = createUser().entitlement;
 const ARTWORK = {
   id: 'kite',
   title: 'Kite',
@@ -120,8 +124,8 @@ describe('the Paywall', () => {
   const billing = {
     getPlans: async () => [{ id: 'monthly', price: '7,99 €', amount: 7.99 }],
     purchase: () => Promise.reject(new Error('Your card was declined.')),
-    restore: async () => FREE,
-    getEntitlement: async () => FREE,
+    restore: async () => FREE_ENTITLEMENT,
+    getEntitlement: async () => FREE_ENTITLEMENT,
   };
 
   /** Opens offline and then connects, so that the store's responses arrive inside act(). */
@@ -153,7 +157,7 @@ describe('the Paywall', () => {
   });
 
   test('does not sell to a user who subscribed on another device', async () => {
-    await openPaywall({ getEntitlement: async () => PREMIUM });
+    await openPaywall({ getEntitlement: async () => PREMIUM_ENTITLEMENT });
     expect(await screen.findByText('You have Premium')).toBeOnTheScreen();
   });
 });
@@ -172,7 +176,10 @@ describe('ads', () => {
   });
 
   test.each([
-    ['to a subscriber', { user: createUser({ entitlement: PREMIUM }), vendors: { adSlot } }],
+    [
+      'to a subscriber',
+      { user: createUser({ entitlement: PREMIUM_ENTITLEMENT }), vendors: { adSlot } },
+    ],
     ['to a child', { user: createUser({ kind: 'child' }), vendors: { adSlot } }],
     ['without a vendor', {}],
   ])('are not shown %s', async (_condition, apiOptions) => {

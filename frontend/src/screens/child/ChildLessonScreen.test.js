@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
-import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
+import { drawGesture, layOutCanvas, pressButton } from '../../../../test/native/gestures';
 import { createUser, startMemoryApi } from '../../../../test/native/memoryApi';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
 import { createCourse, createLesson } from '../../../../test/native/sampleLibrary';
@@ -45,13 +45,13 @@ test('a line half an adult’s tolerance off the guide gets the laughing face', 
 test('Next does not skip a step that has no stroke', async () => {
   await renderLesson();
   await layOutCanvas();
-  await act(async () => fireEvent.press(screen.getByLabelText('Next')));
+  await pressButton('Next');
   expect(screen.getByText('Draw the sea')).toBeOnTheScreen();
 });
 
 test('a child can move on after missing the guide', async () => {
   await openLessonAndDraw('M100 100L900 100');
-  await act(async () => fireEvent.press(screen.getByLabelText('Next')));
+  await pressButton('Next');
   expect(screen.getByLabelText('Finish')).toBeOnTheScreen();
 });
 
@@ -65,7 +65,7 @@ test('a failed save is read aloud', async () => {
   await openLessonAndDraw('M100 500L900 500');
   await screen.findByLabelText('Laughing face');
   const writeFile = jest.spyOn(fileStore, 'writeJsonFile').mockRejectedValue(new Error('ENOSPC'));
-  await act(async () => fireEvent.press(screen.getByLabelText('Undo')));
+  await pressButton('Undo');
   writeFile.mockRestore();
   expect(Speech.speak).toHaveBeenLastCalledWith(
     "Your drawing isn't being saved. Ask a grown-up to help.",

@@ -2,8 +2,13 @@ import { drawingSchema } from '@sureline/core/drawing';
 import { progressSchema } from '@sureline/core/progress';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
-import { createErrorHandler, createUser, startMemoryApi } from '../../../../test/native/memoryApi';
+import { drawGesture, layOutCanvas, pressButton } from '../../../../test/native/gestures';
+import {
+  PREMIUM_ENTITLEMENT,
+  createErrorHandler,
+  createUser,
+  startMemoryApi,
+} from '../../../../test/native/memoryApi';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
 import { createCourse, createLesson } from '../../../../test/native/sampleLibrary';
 import { tracePath } from '../../../../test/support/simulatedHand';
@@ -13,8 +18,7 @@ import { updateStoredUser } from '../../stores/sessionStore';
 
 const GUIDE_PATH = 'M100 500L900 500';
 const STEADY_POINTS = tracePath(GUIDE_PATH, { speed: 1000, sampleRate: 40 });
-const PREMIUM = { isPro: true, plan: 'monthly', expiresAt: '2999-01-01T00:00:00.000Z' };
-const EXPIRED = { ...PREMIUM, expiresAt: '2000-01-01T00:00:00.000Z' };
+const EXPIRED_ENTITLEMENT = { ...PREMIUM_ENTITLEMENT, expiresAt: '2000-01-01T00:00:00.000Z' };
 
 jest.useFakeTimers();
 
@@ -31,10 +35,6 @@ async function openLesson(api = startApi()) {
   await renderLesson(api);
   await layOutCanvas();
   return api;
-}
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByLabelText(name)));
 }
 
 async function finishLesson(api) {
@@ -126,22 +126,22 @@ describe('a premium lesson', () => {
     });
 
   test('is locked without premium, even if the device has it', async () => {
-    await renderLesson(startPremiumApi(EXPIRED));
+    await renderLesson(startPremiumApi(EXPIRED_ENTITLEMENT));
     expect(await screen.findByText('This lesson is part of Premium')).toBeOnTheScreen();
   });
 
   test('can be finished after premium expires', async () => {
-    const api = await openLesson(startPremiumApi(PREMIUM));
-    await act(() => updateStoredUser(api.session.user.id, { entitlement: EXPIRED }));
+    const api = await openLesson(startPremiumApi(PREMIUM_ENTITLEMENT));
+    await act(() => updateStoredUser(api.session.user.id, { entitlement: EXPIRED_ENTITLEMENT }));
     await drawGesture(STEADY_POINTS);
     expect((await finishLesson(api)).progress.stars).toBe(3);
   });
 
   test('resumes from its draft after premium expires', async () => {
-    const api = await openLesson(startPremiumApi(PREMIUM));
+    const api = await openLesson(startPremiumApi(PREMIUM_ENTITLEMENT));
     await drawGesture(STEADY_POINTS);
     screen.unmount();
-    api.session.user.entitlement = EXPIRED;
+    api.session.user.entitlement = EXPIRED_ENTITLEMENT;
     api.routes['GET /lessons/flag'] = createErrorHandler(403, 'premium_required');
     await openLesson(api);
     expect(screen.getByLabelText('Drawing canvas, 1 stroke')).toBeOnTheScreen();

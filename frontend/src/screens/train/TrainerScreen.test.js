@@ -1,13 +1,17 @@
 import { addResultToHistory, trainerResultSchema } from '@sureline/core/trainers';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
-import { createUser, startMemoryApi } from '../../../../test/native/memoryApi';
+import { act, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  drawGesture,
+  layOutCanvas,
+  pressButton,
+} from '../../../../test/native/gestures';
+import { PREMIUM_ENTITLEMENT, createUser, startMemoryApi } from '../../../../test/native/memoryApi';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
 import { createTrainerResult } from '../../../../test/support/trainers/results';
 import { trainerRoutes } from '../../navigation/routes/trainerRoutes';
 import { updateStoredUser } from '../../stores/sessionStore';
 
-const PREMIUM = { isPro: true, plan: 'monthly', expiresAt: '2999-01-01T00:00:00.000Z' };
 const LINE = [
   { x: 200, y: 500, t: 0 },
   { x: 800, y: 500, t: 200 },
@@ -15,9 +19,6 @@ const LINE = [
 const PEN_LINE = LINE.map((point) => ({ ...point, p: 0.6 }));
 
 jest.useFakeTimers();
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByLabelText(name)));
 
 async function renderTrainer(trainerId, { history = {}, ...userFields } = {}) {
   const api = startMemoryApi({ user: createUser(userFields) });
@@ -76,7 +77,7 @@ test('undoes a stroke of an unfinished attempt', async () => {
 });
 
 test('shows the shape of From memory for three seconds', async () => {
-  await startFirstRound('fromMemory', { entitlement: PREMIUM });
+  await startFirstRound('fromMemory', { entitlement: PREMIUM_ENTITLEMENT });
   await advanceTime(2900);
   expect(screen.getByText(/^Remember this/)).toBeOnTheScreen();
   await advanceTime(200);
@@ -103,19 +104,19 @@ test('locks a premium trainer for a free user', async () => {
 });
 
 test('continues a round when premium expires during it', async () => {
-  const { session } = await startFirstRound('ellipses', { entitlement: PREMIUM });
-  const entitlement = { ...PREMIUM, isPro: false };
+  const { session } = await startFirstRound('ellipses', { entitlement: PREMIUM_ENTITLEMENT });
+  const entitlement = { ...PREMIUM_ENTITLEMENT, isPro: false };
   await act(() => updateStoredUser(session.user.id, { entitlement }));
   expect(screen.getByText('1 of 8')).toBeOnTheScreen();
 });
 
 test('explains that Pressure needs the pressure setting', async () => {
-  await renderTrainer('pressure', { entitlement: PREMIUM, pressureEnabled: false });
+  await renderTrainer('pressure', { entitlement: PREMIUM_ENTITLEMENT, pressureEnabled: false });
   expect(await screen.findByText('Pressure sensitivity is off')).toBeOnTheScreen();
 });
 
 test('does not score a finger stroke in Pressure', async () => {
-  await renderTrainer('pressure', { entitlement: PREMIUM });
+  await renderTrainer('pressure', { entitlement: PREMIUM_ENTITLEMENT });
   await layOutCanvas();
   await drawGesture(PEN_LINE);
   await screen.findByLabelText('My turn');
