@@ -13,8 +13,15 @@ import {
 } from '../support/records.js';
 import { createTrainerResult } from '../support/trainers/results.js';
 
-const NUMBERS = [2 ** 15, 2 ** 31 - 1, 2 ** 53 - 1, 0.5, Number.MIN_VALUE, Number.MAX_VALUE];
-const TEXTS = ['a\u0000b', '\ud800', 'constructor'];
+const BOUNDARY_NUMBERS = [
+  2 ** 15,
+  2 ** 31 - 1,
+  2 ** 53 - 1,
+  0.5,
+  Number.MIN_VALUE,
+  Number.MAX_VALUE,
+];
+const BOUNDARY_STRINGS = ['a\u0000b', '\ud800', 'constructor'];
 const DATES = ['0000-01-01', '9999-12-31', '0000-01-01T00:00:00Z', '9999-12-31T23:59:59-14:00'];
 
 const server = await startServerWithCourses();
@@ -28,14 +35,14 @@ const pupilPath = `/children/${pupil.user.id}`;
 
 /** Lists the copies of `value` in which exactly one primitive is replaced. */
 function listVariants(value) {
-  if (typeof value === 'number') return NUMBERS;
-  if (typeof value === 'string') return /^\d{4}-\d\d-/.test(value) ? DATES : TEXTS;
+  if (typeof value === 'number') return BOUNDARY_NUMBERS;
+  if (typeof value === 'string') return /^\d{4}-\d\d-/.test(value) ? DATES : BOUNDARY_STRINGS;
   return Object.entries(value).flatMap(([key, field]) =>
     listVariants(field).map((variant) => Object.assign(structuredClone(value), { [key]: variant })),
   );
 }
 
-const WRITES = [
+const WRITE_REQUESTS = [
   [
     pupil,
     'put',
@@ -71,7 +78,7 @@ const WRITES = [
   ],
 ];
 
-const READS = [
+const READ_REQUESTS = [
   ...['/me', '/progress', '/trainers/history', '/artworks', '/assignments'].map((path) => [
     pupil,
     path,
@@ -82,7 +89,7 @@ const READS = [
 
 const failedWrites = [];
 await server.grantPremium(adult.user.id);
-for (const [{ token }, method, path, buildFields] of WRITES) {
+for (const [{ token }, method, path, buildFields] of WRITE_REQUESTS) {
   for (const index of listVariants(buildFields()).keys()) {
     // Built again for each request, so that its generated ids are new.
     const fields = listVariants(buildFields())[index];
@@ -97,7 +104,7 @@ test('no boundary value makes a write fail with a 5xx', () => {
 });
 
 test('the boundary values that were accepted can be read back', async () => {
-  for (const [session, path] of READS) {
+  for (const [session, path] of READ_REQUESTS) {
     assert.deepEqual([path, (await server.request('get', path, session)).status], [path, 200]);
   }
 });

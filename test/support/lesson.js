@@ -3,7 +3,7 @@ import { getButton, waitForText } from './browser.js';
 import { decodeImage } from './pixels.js';
 import { drawPath, getCanvas, waitForFrames } from './pointer.js';
 
-const POLLING = { interval: 100, timeout: 60_000 };
+const POLLING_OPTIONS = { interval: 100, timeout: 60_000 };
 
 /** The first lesson of the beginner course. It is free, and its first step is one straight line. */
 export const FIRST_LESSON_ID = 'little-sailboat';
@@ -65,7 +65,7 @@ export function getHaloAt(image, x, y) {
 export async function fetchArtwork(server, { token }) {
   const fetchBody = async (url) => (await server.request('GET', url, { token })).body;
   const fetchLatest = async () => (await fetchBody('/artworks')).artworks[0];
-  await pWaitFor(async () => Boolean(await fetchLatest()), POLLING);
+  await pWaitFor(async () => Boolean(await fetchLatest()), POLLING_OPTIONS);
   const artwork = await fetchLatest();
   const image = await decodeImage(await fetchBody(artwork.imageUrl));
   return { ...artwork, image, drawing: await fetchBody(artwork.drawingUrl) };
@@ -83,7 +83,7 @@ function readStoredFiles(page) {
 /** Waits until the page's lesson draft is stored with `strokeCount` strokes, and returns them. */
 export async function waitForDraftStrokes(page, strokeCount) {
   const findIndex = (files) => files.find((file) => file.strokeIds?.length === strokeCount);
-  await pWaitFor(async () => Boolean(findIndex(await readStoredFiles(page))), POLLING);
+  await pWaitFor(async () => Boolean(findIndex(await readStoredFiles(page))), POLLING_OPTIONS);
   const files = await readStoredFiles(page);
   return findIndex(files).strokeIds.map((strokeId) => files.find(({ id }) => id === strokeId));
 }

@@ -1,23 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { createStroke } from './strokes.js';
 
 const LAYERS = [{ id: 'main', name: 'Drawing', visible: true, order: 0, opacity: 1 }];
 
 export const SAMPLE_DRAWING = {
   layers: LAYERS,
   strokes: [
-    {
+    createStroke({
       id: 'sample-stroke',
-      kind: 'ink',
       points: [
         { x: 100, y: 500, t: 0 },
         { x: 900, y: 500, t: 800 },
       ],
-      width: 10,
       color: '#2b2d42',
-      hasPressure: false,
-      layerId: 'main',
-    },
+    }),
   ],
 };
 

@@ -9,7 +9,7 @@ import {
 import { createRandom } from '@sureline/core/random';
 import { tracePolyline } from './simulatedHand.js';
 
-const SPACING = 2;
+const SAMPLE_SPACING = 2;
 
 /** Options for tracePolyline. A phone's pixel is about 2.6 canvas units. */
 export const HANDS = {
@@ -30,14 +30,14 @@ const SHAPES = {
   square: 'M-130 -130H130V130H-130Z',
   triangle: 'M0 -160L160 120L-160 120Z',
 };
-const SMOOTH_OPEN = ['line', 'arc', 'wave'];
-const OPEN = [...SMOOTH_OPEN, 'zigzag', 'letterN'];
-const CLOSED = ['circle', 'ellipse', 'square', 'triangle'];
-const ALL = [...OPEN, ...CLOSED];
+const SMOOTH_OPEN_SHAPES = ['line', 'arc', 'wave'];
+const OPEN_SHAPES = [...SMOOTH_OPEN_SHAPES, 'zigzag', 'letterN'];
+const CLOSED_SHAPES = ['circle', 'ellipse', 'square', 'triangle'];
+const ALL_SHAPES = [...OPEN_SHAPES, ...CLOSED_SHAPES];
 
 /** Returns the part of `pathData` between two fractions of its length. */
 export function slicePath(pathData, from, to) {
-  return slicePolyline(resamplePolyline(flattenPath(pathData)[0], SPACING), from, to);
+  return slicePolyline(resamplePolyline(flattenPath(pathData)[0], SAMPLE_SPACING), from, to);
 }
 
 function slicePolyline(polyline, from, to) {
@@ -56,7 +56,7 @@ function displaceSideways(polyline, getOffset) {
   return polyline.map((point, index) => {
     const before = polyline[Math.max(0, index - 5)];
     const after = polyline[Math.min(polyline.length - 1, index + 5)];
-    const offset = getOffset(index * SPACING, index / (polyline.length - 1));
+    const offset = getOffset(index * SAMPLE_SPACING, index / (polyline.length - 1));
     const scale = offset / (getDistance(before, after) || 1);
     return { x: point.x + (before.y - after.y) * scale, y: point.y + (after.x - before.x) * scale };
   });
@@ -73,93 +73,107 @@ function extendEnd(polyline, length) {
 
 function roundCorners(polyline, radius) {
   return polyline.map((_point, index) => {
-    const reach = Math.min(Math.round(radius / SPACING), index, polyline.length - 1 - index);
+    const reach = Math.min(Math.round(radius / SAMPLE_SPACING), index, polyline.length - 1 - index);
     const neighbors = polyline.slice(index - reach, index + reach + 1);
     return { x: getMean(neighbors.map(({ x }) => x)), y: getMean(neighbors.map(({ y }) => y)) };
   });
 }
 
-/** For each fault: the shapes on which it can occur, and `draw`, which returns point arrays. */
+/** For each fault: the shapes on which it can occur, and `drawStrokes`, which returns point arrays. */
 const SIMULATIONS = {
-  clean: { shapes: ALL, draw: ({ guide, trace }) => [trace(guide)] },
+  clean: { shapes: ALL_SHAPES, drawStrokes: ({ guide, traceWithHand }) => [traceWithHand(guide)] },
   wobble: {
-    shapes: ALL,
-    draw({ guide, trace, random }) {
+    shapes: ALL_SHAPES,
+    drawStrokes({ guide, traceWithHand, random }) {
       const amplitude = random.nextFloat(6, 12);
       const frequency = (2 * Math.PI) / random.nextFloat(50, 130);
-      return [trace(displaceSideways(guide, (length) => amplitude * Math.sin(frequency * length)))];
+      return [
+        traceWithHand(
+          displaceSideways(guide, (length) => amplitude * Math.sin(frequency * length)),
+        ),
+      ];
     },
   },
   bow: {
     shapes: ['line', 'arc'],
-    draw({ guide, trace, random }) {
+    drawStrokes({ guide, traceWithHand, random }) {
       const sag = random.nextFloat(18, 38) * random.pickItem([-1, 1]);
       return [
-        trace(displaceSideways(guide, (_length, fraction) => sag * Math.sin(Math.PI * fraction))),
+        traceWithHand(
+          displaceSideways(guide, (_length, fraction) => sag * Math.sin(Math.PI * fraction)),
+        ),
       ];
     },
   },
   drift: {
-    shapes: ALL,
-    draw: ({ guide, trace, random }) => [
-      trace(guide, { offset: random.nextFloat(15, 24) * random.pickItem([-1, 1]) }),
+    shapes: ALL_SHAPES,
+    drawStrokes: ({ guide, traceWithHand, random }) => [
+      traceWithHand(guide, { offset: random.nextFloat(15, 24) * random.pickItem([-1, 1]) }),
     ],
   },
   tilt: {
     shapes: ['line'],
-    draw({ guide, trace, random }) {
+    drawStrokes({ guide, traceWithHand, random }) {
       const rise = random.nextFloat(36, 60) * random.pickItem([-1, 1]);
-      return [trace(displaceSideways(guide, (_length, fraction) => rise * (fraction - 0.5)))];
+      return [
+        traceWithHand(displaceSideways(guide, (_length, fraction) => rise * (fraction - 0.5))),
+      ];
     },
   },
   overshoot: {
-    shapes: OPEN,
-    draw: ({ guide, trace, random }) => [trace(extendEnd(guide, random.nextFloat(32, 90)))],
+    shapes: OPEN_SHAPES,
+    drawStrokes: ({ guide, traceWithHand, random }) => [
+      traceWithHand(extendEnd(guide, random.nextFloat(32, 90))),
+    ],
   },
   stoppedShort: {
-    shapes: OPEN,
-    draw: ({ guide, trace, random }) => [
-      trace(slicePolyline(guide, 0, random.nextFloat(0.74, 0.9))),
+    shapes: OPEN_SHAPES,
+    drawStrokes: ({ guide, traceWithHand, random }) => [
+      traceWithHand(slicePolyline(guide, 0, random.nextFloat(0.74, 0.9))),
     ],
   },
   unclosed: {
-    shapes: CLOSED,
-    draw: ({ guide, trace, random }) => [
-      trace(slicePolyline(guide, 0, random.nextFloat(0.82, 0.95))),
+    shapes: CLOSED_SHAPES,
+    drawStrokes: ({ guide, traceWithHand, random }) => [
+      traceWithHand(slicePolyline(guide, 0, random.nextFloat(0.82, 0.95))),
     ],
   },
   roundedCorner: {
     shapes: ['zigzag', 'square', 'triangle'],
-    draw: ({ guide, trace, random }) => [trace(roundCorners(guide, random.nextFloat(48, 70)))],
+    drawStrokes: ({ guide, traceWithHand, random }) => [
+      traceWithHand(roundCorners(guide, random.nextFloat(48, 70))),
+    ],
   },
   hesitation: {
-    shapes: [...SMOOTH_OPEN, 'circle', 'ellipse'],
-    draw: ({ guide, trace, random }) => [
-      addPause(trace(guide), random.nextFloat(0.25, 0.75), random.nextFloat(350, 900)),
+    shapes: [...SMOOTH_OPEN_SHAPES, 'circle', 'ellipse'],
+    drawStrokes: ({ guide, traceWithHand, random }) => [
+      addPause(traceWithHand(guide), random.nextFloat(0.25, 0.75), random.nextFloat(350, 900)),
     ],
   },
   unevenSpeed: {
-    shapes: ALL,
-    draw({ guide, trace, random }) {
+    shapes: ALL_SHAPES,
+    drawStrokes({ guide, traceWithHand, random }) {
       const frequency = 2 * Math.PI * random.nextFloat(1.5, 3.5);
       return [
-        trace(guide, { getSpeedFactor: (fraction) => 2.4 ** Math.sin(frequency * fraction) }),
+        traceWithHand(guide, {
+          getSpeedFactor: (fraction) => 2.4 ** Math.sin(frequency * fraction),
+        }),
       ];
     },
   },
   chickenScratch: {
-    shapes: [...SMOOTH_OPEN, 'circle', 'ellipse'],
-    draw: ({ guide, trace, random }) =>
+    shapes: [...SMOOTH_OPEN_SHAPES, 'circle', 'ellipse'],
+    drawStrokes: ({ guide, traceWithHand, random }) =>
       Array.from({ length: random.nextInteger(4, 9) }, (_value, index) =>
-        trace(slicePolyline(guide, index / 10, index / 10 + 0.15), {
+        traceWithHand(slicePolyline(guide, index / 10, index / 10 + 0.15), {
           offset: random.nextGaussian(0, 3),
         }),
       ),
   },
   wrongDirection: {
-    shapes: ALL,
+    shapes: ALL_SHAPES,
     isDirected: true,
-    draw: ({ guide, trace }) => [trace(guide, { reverse: true })],
+    drawStrokes: ({ guide, traceWithHand }) => [traceWithHand(guide, { reverse: true })],
   },
 };
 
@@ -181,7 +195,7 @@ function createGuide(shape, random) {
  * @returns the `step`, the `stroke` to coach and its `earlierStrokes`
  */
 export function simulateFault(faultId, seed) {
-  const { shapes, draw, isDirected } = SIMULATIONS[faultId];
+  const { shapes, drawStrokes, isDirected } = SIMULATIONS[faultId];
   const random = createRandom(`${faultId}-${seed}`);
   const shape = random.pickItem(shapes);
   const handName = random.pickItem(Object.keys(HANDS));
@@ -192,8 +206,9 @@ export function simulateFault(faultId, seed) {
     tolerancePx: random.nextInteger(26, 40),
     directed: isDirected ?? random.pickItem([true, false]),
   };
-  const trace = (path, options) => tracePolyline(path, { ...HANDS[handName], seed, ...options });
-  const guide = resamplePolyline(polyline, SPACING);
-  const strokes = draw({ guide, trace, random }).map((points) => ({ points }));
+  const traceWithHand = (path, options) =>
+    tracePolyline(path, { ...HANDS[handName], seed, ...options });
+  const guide = resamplePolyline(polyline, SAMPLE_SPACING);
+  const strokes = drawStrokes({ guide, traceWithHand, random }).map((points) => ({ points }));
   return { step, stroke: strokes.at(-1), earlierStrokes: strokes.slice(0, -1) };
 }

@@ -75,13 +75,13 @@ export function tracePolyline(polyline, options = {}) {
   const shift = getOffsetVector(polyline, offset);
   const getErrorX = createSmoothNoise(random, noise, 250, 900);
   const getErrorY = createSmoothNoise(random, noise, 250, 900);
-  const digitize = (value) => {
+  const quantizeCoordinate = (value) => {
     const measured = random.nextGaussian(value, jitter);
     return pixelSize > 0 ? Math.round(measured / pixelSize) * pixelSize : measured;
   };
   return samplePolyline(path, lengths, targets).map(({ x, y }, index) => ({
-    x: digitize(x + shift.x + getErrorX(targets[index])),
-    y: digitize(y + shift.y + getErrorY(targets[index])),
+    x: quantizeCoordinate(x + shift.x + getErrorX(targets[index])),
+    y: quantizeCoordinate(y + shift.y + getErrorY(targets[index])),
     t: startTime + Math.round((index * 1000) / sampleRate),
   }));
 }

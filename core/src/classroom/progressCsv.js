@@ -3,11 +3,11 @@ import Papa from 'papaparse';
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH_PATTERN = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 
 /** Text that a spreadsheet would convert to a formula, number, boolean or date. */
 const CONVERTIBLE_TEXT_PATTERN = new RegExp(
-  `^[^\\p{L}]|^(true|false)$|^${MONTH}[\\s./-]*\\d+$`,
+  `^[^\\p{L}]|^(true|false)$|^${MONTH_PATTERN}[\\s./-]*\\d+$`,
   'iu',
 );
 

@@ -4,9 +4,9 @@ import { tracePath } from '../../../test/support/simulatedHand.js';
 import { scoreStep } from '../scoring/index.js';
 import { snapFillToRegion } from './childLessons.js';
 
-const BODY = 'M200 200H800V800H200Z';
+const BODY_PATH = 'M200 200H800V800H200Z';
 const CHEEK = 'M300 300H400V400H300Z';
-const STEP = { kind: 'fill', guidePaths: [BODY, CHEEK], guideDepths: [0, 1], tolerancePx: 90 };
+const STEP = { kind: 'fill', guidePaths: [BODY_PATH, CHEEK], guideDepths: [0, 1], tolerancePx: 90 };
 
 const createTap = (x, y) => ({ kind: 'fill', points: [{ x, y, t: 0 }] });
 
@@ -25,12 +25,12 @@ test('a tap just beside the last region fills it', () => {
 
 test('a scribble fills the region under it', () => {
   const points = tracePath('M250 450L750 480L250 560L750 640L250 720');
-  assert.deepEqual(listFilledRegions({ kind: 'fill', points }), [BODY]);
+  assert.deepEqual(listFilledRegions({ kind: 'fill', points }), [BODY_PATH]);
 });
 
 for (const [description, stroke] of [
   ['a tap on the background', createTap(50, 50)],
-  ['a lasso round a region', { kind: 'fill', points: tracePath(BODY, { noise: 8 }) }],
+  ['a lasso round a region', { kind: 'fill', points: tracePath(BODY_PATH, { noise: 8 }) }],
   ['an ink stroke', { ...createTap(350, 350), kind: 'ink' }],
 ]) {
   test(`${description} is kept as drawn`, () => {

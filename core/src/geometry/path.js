@@ -1,7 +1,7 @@
 import svgpath from 'svgpath';
 import { clamp } from './statistics.js';
 
-const FLATNESS = 0.1;
+const FLATNESS_TOLERANCE = 0.1;
 const MAX_CURVE_SEGMENT_COUNT = 128;
 
 /** Returns the points after `p0` of a polyline within FLATNESS of the cubic Bézier curve. */
@@ -11,7 +11,7 @@ function flattenCubic(p0, p1, p2, p3) {
     Math.hypot(p1.x - 2 * p2.x + p3.x, p1.y - 2 * p2.y + p3.y),
   );
   // Wang's formula gives the number of uniform subdivisions that meets a flatness bound.
-  const requiredCount = Math.ceil(Math.sqrt((0.75 * secondDifference) / FLATNESS));
+  const requiredCount = Math.ceil(Math.sqrt((0.75 * secondDifference) / FLATNESS_TOLERANCE));
   const segmentCount = clamp(requiredCount, 1, MAX_CURVE_SEGMENT_COUNT);
   const points = [];
   for (let index = 1; index <= segmentCount; index++) {

@@ -2,7 +2,6 @@ import { decimatePolyline, findMaxBy, getBounds, getMean } from '../geometry/ind
 import { createRandom } from '../random/index.js';
 import { measureConfidence } from '../scoring/index.js';
 import { getHeading } from './analysis/frames.js';
-import { getLastItem } from './analysis/sampling.js';
 import { combineScores, scoreDeviations } from './deviations.js';
 import { GOOD_SCORE, MAX_LEVEL } from './difficulty.js';
 import { DIRECTION_COUNT, getDirection, getDirectionHeading } from './directions.js';
@@ -81,7 +80,7 @@ function getEncouragement(metrics, { confidence, isReversed, attemptIndex }) {
   return ENCOURAGEMENTS[attemptIndex % ENCOURAGEMENTS.length];
 }
 
-const getChordHeading = (points) => getHeading(points[0], getLastItem(points));
+const getChordHeading = (points) => getHeading(points[0], points.at(-1));
 
 function createFeedback(trainer, exercise, metrics, attempt) {
   const bestMetric = findMaxBy(metrics, ({ score }) => score);

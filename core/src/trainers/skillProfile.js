@@ -1,5 +1,4 @@
 import { getMean, getMedian, getSum, interpolate } from '../geometry/index.js';
-import { getLastItem } from './analysis/sampling.js';
 import { buildCompass } from './compass.js';
 import {
   adaptDifficulty,
@@ -46,7 +45,7 @@ function getCurrentDifficulty(results) {
 }
 
 function buildSkill(trainer, { results, ...totals }) {
-  const latestResult = getLastItem(results);
+  const latestResult = results.at(-1);
   const difficulty = getCurrentDifficulty(results);
   const trend = buildTrend(trainer, results);
   return {
@@ -55,7 +54,7 @@ function buildSkill(trainer, { results, ...totals }) {
     difficulty,
     level: getLevel(difficulty),
     levelProgress: getLevelProgress(difficulty),
-    rating: getLastItem(trend) ?? null,
+    rating: trend.at(-1) ?? null,
     trend,
     lastPlayedAt: latestResult?.finishedAt ?? null,
     recentAttempts: results.slice(-3).flatMap(({ attempts }) => attempts),

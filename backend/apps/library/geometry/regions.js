@@ -4,12 +4,12 @@ import ClipperLib from 'clipper-lib';
 const { Clipper, ClipperOffset, ClipType, EndType, JoinType, JS, PolyFillType, PolyType } =
   ClipperLib;
 
-const SCALE = 100;
+const CLIPPER_SCALE = 100;
 const MITER_LIMIT = 2;
 const MIN_CONTAINED_SHARE = 0.97;
 
 function convertToIntPoint({ x, y }) {
-  return { X: Math.round(x * SCALE), Y: Math.round(y * SCALE) };
+  return { X: Math.round(x * CLIPPER_SCALE), Y: Math.round(y * CLIPPER_SCALE) };
 }
 
 function executeClipper(clipType, subject, clip, fillType = PolyFillType.pftNonZero) {
@@ -25,7 +25,7 @@ function executeOffset(rings, distance, endType) {
   const offset = new ClipperOffset(MITER_LIMIT);
   const result = [];
   offset.AddPaths(rings, JoinType.jtMiter, endType);
-  offset.Execute(result, distance * SCALE);
+  offset.Execute(result, distance * CLIPPER_SCALE);
   return result;
 }
 
@@ -82,20 +82,22 @@ export function splitIntoSolids(region) {
 }
 
 export function getArea(region) {
-  return JS.AreaOfPolygons(region, SCALE);
+  return JS.AreaOfPolygons(region, CLIPPER_SCALE);
 }
 
 export function getPerimeter(region) {
-  return JS.PerimeterOfPaths(region, true, SCALE);
+  return JS.PerimeterOfPaths(region, true, CLIPPER_SCALE);
 }
 
 export function getPolygons(region) {
-  return region.map((ring) => ring.map(({ X, Y }) => ({ x: X / SCALE, y: Y / SCALE })));
+  return region.map((ring) =>
+    ring.map(({ X, Y }) => ({ x: X / CLIPPER_SCALE, y: Y / CLIPPER_SCALE })),
+  );
 }
 
 /** Returns a predicate that tells whether a point is inside `region` or on its outer boundary. */
 export function createContainmentTest(region) {
-  const { left, right, top, bottom } = JS.BoundsOfPaths(region, SCALE);
+  const { left, right, top, bottom } = JS.BoundsOfPaths(region, CLIPPER_SCALE);
   return (point) => {
     if (point.x < left || point.x > right || point.y < top || point.y > bottom) return false;
     const intPoint = convertToIntPoint(point);
@@ -110,7 +112,10 @@ export function createContainmentTest(region) {
 export function createProximityTest(polylines, distance) {
   const margin = MITER_LIMIT * distance;
   const tests = polylines.map((polyline) => {
-    const { left, right, top, bottom } = JS.BoundsOfPath(polyline.map(convertToIntPoint), SCALE);
+    const { left, right, top, bottom } = JS.BoundsOfPath(
+      polyline.map(convertToIntPoint),
+      CLIPPER_SCALE,
+    );
     let isInBuffer;
     return ({ x, y }) => {
       if (x < left - margin || x > right + margin || y < top - margin || y > bottom + margin)

@@ -5,15 +5,15 @@ import sharp from 'sharp';
 
 const CELL_SIZE = 480;
 const CAPTION_HEIGHT = 34;
-const GAP = 10;
+const CELL_GAP = 10;
 const COLUMN_COUNT = 4;
 const SHEET_COLOR = '#dee2e6';
 const HIGHLIGHT_COLOR = '#007bff';
 const LASSO_COLOR = '#c5cbd1';
 
 function formatCell({ shapes, caption }, index) {
-  const x = GAP + (index % COLUMN_COUNT) * (CELL_SIZE + GAP);
-  const y = GAP + Math.floor(index / COLUMN_COUNT) * (CELL_SIZE + CAPTION_HEIGHT);
+  const x = CELL_GAP + (index % COLUMN_COUNT) * (CELL_SIZE + CELL_GAP);
+  const y = CELL_GAP + Math.floor(index / COLUMN_COUNT) * (CELL_SIZE + CAPTION_HEIGHT);
   return `<g transform="translate(${x} ${y})">
     ${formatPictureSvg(shapes, { size: CELL_SIZE, background: PAPER_COLOR })}
     <text y="${CELL_SIZE + 20}" font-family="sans-serif" font-size="16">${escapeHtml(caption)}</text>
@@ -21,8 +21,8 @@ function formatCell({ shapes, caption }, index) {
 }
 
 function renderSheet(cells) {
-  const width = GAP + Math.min(cells.length, COLUMN_COUNT) * (CELL_SIZE + GAP);
-  const height = GAP + Math.ceil(cells.length / COLUMN_COUNT) * (CELL_SIZE + CAPTION_HEIGHT);
+  const width = CELL_GAP + Math.min(cells.length, COLUMN_COUNT) * (CELL_SIZE + CELL_GAP);
+  const height = CELL_GAP + Math.ceil(cells.length / COLUMN_COUNT) * (CELL_SIZE + CAPTION_HEIGHT);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     ${cells.map(formatCell).join('')}
   </svg>`;

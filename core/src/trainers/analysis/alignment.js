@@ -5,7 +5,7 @@ import {
   samplePolyline,
 } from '../../geometry/index.js';
 import { solveLeastSquares } from './leastSquares.js';
-import { dividePolyline, getCentroid, getLastItem } from './sampling.js';
+import { dividePolyline, getCentroid } from './sampling.js';
 
 const POINT_COUNT = 72;
 /** The search for the start point compares every MATCH_STRIDE-th point. */
@@ -23,7 +23,7 @@ const centerPoints = (points, { x, y } = getCentroid(points)) =>
 /** Samples the closed `outline` at arc lengths that are equal once it is mapped by `matrix`. */
 function sampleOutline(outline, matrix) {
   const lengths = getCumulativeLengths(transformPoints(outline, matrix));
-  const targets = divideRange(0, getLastItem(lengths), POINT_COUNT).slice(0, POINT_COUNT);
+  const targets = divideRange(0, lengths.at(-1), POINT_COUNT).slice(0, POINT_COUNT);
   return samplePolyline(outline, lengths, targets);
 }
 

@@ -7,7 +7,7 @@ import {
 } from '../../geometry/index.js';
 import { toCanvasPoints, toDegrees, toLocalPoints, wrapAngle } from './frames.js';
 import { solveLeastSquares } from './leastSquares.js';
-import { dividePolyline, getCentroid, getLastItem, sampleCurve } from './sampling.js';
+import { dividePolyline, getCentroid, sampleCurve } from './sampling.js';
 
 // An ellipse is a frame with two radii: `{x, y, angle, majorRadius, minorRadius}`.
 
@@ -87,6 +87,6 @@ export function fitLoop(points) {
     turnSign: Math.sign(getSum(steps)),
     backtrack: travel === 0 ? 0 : 1 - sweep / travel,
     gapDegrees: Math.max(0, 360 - toDegrees(sweep)),
-    gapSpot: interpolatePoint(samples[0], getLastItem(samples), 0.5),
+    gapSpot: interpolatePoint(samples[0], samples.at(-1), 0.5),
   };
 }

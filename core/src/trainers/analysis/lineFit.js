@@ -6,7 +6,7 @@ import {
   getSum,
 } from '../../geometry/index.js';
 import { getHeading, toLocalPoints } from './frames.js';
-import { dividePolyline, getLastItem, sampleCurve } from './sampling.js';
+import { dividePolyline, sampleCurve } from './sampling.js';
 
 const INTERVAL_COUNT = 20;
 
@@ -39,7 +39,7 @@ function fitTemplate(offsets, template) {
 export function fitLine(points) {
   const samples = dividePolyline(points, INTERVAL_COUNT);
   const start = samples[0];
-  const end = getLastItem(samples);
+  const end = samples.at(-1);
   const length = Math.max(1, getDistance(start, end));
   const chordFrame = { x: start.x, y: start.y, angle: getHeading(start, end) };
   return {
@@ -69,7 +69,7 @@ export function measureBend(line) {
 /** Returns `points` in the order that runs from the end nearer `start` to the end nearer `end`. */
 export function orientStroke(points, start, end) {
   const first = points[0];
-  const last = getLastItem(points);
+  const last = points.at(-1);
   const forwardDistance = getDistance(first, start) + getDistance(last, end);
   const backwardDistance = getDistance(first, end) + getDistance(last, start);
   return backwardDistance < forwardDistance ? [...points].reverse() : points;

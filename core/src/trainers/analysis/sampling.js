@@ -8,12 +8,10 @@ import {
   samplePolyline,
 } from '../../geometry/index.js';
 
-export const getLastItem = (items) => items[items.length - 1];
-
 /** Returns `intervalCount + 1` points at equal arc lengths along a non-empty polyline. */
 export function dividePolyline(points, intervalCount) {
   const lengths = getCumulativeLengths(points);
-  return samplePolyline(points, lengths, divideRange(0, getLastItem(lengths), intervalCount));
+  return samplePolyline(points, lengths, divideRange(0, lengths.at(-1), intervalCount));
 }
 
 /** Evaluates `getPoint(fraction)` at `intervalCount + 1` fractions from 0 to 1. */

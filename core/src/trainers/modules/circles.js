@@ -1,7 +1,6 @@
 import { findMaxBy, getDistance, getRootMeanSquare, getTurnAngle } from '../../geometry/index.js';
 import { fitLoop, sampleEllipse } from '../analysis/ellipseFit.js';
 import { placeFrame, toCanvasPoints } from '../analysis/frames.js';
-import { getLastItem } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark, createPolygonMark } from '../marks.js';
 import { createRectangle } from '../shapes.js';
@@ -64,7 +63,7 @@ function findFlatSpot({ samples, sampleSpacing, meanRadius, turnSign }) {
 /** Returns the most visible cause of a shape error, which then names all of it, or null. */
 function findShapeCause(loop, elongation) {
   if (elongation >= OBVIOUS_ELONGATION) return { mistakeId: 'egg' };
-  const endOffset = Math.abs(loop.residuals[0] - getLastItem(loop.residuals));
+  const endOffset = Math.abs(loop.residuals[0] - loop.residuals.at(-1));
   if (endOffset >= OBVIOUS_END_OFFSET) return { mistakeId: 'spiral', spot: loop.gapSpot };
   const spot = findFlatSpot(loop);
   return spot && { mistakeId: 'flatSide', spot };

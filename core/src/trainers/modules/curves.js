@@ -14,7 +14,7 @@ import {
   toLocalPoints,
 } from '../analysis/frames.js';
 import { orientStroke } from '../analysis/lineFit.js';
-import { dividePolyline, findNearestVertex, getLastItem } from '../analysis/sampling.js';
+import { dividePolyline, findNearestVertex } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createArrowMark, createDotMark, createPathMark } from '../marks.js';
 import { scalePoints } from '../shapes.js';
@@ -39,7 +39,7 @@ function createMeander({ bendCount, chordLength }, maxHeading) {
     const phase = (bendCount * Math.PI * (index + 0.5)) / INTERVAL_COUNT;
     points.push(movePoint(points[index], maxHeading * Math.cos(phase), 1));
   }
-  return scalePoints(points, chordLength / getLastItem(points).x);
+  return scalePoints(points, chordLength / points.at(-1).x);
 }
 
 function generateExercise({ random, level, heading }) {
@@ -88,10 +88,7 @@ function measureBulge(points, startIndex, endIndex) {
 }
 
 function measureAttempt({ target: { curve, dotIndexes } }, [points]) {
-  const samples = dividePolyline(
-    orientStroke(points, curve[0], getLastItem(curve)),
-    INTERVAL_COUNT,
-  );
+  const samples = dividePolyline(orientStroke(points, curve[0], curve.at(-1)), INTERVAL_COUNT);
   const passages = dotIndexes.map((index) => ({
     ...findNearestVertex(samples, curve[index]),
     dot: curve[index],

@@ -1,7 +1,7 @@
 import { flattenPath, getDistance } from '../../geometry/index.js';
 import { alignOutline } from '../analysis/alignment.js';
 import { placeFrame, toCanvasPoints, toDegrees, toRadians } from '../analysis/frames.js';
-import { getLastItem, getOutlineDistance, dividePolyline } from '../analysis/sampling.js';
+import { getOutlineDistance, dividePolyline } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createPathMark } from '../marks.js';
 import { scalePoints } from '../shapes.js';
@@ -57,7 +57,7 @@ function measureAttempt({ target: { outline } }, [points]) {
     metrics: [
       createMetric('Shape', 'Well remembered.', [
         createDeviation('offShape', distance / scale, 15),
-        createDeviation('open', getDistance(points[0], getLastItem(points)) / scale, 150),
+        createDeviation('open', getDistance(points[0], points.at(-1)) / scale, 150),
         createDeviation('tiny', Math.max(0, MIN_SCALE - scale), 0.08),
       ]),
       createMetric('Proportion', 'The proportions are right.', [

@@ -2,7 +2,7 @@ import { getMean, getRootMeanSquare, getStandardDeviation, getSum } from '../../
 import { placeFrame, toCanvasPoints, toDegrees, toRadians } from '../analysis/frames.js';
 import { fitTrend } from '../analysis/leastSquares.js';
 import { orientStroke } from '../analysis/lineFit.js';
-import { dividePolyline, getLastItem, sampleCurve } from '../analysis/sampling.js';
+import { dividePolyline, sampleCurve } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark } from '../marks.js';
 
@@ -34,7 +34,7 @@ function generateExercise({ random, level }) {
   const points = toCanvasPoints(localPoints, placeFrame(random, localPoints, 0));
   const startIndex = SAMPLE_REPEAT_COUNT * POINTS_PER_REPEAT;
   const ideal = points.slice(startIndex);
-  const baseline = [ideal[0], getLastItem(ideal)];
+  const baseline = [ideal[0], ideal.at(-1)];
   const topLine = baseline.map(({ x, y }) => ({ x, y: y - height }));
   return {
     title: `Carry on with ${repeatCount} more ${pattern}`,
@@ -44,7 +44,7 @@ function generateExercise({ random, level }) {
       createPathMark('hint', topLine),
       createPathMark('given', points.slice(0, startIndex + 1)),
       createDotMark('start', ideal[0]),
-      createDotMark('target', getLastItem(ideal)),
+      createDotMark('target', ideal.at(-1)),
     ],
     idealStrokes: [ideal],
     target: { height, repeatCount, pattern: describePattern(ideal, height) },
@@ -92,7 +92,7 @@ function describePattern(points, height) {
 }
 
 function measureAttempt({ idealStrokes: [ideal], target }, [points]) {
-  const oriented = orientStroke(points, ideal[0], getLastItem(ideal));
+  const oriented = orientStroke(points, ideal[0], ideal.at(-1));
   const samples = dividePolyline(oriented, 2 * ideal.length);
   const drawn = describePattern(samples, target.height);
   const model = target.pattern.repeats[0];
@@ -104,7 +104,7 @@ function measureAttempt({ idealStrokes: [ideal], target }, [points]) {
   const widths = repeats.map(({ width }) => width / model.width);
   const slantError = getMean(repeats.map(({ slant }) => slant)) - model.slant;
   const missingShare = Math.max(0, 1 - drawn.repeats.length / target.repeatCount);
-  const spot = getLastItem(repeats).peak;
+  const spot = repeats.at(-1).peak;
   return {
     metrics: [
       createMetric('Size', 'All the same size.', [

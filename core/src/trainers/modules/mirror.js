@@ -1,12 +1,7 @@
 import { CANVAS_SIZE, findMaxBy, flattenPath, getDistance } from '../../geometry/index.js';
 import { toCanvasPoints } from '../analysis/frames.js';
 import { orientStroke } from '../analysis/lineFit.js';
-import {
-  dividePolyline,
-  getCentroid,
-  getLastItem,
-  getOutlineDistance,
-} from '../analysis/sampling.js';
+import { dividePolyline, getCentroid, getOutlineDistance } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark } from '../marks.js';
 import { scalePoints } from '../shapes.js';
@@ -49,7 +44,7 @@ function generateExercise({ random, level, isLeftHanded }) {
       createPathMark('axis', axis),
       createPathMark('given', toCanvasPoints(scalePoints(half, -1, 1), AXIS_FRAME)),
       createDotMark('start', ideal[0]),
-      createDotMark('target', getLastItem(ideal)),
+      createDotMark('target', ideal.at(-1)),
     ],
     idealStrokes: [ideal],
     target: { reflection: dividePolyline(ideal, INTERVAL_COUNT) },
@@ -65,10 +60,7 @@ function correctSamples(samples, widthError, heightError) {
 }
 
 function measureAttempt({ idealStrokes: [ideal], target: { reflection } }, [points]) {
-  const samples = dividePolyline(
-    orientStroke(points, ideal[0], getLastItem(ideal)),
-    INTERVAL_COUNT,
-  );
+  const samples = dividePolyline(orientStroke(points, ideal[0], ideal.at(-1)), INTERVAL_COUNT);
   const drawnCenter = getCentroid(samples);
   const idealCenter = getCentroid(reflection);
   const widthError = (drawnCenter.x - AXIS_FRAME.x) / (idealCenter.x - AXIS_FRAME.x) - 1;

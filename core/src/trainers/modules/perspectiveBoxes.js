@@ -16,7 +16,6 @@ import {
   wrapAngle,
 } from '../analysis/frames.js';
 import { fitLine, orientStroke } from '../analysis/lineFit.js';
-import { getLastItem } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createDotMark, createPathMark } from '../marks.js';
 
@@ -134,7 +133,7 @@ function matchStrokes(edges, strokes) {
     const middle = interpolatePoint(start, end, 0.5);
     const points = findMaxBy(
       unused,
-      (stroke) => -getDistance(middle, interpolatePoint(stroke[0], getLastItem(stroke), 0.5)),
+      (stroke) => -getDistance(middle, interpolatePoint(stroke[0], stroke.at(-1), 0.5)),
     );
     unused.splice(unused.indexOf(points), 1);
     return fitLine(orientStroke(points, start, end));

@@ -9,12 +9,7 @@ import {
 } from '../../geometry/index.js';
 import { placeFrame, toCanvasPoints } from '../analysis/frames.js';
 import { orientStroke } from '../analysis/lineFit.js';
-import {
-  dividePolyline,
-  getLastItem,
-  getOutlineDistance,
-  sampleCurve,
-} from '../analysis/sampling.js';
+import { dividePolyline, getOutlineDistance, sampleCurve } from '../analysis/sampling.js';
 import { createDeviation, createMetric } from '../deviations.js';
 import { createArrowMark, createPathMark, createPolygonMark } from '../marks.js';
 
@@ -97,7 +92,7 @@ function findSteepestChange(pressures) {
 }
 
 function measureAttempt({ idealStrokes: [line], target: { ribbon } }, [points]) {
-  const samples = dividePolyline(orientStroke(points, line[0], getLastItem(line)), INTERVAL_COUNT);
+  const samples = dividePolyline(orientStroke(points, line[0], line.at(-1)), INTERVAL_COUNT);
   const drawn = getCenteredPressures(trimEnds(samples));
   const ideal = getCenteredPressures(trimEnds(line));
 

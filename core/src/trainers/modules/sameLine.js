@@ -8,7 +8,6 @@ import { placeFrame, toCanvasPoints } from '../analysis/frames.js';
 import { orientStroke } from '../analysis/lineFit.js';
 import {
   dividePolyline,
-  getLastItem,
   getOrderedDistances,
   getOutlineDistance,
   sampleCurve,
@@ -30,7 +29,7 @@ function generateExercise({ random, level, heading }) {
   );
   const line = toCanvasPoints(localLine, placeFrame(random, localLine, heading));
   const isArc = arcHeight !== 0;
-  const dots = isArc ? [line[INTERVAL_COUNT / 2], getLastItem(line)] : [getLastItem(line)];
+  const dots = isArc ? [line[INTERVAL_COUNT / 2], line.at(-1)] : [line.at(-1)];
   return {
     title: `Draw one ${isArc ? 'arc' : 'line'}, six times over`,
     instruction: 'Join the dots, then go over your own line five more times.',
@@ -48,14 +47,14 @@ function measureAttempt({ target: { line } }, strokes) {
   // The first pass is the reference, in the direction in which it was drawn.
   const first = dividePolyline(strokes[0], INTERVAL_COUNT);
   const start = first[0];
-  const end = getLastItem(first);
+  const end = first.at(-1);
   const repeats = strokes
     .slice(1)
     .map((points) => dividePolyline(orientStroke(points, start, end), INTERVAL_COUNT));
 
   const spread = getRootMeanSquare(repeats.flatMap((pass) => getOrderedDistances(pass, first, 2)));
   const startSpread = getMean(repeats.map((pass) => getDistance(pass[0], start)));
-  const endSpread = getMean(repeats.map((pass) => getDistance(getLastItem(pass), end)));
+  const endSpread = getMean(repeats.map((pass) => getDistance(pass.at(-1), end)));
   const lengthError = getPolylineLength(first) / getPolylineLength(line) - 1;
   const lineDistance = getOutlineDistance(first, orientStroke(line, start, end), 2);
   return {

@@ -7,13 +7,13 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 
-const SPRING = { duration: 500, dampingRatio: 0.45 };
+const SPRING_CONFIG = { duration: 500, dampingRatio: 0.45 };
 
 /** Springs `children` from `initialScale` to full size on mount, unless motion is reduced. */
 export function PopIn({ delayMs = 0, initialScale = 0, style, children }) {
   const scale = useSharedValue(useReducedMotion() ? 1 : initialScale);
   useEffect(() => {
-    scale.set(withDelay(delayMs, withSpring(1, SPRING)));
+    scale.set(withDelay(delayMs, withSpring(1, SPRING_CONFIG)));
   }, [delayMs, scale]);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
