@@ -110,7 +110,7 @@ for (const [description, palmUpTime] of [
 ]) {
   test(`the mark of a palm that ${description} is dropped when the pen follows 200 ms later`, async () => {
     const { page } = await openLesson(app, { lessonId: 'line' });
-    // The palm timeout must not depend on how fast this machine delivers the events.
+    // The palm timeout must not depend on how fast the browser delivers the events.
     await page.clock.install();
     await page.clock.pauseAt(Date.now() + 60_000);
     const palmEvents = createTouchEvents([

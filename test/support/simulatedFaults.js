@@ -79,7 +79,7 @@ function roundCorners(polyline, radius) {
   });
 }
 
-/** For each fault: the shapes on which it can occur, and `drawStrokes`, which returns point arrays. */
+/** For each fault: the shapes it can occur on, and `drawStrokes`, which returns point arrays. */
 const SIMULATIONS = {
   clean: { shapes: ALL_SHAPES, drawStrokes: ({ guide, traceWithHand }) => [traceWithHand(guide)] },
   wobble: {

@@ -265,9 +265,9 @@ test('events from a stranger or a former member are refused and change nothing',
     'race:rematch',
   ];
 
-  for (const outsider of [await connectPeer(), peers[1]]) {
+  for (const nonMember of [await connectPeer(), peers[1]]) {
     for (const name of eventNames) {
-      assert.deepEqual([name, await outsider.getErrorCode(name, payload)], [name, 'not_in_room']);
+      assert.deepEqual([name, await nonMember.getErrorCode(name, payload)], [name, 'not_in_room']);
     }
   }
 

@@ -4,7 +4,7 @@ import { clamp } from './statistics.js';
 const FLATNESS_TOLERANCE = 0.1;
 const MAX_CURVE_SEGMENT_COUNT = 128;
 
-/** Returns the points after `p0` of a polyline within FLATNESS of the cubic Bézier curve. */
+/** Returns the points after `p0` of a polyline within FLATNESS_TOLERANCE of the cubic Bézier. */
 function flattenCubic(p0, p1, p2, p3) {
   const secondDifference = Math.max(
     Math.hypot(p0.x - 2 * p1.x + p2.x, p0.y - 2 * p1.y + p2.y),
