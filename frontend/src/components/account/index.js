@@ -1,3 +1,5 @@
 export * from './ChoiceCard';
 export * from './CredentialFields';
+export * from './FeatureIntroduction';
+export * from './RegistrationPrompt';
 export * from './ShowcaseLayout';

@@ -1,9 +1,9 @@
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { OverlayModal } from './OverlayModal';
+import { ModalBackdrop, OverlayModal } from './OverlayModal';
 
 const MAX_WIDTHS = { medium: sizes.formMaxWidth, large: 760 };
 
@@ -28,12 +28,7 @@ export function Dialog({ visible = true, title, size = 'medium', onClose, childr
             {children}
           </ScrollView>
         </View>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
+        <ModalBackdrop onPress={onClose} />
       </KeyboardAvoidingView>
     </OverlayModal>
   );

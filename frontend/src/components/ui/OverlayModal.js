@@ -1,4 +1,4 @@
-import { Modal } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
 
 /** iOS rotates the whole screen when a modal does not support the current orientation. */
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -15,5 +15,12 @@ export function OverlayModal({ visible = true, label, onClose, children }) {
     >
       {children}
     </Modal>
+  );
+}
+
+/** Fills its parent to catch taps outside a modal's card, which needs a higher zIndex. */
+export function ModalBackdrop({ onPress }) {
+  return (
+    <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />
   );
 }

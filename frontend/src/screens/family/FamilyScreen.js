@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { buildPracticeWeek, MAX_FAMILY_CHILDREN } from '@sureline/core/family';
 import { getSum } from '@sureline/core/geometry';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, PinResetForm, PracticeMetrics } from '../../components/family';
+import { RegistrationPrompt } from '../../components/account';
+import { PinResetForm, PracticeMetrics } from '../../components/family';
 import {
   AppButton,
-  AppText,
   Dialog,
   Grid,
   ListGroup,
@@ -20,44 +19,8 @@ import { useFamily } from '../../hooks/useFamily';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { useCurrentUser } from '../../stores/sessionStore';
-import { sizes, spacing } from '../../styles';
 import { ChildCard } from './ChildCard';
-
-/** The empty state. `children` are its buttons. */
-function FamilyIntroduction({ children }) {
-  return (
-    <View style={styles.introduction}>
-      <View style={styles.avatars}>
-        <Avatar avatarId="frog" size={72} />
-        <Avatar avatarId="fox" size={112} />
-        <Avatar avatarId="owl" size={72} />
-      </View>
-      <AppText variant="title" centered>
-        A Sureline of their own
-      </AppText>
-      <ListGroup>
-        <ListRow
-          icon="volume-high"
-          title="No reading needed"
-          subtitle="Big pictures, spoken steps, games and stickers."
-        />
-        <ListRow
-          icon="shield-checkmark"
-          tone="green"
-          title="No ads, prices or strangers"
-          subtitle="Leaving their profile takes your PIN."
-        />
-        <ListRow
-          icon="heart"
-          tone="orange"
-          title="Draw together"
-          subtitle="See their pictures, share a canvas or have a race."
-        />
-      </ListGroup>
-      {children}
-    </View>
-  );
-}
+import { FamilyIntroduction } from './FamilyIntroduction';
 
 function FamilyDashboard({ overviews }) {
   const navigation = useNavigation();
@@ -128,12 +91,9 @@ export function FamilyScreen({ navigation }) {
     <Screen title="Family" back="arrow">
       {isGuest ? (
         <FamilyIntroduction>
-          <AppText muted centered>
-            A child's profile belongs to a grown-up's account, which is free.
-          </AppText>
-          <AppButton
-            title="Create an account"
-            onPress={() => navigation.replace('Register', { next: 'Family' })}
+          <RegistrationPrompt
+            reason="A child's profile belongs to a grown-up's account, which is free."
+            nextRouteName="Family"
           />
         </FamilyIntroduction>
       ) : (
@@ -142,20 +102,3 @@ export function FamilyScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-  },
-  avatars: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-});

@@ -1,7 +1,7 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colors, radii, spacing } from '../../../styles';
-import { AppText, IconButton, OverlayModal } from '../../ui';
+import { AppText, IconButton, ModalBackdrop, OverlayModal } from '../../ui';
 
 const SIDE_TOOLBAR_CLEARANCE = 80;
 
@@ -26,12 +26,7 @@ export function ToolPopover({ title, edge, size, onClose, children }) {
           </View>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
         </View>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
+        <ModalBackdrop onPress={onClose} />
       </View>
     </OverlayModal>
   );
