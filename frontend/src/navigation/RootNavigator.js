@@ -9,13 +9,12 @@ import { ErrorScreen } from '../screens/ErrorScreen';
 import { useCurrentUser } from '../stores/sessionStore';
 import { colors } from '../styles';
 import { useLatestDeviceClass } from '../sync/deviceClasses';
-import { createLinking } from './linking';
+import { MAIN_STATE, createLinking } from './linking';
 import { routes } from './routes';
 import { SessionEffects } from './SessionEffects';
 
 const Stack = createStackNavigator();
 
-const MAIN_STATE = { routes: [{ name: 'Main' }] };
 const DOCUMENT_TITLE = { formatter: () => 'Sureline' };
 const THEME = {
   ...DefaultTheme,

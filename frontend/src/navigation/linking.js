@@ -1,5 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
 import { getServices } from '../config/services';
 import { routes } from './routes';
 
@@ -23,6 +24,12 @@ const LINKING_CONFIG = {
   },
 };
 
+export const MAIN_STATE = { routes: [{ name: 'Main' }] };
+
+// Phones ignore a link that the user cannot open. A browser has already moved to it, for example
+// with Back to the previous user's page, and needs a state to show.
+const FALLBACK_STATE = Platform.select({ web: MAIN_STATE });
+
 /**
  * `getLaunchUrl()` gives the link that a new stack opens on phones.
  * `onDeferredLink(state)` receives a visitor's link to an `opensAfterSignIn` route.
@@ -36,7 +43,8 @@ export function createLinking({ role, getLaunchUrl, onDeferredLink }) {
       const state = getStateFromPath(path, config);
       const matches = routes.filter(({ name }) => name === state?.routes.at(-1).name);
       if (matches.some(({ roles }) => roles.includes(role))) return state;
-      if (role !== 'visitor' || !matches.some((route) => route.opensAfterSignIn)) return undefined;
+      if (role !== 'visitor' || !matches.some((route) => route.opensAfterSignIn))
+        return FALLBACK_STATE;
       onDeferredLink(state);
       // `path` stays in the browser's address bar, so the link also survives a reload.
       return { routes: [{ name: 'Main', path, params: { isInvited: true } }] };
