@@ -35,7 +35,9 @@ export async function inviteChild({ childId, type }) {
   return code;
 }
 
-export const fetchOwnRooms = () => apiClient.get('/rooms', { params: { date: getLocalDate() } });
+/** `userId` defaults to the active user. */
+export const fetchOwnRooms = (userId) =>
+  apiClient.get('/rooms', { userId, params: { date: getLocalDate() } });
 
 export const fetchPublicRooms = () => apiClient.get('/rooms/public');
 

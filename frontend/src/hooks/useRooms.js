@@ -19,7 +19,7 @@ function useRoomListQuery(name, queryFn, refetchInterval) {
 }
 
 /** A query of `{rooms, usedSessionCount}`: the open rooms that the user may return to. */
-export const useOwnRooms = () => useRoomListQuery('own', fetchOwnRooms, 20_000);
+export const useOwnRooms = () => useRoomListQuery('own', () => fetchOwnRooms(), 20_000);
 
 /** The user's newest open room, or undefined if there is none or the device is offline. */
 export function useLatestOpenRoom() {

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { preloadCanvas } from '../components/canvas';
 import { PupilSession } from '../components/classroom';
 import { RoomInvitationListener } from '../components/rooms';
+import { useCanvasRecovery } from '../hooks/useCanvasRecovery';
 import { useDownloadRefresh } from '../hooks/useDownloadRefresh';
 import { useProfileRefresh } from '../hooks/useProfileRefresh';
 import { usePendingRoute } from './pendingRoute';
@@ -10,6 +11,7 @@ import { usePendingRoute } from './pendingRoute';
 export function SessionEffects({ user }) {
   useProfileRefresh(user.id);
   useDownloadRefresh(user);
+  useCanvasRecovery(user.id);
   usePendingRoute(user.id);
   useEffect(() => {
     preloadCanvas();

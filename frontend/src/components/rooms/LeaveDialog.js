@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AppButton, AppText, Dialog } from '../ui';
 
 /** While `isEnabled`, asks before the screen closes. `onSave` resolves to whether it succeeded. */
-export function LeaveDialog({ isEnabled, title, message, onSave }) {
+export function LeaveDialog({ isEnabled, title, message, onSave, onDiscard }) {
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState(null);
   usePreventRemove(isEnabled, ({ data }) => setLeaveAction(data.action));
@@ -13,6 +13,7 @@ export function LeaveDialog({ isEnabled, title, message, onSave }) {
 
   function leaveScreen() {
     closeDialog();
+    onDiscard?.();
     navigation.dispatch(leaveAction);
   }
 

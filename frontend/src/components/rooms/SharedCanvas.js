@@ -29,7 +29,10 @@ export function SharedCanvas({ session }) {
     [blockedUserIds, log],
   );
   const liveInk = useLiveInk(session, canvasRef);
-  const { hasUnsavedStrokes, saveOwnCopy, saveForEveryone } = useCanvasSaving(session, strokes);
+  const { hasUnsavedStrokes, saveOwnCopy, saveForEveryone, discardDraft } = useCanvasSaving(
+    session,
+    strokes,
+  );
 
   const hasEnded = status === 'ended';
   const tool = { ...DEFAULT_TOOL, color: ownMember.color, width: brushWidth };
@@ -138,6 +141,7 @@ export function SharedCanvas({ session }) {
         title="Save before you leave?"
         message="This picture isn't in your Gallery yet."
         onSave={saveOwnCopy}
+        onDiscard={discardDraft}
       />
       {isPeopleDialogOpen && (
         <PeopleDialog session={session} onClose={() => setIsPeopleDialogOpen(false)} />

@@ -1,10 +1,8 @@
-import { DEFAULT_LAYERS } from '@sureline/core/drawing';
 import { useEffect, useRef, useState } from 'react';
-import { createId } from '../../platform/createId';
-import { saveArtwork } from '../../sync/artworkSync';
-import { getCanvasRevision, getSavedRevision, recordSavedRevision } from '../../sync/savedCanvases';
-import { exportDrawingPng } from '../canvas';
+import useLatestCallback from 'use-latest-callback';
+import { getCanvasRevision, getSavedRevision, saveCanvas } from '../../sync/savedCanvases';
 import { showErrorToast, showToast } from '../ui';
+import { useCanvasDraft } from './useCanvasDraft';
 
 const DEFAULT_TITLE = 'Drawn together';
 
@@ -12,26 +10,21 @@ const DEFAULT_TITLE = 'Drawn together';
  * Saves `strokes` to the user's Gallery: on request, when another member saves, and for a child
  * also on leaving or when the room ends. An unchanged picture is saved only once, also after a rejoin.
  */
-export function useCanvasSaving({ room, ownMember, log, status, isChild, submitEvent }, strokes) {
+export function useCanvasSaving(session, strokes) {
+  const { room, ownMember, log, status, isChild, submitEvent } = session;
+  const canvas = { roomId: room.id, title: room.prompt || DEFAULT_TITLE, strokes };
   const revision = getCanvasRevision(strokes);
   const [savedRevision, setSavedRevision] = useState(() => getSavedRevision(ownMember.id));
   const hasUnsavedStrokes = strokes.length > 0 && revision !== savedRevision;
+  const { deleteSavedDraft, discardDraft } = useCanvasDraft(session, canvas);
 
   /** Resolves to whether the picture is in the Gallery. */
-  async function saveOwnCopy() {
+  const saveOwnCopy = useLatestCallback(async () => {
     if (!hasUnsavedStrokes) return true;
     setSavedRevision(revision);
     try {
-      const drawing = { strokes, layers: DEFAULT_LAYERS };
-      const pngBytes = await exportDrawingPng(drawing);
-      await saveArtwork(ownMember.id, {
-        id: createId(),
-        title: room.prompt || DEFAULT_TITLE,
-        sessionId: room.id,
-        drawing,
-        pngBytes,
-      });
-      await recordSavedRevision(ownMember.id, revision);
+      await saveCanvas(ownMember.id, canvas);
+      await deleteSavedDraft(revision);
     } catch (error) {
       setSavedRevision(savedRevision);
       showErrorToast("We couldn't save your picture", error);
@@ -39,33 +32,28 @@ export function useCanvasSaving({ room, ownMember, log, status, isChild, submitE
     }
     showToast('Saved to your Gallery', { icon: 'images' });
     return true;
-  }
+  });
 
   function saveForEveryone() {
     if (room.type === 'canvas' && status !== 'ended') submitEvent('room:save');
     return saveOwnCopy();
   }
 
-  const saveOwnCopyRef = useRef(saveOwnCopy);
-  useEffect(() => {
-    saveOwnCopyRef.current = saveOwnCopy;
-  });
-
   const { saveSequence } = ownMember;
   const handledSequenceRef = useRef(saveSequence);
   useEffect(() => {
     if (saveSequence === handledSequenceRef.current || log.sequence < saveSequence) return;
     handledSequenceRef.current = saveSequence;
-    saveOwnCopyRef.current();
-  }, [log.sequence, saveSequence]);
+    saveOwnCopy();
+  }, [log.sequence, saveOwnCopy, saveSequence]);
 
   const isChildDrawing = isChild && status !== 'ended';
   useEffect(() => {
     if (!isChildDrawing) return undefined;
     return () => {
-      saveOwnCopyRef.current();
+      saveOwnCopy();
     };
-  }, [isChildDrawing]);
+  }, [isChildDrawing, saveOwnCopy]);
 
-  return { hasUnsavedStrokes, saveOwnCopy, saveForEveryone };
+  return { hasUnsavedStrokes, saveOwnCopy, saveForEveryone, discardDraft };
 }

@@ -5,7 +5,7 @@ import {
   raceStepSchema,
 } from '@sureline/core/rooms';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Share, View } from 'react-native';
 import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
 import { createUser, startMemoryApi } from '../../../../test/native/memoryApi';
 import { startMemoryRooms } from '../../../../test/native/memoryRooms';
@@ -13,23 +13,27 @@ import { renderRoutes } from '../../../../test/native/renderRoutes';
 import { createLesson } from '../../../../test/native/sampleLibrary';
 import { tracePath } from '../../../../test/support/simulatedHand';
 import { roomRoutes } from '../../navigation/routes/roomRoutes';
+import { listDraftRoomCodes } from '../../sync/canvasDrafts';
+import { recoverCanvasDrafts } from '../../sync/canvasRecovery';
 
 jest.mock('socket.io-client', () => require('../../../../test/native/memoryRooms'));
 jest.useFakeTimers();
 
+const ROUTES = [...roomRoutes, { name: 'Main', component: View }];
 const GUIDE_PATH = 'M100 500L900 500';
 const POINTS = tracePath(GUIDE_PATH, { speed: 2000, sampleRate: 30 });
 
 async function renderRoom(session, server) {
-  await renderRoutes(roomRoutes, { session, name: 'Room', params: { code: server.room.code } });
+  await renderRoutes(ROUTES, { session, name: 'Room', params: { code: server.room.code } });
   await layOutCanvas();
 }
 
 async function openRoom({ user = createUser(), lesson } = {}) {
-  const { session, requests } = startMemoryApi({ user });
+  const { session, routes, requests } = startMemoryApi({ user });
   const server = startMemoryRooms({ user, lesson });
+  routes['GET /rooms'] = () => ({ rooms: [] });
   await renderRoom(session, server);
-  return { server, session, requests };
+  return { server, session, routes, requests };
 }
 
 const pressButton = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
@@ -122,6 +126,81 @@ test('a child who rejoins and draws nothing does not save the picture again', as
   await advanceTime(5000);
 
   await expectUploads(requests, [1]);
+});
+
+describe('after the app is killed', () => {
+  /** Unmounting saves nothing for an adult, so it leaves the same files as a killed app. */
+  async function killApp() {
+    await advanceTime(0);
+    screen.unmount();
+  }
+
+  test('the picture of a closed room is saved once', async () => {
+    const { session, requests } = await openRoom();
+    await drawGesture(POINTS);
+    await killApp();
+
+    await Promise.all([recoverCanvasDrafts(session.user.id), recoverCanvasDrafts(session.user.id)]);
+    await recoverCanvasDrafts(session.user.id);
+
+    await expectUploads(requests, [1]);
+  });
+
+  test('the picture is not saved until its room closes', async () => {
+    const { server, session, routes } = await openRoom();
+    await drawGesture(POINTS);
+    await killApp();
+
+    routes['GET /rooms'] = () => ({ rooms: [server.room] });
+    expect(await recoverCanvasDrafts(session.user.id)).toBe(0);
+    routes['GET /rooms'] = () => ({ rooms: [] });
+    expect(await recoverCanvasDrafts(session.user.id)).toBe(1);
+  });
+
+  test('a saved picture leaves no draft', async () => {
+    const { session, requests } = await openRoom();
+    await drawGesture(POINTS);
+    await pressButton('Save');
+    await expectUploads(requests, [1]);
+    await killApp();
+    expect(await listDraftRoomCodes(session.user.id)).toEqual([]);
+  });
+
+  test('a rejoin sends the strokes that never reached the server', async () => {
+    const { server, session } = await openRoom();
+    await drawGesture(POINTS);
+    await drawWhileDisconnected(server, 1000);
+    await killApp();
+    server.setReachable(true);
+
+    await renderRoom(session, server);
+
+    await screen.findByLabelText('Drawing canvas, 2 strokes');
+    expect(server.listEvents('stroke:add')).toHaveLength(2);
+  });
+});
+
+test('a child’s picture is on the device while they draw', async () => {
+  const { server, session } = await openRoom({ user: createUser({ kind: 'child' }) });
+  await drawGesture(POINTS);
+  await advanceTime(0);
+  expect(await listDraftRoomCodes(session.user.id)).toEqual([server.room.code]);
+});
+
+test('the picture on screen is not recovered', async () => {
+  const { session } = await openRoom();
+  await drawGesture(POINTS);
+  await advanceTime(0);
+  expect(await recoverCanvasDrafts(session.user.id)).toBe(0);
+});
+
+test('a picture left without saving is not recovered', async () => {
+  const { session } = await openRoom();
+  await drawGesture(POINTS);
+  await pressButton('Close');
+  await pressButton('Leave without saving');
+  await advanceTime(0);
+  expect(await listDraftRoomCodes(session.user.id)).toEqual([]);
 });
 
 test('a race step is sent with its strokes', async () => {
