@@ -1,3 +1,4 @@
+export * from './AccountFormScreen';
 export * from './ChoiceCard';
 export * from './CredentialFields';
 export * from './FeatureIntroduction';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { colors } from '../../styles';
 import { loadThumbnailUri } from '../../sync/artworkFiles';
@@ -17,6 +17,7 @@ export function ArtworkThumbnail({ artwork, size = '100%', style }) {
   return (
     <View aria-hidden style={[styles.paper, { width: size }, style]}>
       {uri && <Image source={{ uri }} style={styles.image} />}
+      {!uri && isFetching && <ActivityIndicator color={colors.inputBorder} />}
       {!uri && !isFetching && <Icon name="image-outline" size={32} color={colors.inputBorder} />}
     </View>
   );

@@ -12,7 +12,7 @@ export function CanvasFooter({ session }) {
       <TipCard
         tone="green"
         title={room.prompt}
-        message={`Draw it together. Here you are ${ownMember.name}.`}
+        message={`Draw it together. Your name here is ${ownMember.name}.`}
       />
     );
   }

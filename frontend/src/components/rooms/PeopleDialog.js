@@ -91,7 +91,7 @@ export function PeopleDialog({ session, onClose }) {
   const members = listModeratedMembers(session);
   const selectedMember = members.find(({ id }) => id === selectedId);
   return (
-    <Dialog title={selectedMember?.name ?? 'People'} onClose={onClose}>
+    <Dialog title={selectedMember?.name ?? 'People and safety'} onClose={onClose}>
       {selectedMember ? (
         <MemberActions session={session} member={selectedMember} onDone={onClose} />
       ) : (

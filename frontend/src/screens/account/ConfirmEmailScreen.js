@@ -1,8 +1,8 @@
 import { confirmEmailSchema } from '@sureline/core/accounts';
 import { confirmEmail, requestConfirmationCode } from '../../api/accountService';
-import { CodeField, ResendCodeButton } from '../../components/account';
+import { AccountFormScreen, CodeField, ResendCodeButton } from '../../components/account';
 import { FormError, useSchemaForm } from '../../components/forms';
-import { AppButton, Screen, showToast, TipCard } from '../../components/ui';
+import { AppButton, showToast, TipCard } from '../../components/ui';
 import { useGoBack } from '../../hooks/useGoBack';
 import { updateStoredUser, useCurrentUser } from '../../stores/sessionStore';
 import { getNextRouteName } from './useAuthentication';
@@ -24,7 +24,7 @@ export function ConfirmEmailScreen({ navigation, route }) {
   });
 
   return (
-    <Screen title="Confirm your address" back="close" onBack={leaveScreen} variant="form">
+    <AccountFormScreen title="Confirm your address" back="close" onBack={leaveScreen}>
       <TipCard
         icon="mail"
         tone="blue"
@@ -36,6 +36,6 @@ export function ConfirmEmailScreen({ navigation, route }) {
       <AppButton title="Confirm" loading={form.isSubmitting} onPress={form.submit} />
       <AppButton title="Do this later" variant="outline" onPress={leaveScreen} />
       <ResendCodeButton requestNewCode={requestConfirmationCode} />
-    </Screen>
+    </AccountFormScreen>
   );
 }

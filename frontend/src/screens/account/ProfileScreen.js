@@ -21,9 +21,9 @@ export function ProfileScreen() {
           <IdentityCard user={user} />
           <AccountPrompt user={user} />
           <ActivitySummary />
+          <FeatureLinks user={user} />
         </View>
         <View style={columnStyle}>
-          <FeatureLinks user={user} />
           <DrawingSettings user={user} />
           <DeviceLinks />
           <AccountActions user={user} />

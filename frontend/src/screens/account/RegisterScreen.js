@@ -1,8 +1,8 @@
 import { registerSchema, skillLevelSchema } from '@sureline/core/accounts';
 import { registerAccount } from '../../api/accountService';
-import { EmailField, NameField, PasswordField } from '../../components/account';
+import { AccountFormScreen, EmailField, NameField, PasswordField } from '../../components/account';
 import { FormError, useSchemaForm } from '../../components/forms';
-import { AppButton, Screen, TipCard } from '../../components/ui';
+import { AppButton, TipCard } from '../../components/ui';
 import { useIsMailEnabled } from '../../hooks/useIsMailEnabled';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { MailDisabledNotice } from './MailDisabledNotice';
@@ -44,8 +44,8 @@ function RegisterForm({ navigation, route }) {
 export function RegisterScreen(props) {
   const isMailEnabled = useIsMailEnabled();
   return (
-    <Screen title="Create an account" back="arrow" variant="form">
+    <AccountFormScreen title="Create an account" back="arrow">
       {isMailEnabled ? <RegisterForm {...props} /> : <MailDisabledNotice />}
-    </Screen>
+    </AccountFormScreen>
   );
 }

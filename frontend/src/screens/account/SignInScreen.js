@@ -2,9 +2,9 @@ import { passwordSignInSchema } from '@sureline/core/accounts';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { signIn } from '../../api/accountService';
-import { EmailField, PasswordField } from '../../components/account';
+import { AccountFormScreen, EmailField, PasswordField } from '../../components/account';
 import { FormError, useSchemaForm } from '../../components/forms';
-import { AppButton, Screen, TipCard } from '../../components/ui';
+import { AppButton, TipCard } from '../../components/ui';
 import { useIsMailEnabled } from '../../hooks/useIsMailEnabled';
 import { useCurrentUser } from '../../stores/sessionStore';
 import { EmailCodeForm } from './EmailCodeForm';
@@ -26,23 +26,22 @@ export function SignInScreen({ navigation, route }) {
 
   if (codePurpose) {
     return (
-      <Screen
+      <AccountFormScreen
         title={TITLES_BY_PURPOSE[codePurpose]}
         back="arrow"
         onBack={() => setCodePurpose(null)}
-        variant="form"
       >
         <EmailCodeForm
           purpose={codePurpose}
           initialEmail={form.getValues('email')}
           submitCredentials={submitCredentials}
         />
-      </Screen>
+      </AccountFormScreen>
     );
   }
 
   return (
-    <Screen title="Sign in" back="arrow" variant="form">
+    <AccountFormScreen title="Sign in" back="arrow">
       {isGuest && (
         <TipCard
           icon="images"
@@ -76,6 +75,6 @@ export function SignInScreen({ navigation, route }) {
           </View>
         </>
       )}
-    </Screen>
+    </AccountFormScreen>
   );
 }

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, PracticeChart } from '../../components/family';
 import { DrawWithChildButtons } from '../../components/rooms';
-import { AppButton, AppText, ListRow, Surface } from '../../components/ui';
+import { AppButton, ListRow, Surface } from '../../components/ui';
+import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../styles';
 import { switchProfile } from './switchProfile';
 
 export function ChildCard({ child, week }) {
   const navigation = useNavigation();
+  // Cards that are side by side keep the same height.
+  const hasChart = useLayout().isTablet || week.minutes > 0;
   return (
     <Surface variant="flush">
       <ListRow
@@ -21,17 +24,12 @@ export function ChildCard({ child, week }) {
         onPress={() => navigation.navigate('Child', { childId: child.id })}
       />
       <View style={styles.body}>
-        {week.minutes > 0 && <PracticeChart days={week.days} barHeight={40} />}
+        {hasChart && <PracticeChart days={week.days} barHeight={40} />}
         <AppButton
           title={`Switch to ${child.displayName}`}
           icon="swap-horizontal"
           onPress={() => switchProfile(child)}
         />
-        <AppText
-          variant="caption"
-          muted
-          centered
-        >{`Or, with Sureline open on ${child.displayName}'s own device:`}</AppText>
         <DrawWithChildButtons child={child} />
       </View>
     </Surface>

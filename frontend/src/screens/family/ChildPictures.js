@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ArtworkGrid, ArtworkTile } from '../../components/gallery';
 import { AppButton, Grid, QueryView, Screen, Section, TipCard } from '../../components/ui';
 import { useArtworks } from '../../hooks/useArtworks';
+import { useChildSummary } from '../../hooks/useFamily';
 import { useLayout } from '../../hooks/useLayout';
 
 export function RecentPictures({ childId }) {
@@ -45,9 +46,15 @@ export function RecentPictures({ childId }) {
 }
 
 export function ChildPicturesScreen({ route }) {
+  const { childId } = route.params;
+  const child = useChildSummary(childId).data?.child;
   return (
-    <Screen title="Pictures" back="arrow" variant="fixed">
-      <ArtworkGrid ownerId={route.params.childId} />
+    <Screen
+      title={child ? `${child.displayName}'s pictures` : 'Pictures'}
+      back="arrow"
+      variant="fixed"
+    >
+      <ArtworkGrid ownerId={childId} />
     </Screen>
   );
 }

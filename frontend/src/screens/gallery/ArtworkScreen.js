@@ -43,14 +43,14 @@ function DrawingStatus({ query }) {
   }
   if (!query.isError) return null;
   return (
-    <TipCard
-      icon="alert-circle"
-      title="The full picture didn't load"
-      message={query.error.message}
-      action={
-        <AppButton title="Try again" variant="text" size="small" onPress={() => query.refetch()} />
-      }
-    />
+    <>
+      <TipCard
+        icon="alert-circle"
+        title="The full picture didn't load"
+        message={query.error.message}
+      />
+      <AppButton title="Try again" icon="refresh" onPress={() => query.refetch()} />
+    </>
   );
 }
 

@@ -9,12 +9,7 @@ import { spacing, tones } from '../../styles';
 import { PlanPicker } from './PlanPicker';
 import { formatEntitlement } from './plans';
 
-const BENEFITS = [
-  'Every course',
-  'A new one weekly',
-  'Unlimited multiplayer',
-  'All trainers, no ads',
-];
+const BENEFITS = ['Every course', 'A new one weekly', 'Unlimited rooms', 'All trainers, no ads'];
 
 function PremiumOffer() {
   const { entitlement } = useCurrentUser();

@@ -27,14 +27,14 @@ function PlanForm({ plans, purchase }) {
           />
         ))}
       </View>
+      <AppText variant="caption" muted centered>
+        Renews until you cancel. The daily lesson is always free.
+      </AppText>
       <AppButton
         title={`Subscribe for ${formatPlanPrice(selectedPlan)}`}
         loading={purchase.isPending}
         onPress={() => purchase.mutate(selectedPlan.id)}
       />
-      <AppText variant="caption" muted centered>
-        Renews until you cancel. The daily lesson is always free.
-      </AppText>
     </>
   );
 }

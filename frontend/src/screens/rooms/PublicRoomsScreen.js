@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { createRoom, deleteBlock, joinRoom, quickJoinRoom } from '../../api/roomService';
-import { ENDINGS, SeatDiscRow } from '../../components/rooms';
+import { ENDINGS, SeatDiscRow, TogetherPicture } from '../../components/rooms';
 import {
   AppButton,
   AppText,
@@ -91,24 +91,27 @@ function PublicRoomList({ rooms, blocks, onBlocksChange }) {
   return (
     <>
       <Surface variant="flush">
-        <GradientView gradient="painting" style={styles.intro}>
-          <AppText role="heading" aria-level={2} variant="title">
-            One prompt, four pens
-          </AppText>
-          <AppText>Everyone gets a made-up name, and there is no chat. Keep it kind.</AppText>
-          <View style={styles.row}>
-            <AppButton
-              title="Quick join"
-              icon="flash"
-              {...getButtonProps('quickJoin', quickJoinRoom)}
-            />
-            <AppButton
-              title="New room"
-              icon="add"
-              variant="light"
-              {...getButtonProps('create', () => createRoom({ type: 'public' }))}
-            />
+        <GradientView gradient="painting" style={[styles.intro, isTablet && styles.wideIntro]}>
+          <View style={styles.introText}>
+            <AppText role="heading" aria-level={2} variant="title">
+              One prompt, four pens
+            </AppText>
+            <AppText>Everyone gets a made-up name, and there is no chat. Keep it kind.</AppText>
+            <View style={styles.row}>
+              <AppButton
+                title="Quick join"
+                icon="flash"
+                {...getButtonProps('quickJoin', quickJoinRoom)}
+              />
+              <AppButton
+                title="New room"
+                icon="add"
+                variant="light"
+                {...getButtonProps('create', () => createRoom({ type: 'public' }))}
+              />
+            </View>
           </View>
+          {isTablet && <TogetherPicture size={180} />}
         </GradientView>
       </Surface>
       {rooms.length === 0 ? (
@@ -168,7 +171,9 @@ export function PublicRoomsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  intro: { padding: spacing.lg, gap: spacing.md },
+  intro: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg, gap: spacing.lg },
+  wideIntro: { paddingHorizontal: spacing.xxl },
+  introText: { flex: 1, gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   roomText: { flex: 1, gap: spacing.sm },
 });
