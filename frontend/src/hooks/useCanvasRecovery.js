@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { showToast } from '../components/ui';
+import { showToast } from '../stores/toasts';
 import { recoverCanvasDrafts } from '../sync/canvasRecovery';
 
 const RECOVERY_INTERVAL_MS = 60_000;

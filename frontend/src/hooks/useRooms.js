@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { fetchOwnRooms, fetchPublicRooms, fetchRaceLessons } from '../api/roomService';
-import { showErrorToast, showToast } from '../components/ui';
+import { showErrorToast, showToast } from '../stores/toasts';
 import { useIsOnline } from './useIsOnline';
 
 export const ROOMS_QUERY_KEY = ['rooms'];

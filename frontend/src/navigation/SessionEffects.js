@@ -5,7 +5,7 @@ import { RoomInvitationListener } from '../components/rooms';
 import { useCanvasRecovery } from '../hooks/useCanvasRecovery';
 import { useDownloadRefresh } from '../hooks/useDownloadRefresh';
 import { useProfileRefresh } from '../hooks/useProfileRefresh';
-import { usePendingRoute } from './pendingRoute';
+import { usePendingRoute } from '../stores/pendingRoute';
 
 /** Background work that runs for as long as `user` is the active user. */
 export function SessionEffects({ user }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { navigateAfterSignIn } from '../../navigation/pendingRoute';
+import { navigateAfterSignIn } from '../../stores/pendingRoute';
 import { getActiveUserId } from '../../stores/sessionStore';
 import { authenticateUser } from '../../sync/authentication';
 

@@ -4,9 +4,14 @@ import {
   liveInkSchema,
   raceStepSchema,
 } from '@sureline/core/rooms';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share, View } from 'react-native';
-import { drawGesture, layOutCanvas } from '../../../../test/native/gestures';
+import {
+  advanceTime,
+  drawGesture,
+  layOutCanvas,
+  pressButton,
+} from '../../../../test/native/gestures';
 import { createUser, startMemoryApi } from '../../../../test/native/memoryApi';
 import { startMemoryRooms } from '../../../../test/native/memoryRooms';
 import { renderRoutes } from '../../../../test/native/renderRoutes';
@@ -35,9 +40,6 @@ async function openRoom({ user = createUser(), lesson } = {}) {
   await renderRoom(session, server);
   return { server, session, routes, requests };
 }
-
-const pressButton = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Waits until one artwork is uploaded for each of `strokeCounts`. */
 function expectUploads(requests, strokeCounts) {

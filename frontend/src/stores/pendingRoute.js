@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { getActiveUserId } from '../stores/sessionStore';
+import { getActiveUserId } from './sessionStore';
 
 const usePendingRouteStore = create(() => ({ route: null }));
 
