@@ -15,6 +15,21 @@ export const VIEWPORTS = {
 
 const DEV_BUILD_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/dist');
 const ACTION_TIMEOUT_MS = 60_000;
+const DISABLED_FEATURES = [
+  // The address bar's popups cost a second of CPU time for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own, which turns these off.
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+].join(',');
 // Chromium logs every refused or interrupted request, which tests cause on purpose.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
@@ -29,7 +44,12 @@ function createDefaultWebHandler() {
 async function launchChromium() {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
-    args: ['--enable-unsafe-swiftshader', '--disable-quic', '--font-render-hinting=none'],
+    args: [
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      '--font-render-hinting=none',
+      `--disable-features=${DISABLED_FEATURES}`,
+    ],
   });
 }
 
