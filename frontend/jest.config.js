@@ -23,6 +23,5 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  maxWorkers: 2,
   testTimeout: 120_000,
 };

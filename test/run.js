@@ -13,15 +13,37 @@ async function runNodeTests(patterns, concurrency) {
   await runCommand`node --test --test-reporter=spec --test-concurrency=${concurrency} ${files}`;
 }
 
+/** One process for each preset, because Jest's workers would each transform the same files. */
+async function runNativeTests() {
+  const runs = ['ios', 'android'].map(
+    (platform) =>
+      runCommand`npm test --workspace frontend -- --runInBand --selectProjects ${platform}`,
+  );
+  const failure = (await Promise.allSettled(runs)).find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+}
+
+let devBuild;
+
+/** Starts the dev web build once, and resolves to its execa result. */
+function startDevBuild() {
+  const options = { stdio: 'pipe', all: true, reject: false };
+  return (devBuild ??= runCommand(options)`npm run build:web --workspace dev`);
+}
+
 const SUITES = {
   node: () =>
     runNodeTests(
       ['{core,backend,dev,test}/**/*.test.js', '!test/{browser,native,release}/**'],
       Math.min(availableParallelism(), MAX_CONCURRENCY),
     ),
-  native: () => runCommand`npm test --workspace frontend`,
+  native: runNativeTests,
   browser: async () => {
-    await runCommand`npm run build:web --workspace dev`;
+    const build = await startDevBuild();
+    if (build.failed) {
+      console.error(build.all);
+      throw build;
+    }
     await runNodeTests(['test/browser/**/*.test.js'], 2);
   },
   release: async () => {
@@ -38,6 +60,9 @@ if (unknownName) {
   console.error(`Unknown suite "${unknownName}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
   process.exit(2);
 }
+
+// The build is mostly single-threaded, so it runs beside the earlier suites.
+if (suiteNames.includes('browser')) startDevBuild();
 
 const failedNames = [];
 for (const name of suiteNames) await SUITES[name]().catch(() => failedNames.push(name));
