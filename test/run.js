@@ -5,6 +5,7 @@ import { glob } from 'tinyglobby';
 
 // Each test server holds up to six of PostgreSQL's default 100 connections.
 const MAX_CONCURRENCY = 6;
+const BROWSER_CONCURRENCY = 3;
 
 const runCommand = execa({ preferLocal: true, stdio: 'inherit', env: { EXPO_OFFLINE: '1' } });
 
@@ -44,12 +45,12 @@ const SUITES = {
       console.error(build.all);
       throw build;
     }
-    await runNodeTests(['test/browser/**/*.test.js'], 2);
+    await runNodeTests(['test/browser/**/*.test.js'], BROWSER_CONCURRENCY);
   },
   release: async () => {
     await runCommand`npm run build`;
     await runCommand`npm run build:native`;
-    await runNodeTests(['test/release/**/*.test.js'], 2);
+    await runNodeTests(['test/release/**/*.test.js'], BROWSER_CONCURRENCY);
   },
 };
 const DEFAULT_SUITE_NAMES = ['node', 'native', 'browser'];
